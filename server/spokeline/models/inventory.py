@@ -1,0 +1,60 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from spokeline.models.accounts import Admin
+from spokeline.models.base import (
+    Base,
+    HasId,
+    HasTimestamps,
+    define_choice_constraint,
+    define_field_error,
+)
+from spokeline.models.catalog import Product
+from spokeline.models.dealers import Dealer
+from spokeline.models.orders import Order
+
+MovementReason = Literal["restock", "sale", "correction", "damage", "transfer"]
+
+
+class InventoryItem(HasId, HasTimestamps, Base):
+    """`qty_on_hand` always equals the sum of the item's movements."""
+
+    __tablename__ = "inventory_items"
+    __table_args__ = (
+        UniqueConstraint(
+            "dealer_id",
+            "product_id",
+            info=define_field_error("productId", "This dealer already stocks this product."),
+        ),
+        CheckConstraint("qty_on_hand >= 0 AND reorder_level >= 0", name="quantities"),
+        {"info": {"topic": "inventory"}},
+    )
+
+    dealer_id: Mapped[UUID] = mapped_column(ForeignKey(Dealer.id))
+    product_id: Mapped[UUID] = mapped_column(ForeignKey(Product.id), index=True)
+    qty_on_hand: Mapped[int]
+    reorder_level: Mapped[int]
+
+
+class StockMovement(HasId, Base):
+    __tablename__ = "stock_movements"
+    __table_args__ = (
+        CheckConstraint("delta <> 0", name="delta"),
+        CheckConstraint("(reason = 'sale') = (order_id IS NOT NULL)", name="sale_order"),
+        define_choice_constraint("reason", MovementReason),
+        Index(None, "inventory_item_id", "created_at", "id"),
+    )
+
+    inventory_item_id: Mapped[UUID] = mapped_column(ForeignKey(InventoryItem.id))
+    delta: Mapped[int]
+    qty_after: Mapped[int]
+    reason: Mapped[MovementReason] = mapped_column(Text)
+    order_id: Mapped[UUID | None] = mapped_column(ForeignKey(Order.id))
+    counterpart_dealer_id: Mapped[UUID | None] = mapped_column(ForeignKey(Dealer.id))
+    note: Mapped[str | None]
+    admin_id: Mapped[UUID | None] = mapped_column(ForeignKey(Admin.id))
+    created_at: Mapped[datetime]
