@@ -1,0 +1,60 @@
+"""Records who did what, in the transaction of the write itself."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any, TypedDict
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_jsonable_python
+from sqlalchemy import Row
+
+from spokeline.core.database import Transaction
+from spokeline.core.ids import generate_id
+from spokeline.core.writes import insert_rows
+from spokeline.models.activity import ActivityEvent, ActivityKind, RecordType
+
+
+class FieldChange(TypedDict):
+    field: str
+    old_value: Any
+    new_value: Any
+
+
+@dataclass(frozen=True)
+class Activity:
+    kind: ActivityKind
+    summary: str
+    record_type: RecordType
+    record_id: UUID | None
+    dealer_id: UUID | None = None
+    amount: Decimal | None = None
+    field_changes: Sequence[FieldChange] = ()
+
+
+def describe_change(field: str, old_value: Any, new_value: Any) -> FieldChange:
+    """`field` is the API's camelCase name. Pass names, not ids, as the values of references."""
+    return FieldChange(
+        field=field,
+        old_value=to_jsonable_python(old_value),
+        new_value=to_jsonable_python(new_value),
+    )
+
+
+def diff_fields(row: Row[Any], new_values: Mapping[str, Any]) -> list[FieldChange]:
+    """Return a change for each of `new_values` that differs from `row`'s column of that name."""
+    old_values = row._mapping
+    return [
+        describe_change(to_camel(name), old_values[name], new_value)
+        for name, new_value in new_values.items()
+        if old_values[name] != new_value
+    ]
+
+
+async def record_activities(transaction: Transaction, activities: Sequence[Activity]) -> None:
+    rows = [
+        {"id": generate_id(), "admin_id": transaction.admin_id, **vars(activity)}
+        for activity in activities
+    ]
+    await insert_rows(transaction, ActivityEvent, rows)

@@ -1,0 +1,77 @@
+"""Streams CSV: UTF-8 with one BOM, plain numbers, and text that no spreadsheet evaluates."""
+
+import csv
+import io
+import re
+from collections.abc import AsyncIterable, AsyncIterator, Iterable, Sequence
+from datetime import datetime
+from decimal import Decimal
+from typing import Any
+
+from fastapi.responses import StreamingResponse
+from pydantic.alias_generators import to_camel
+from sqlalchemy import Select
+
+from spokeline.core.database import Transaction
+from spokeline.core.money import format_money
+
+# The `responses` argument of a route that also answers with CSV.
+CSV_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {"text/csv": {}}}}
+
+# Leading apostrophes are included so that removing one on import restores any text exactly.
+FORMULA_PATTERN = re.compile(r"'*[=+\-@\t\r]")
+
+_BATCH_SIZE = 1000
+
+CsvRows = Iterable[Sequence[Any]]
+
+
+def format_cell(value: Any) -> Any:
+    if isinstance(value, str):
+        return f"'{value}" if FORMULA_PATTERN.match(value) else value
+    if isinstance(value, Decimal):
+        return format_money(value)
+    if isinstance(value, bool):
+        return "yes" if value else "no"
+    if isinstance(value, datetime):
+        return value.isoformat().replace("+00:00", "Z")
+    return value
+
+
+def _encode_rows(rows: CsvRows) -> str:
+    buffer = io.StringIO()
+    csv.writer(buffer).writerows(map(format_cell, row) for row in rows)
+    return buffer.getvalue()
+
+
+def create_csv_response(
+    file_stem: str, column_labels: Sequence[str], batches: AsyncIterable[CsvRows]
+) -> StreamingResponse:
+    """`file_stem` is ASCII chosen by the server. Headers are `column_labels` in camelCase."""
+
+    async def generate_chunks() -> AsyncIterator[str]:
+        yield "\ufeff" + _encode_rows([[to_camel(label) for label in column_labels]])
+        async for batch in batches:
+            yield _encode_rows(batch)
+
+    headers = {"Content-Disposition": f'attachment; filename="{file_stem}.csv"'}
+    return StreamingResponse(generate_chunks(), media_type="text/csv", headers=headers)
+
+
+def export_statement(
+    transaction: Transaction, name: str, statement: Select[Any], column_labels: Sequence[str]
+) -> StreamingResponse:
+    """Stream the columns of the sorted `statement` that `column_labels` names."""
+    columns = (statement.selected_columns[label] for label in column_labels)
+    export_query = statement.with_only_columns(*columns, maintain_column_froms=True)
+
+    async def fetch_batches() -> AsyncIterator[CsvRows]:
+        # The request's transaction has ended by the time the body is sent.
+        async with (
+            transaction.database.engine.connect() as connection,
+            connection.stream(export_query) as result,
+        ):
+            async for batch in result.partitions(_BATCH_SIZE):
+                yield batch
+
+    return create_csv_response(f"{name}-{transaction.today}", column_labels, fetch_batches())

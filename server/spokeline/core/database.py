@@ -1,0 +1,142 @@
+"""The engine, and the transaction that carries a request's connection, time and actor."""
+
+from collections.abc import AsyncIterator, Mapping, Sequence
+from contextlib import asynccontextmanager
+from dataclasses import dataclass, field
+from datetime import date, datetime
+from typing import Annotated, Any, TypeVar
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from fastapi import Depends, Request
+from pydantic import BaseModel
+from sqlalchemy import URL, Executable, Row, bindparam, func, make_url, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+
+from spokeline.config import Settings
+from spokeline.core.clock import Clock
+from spokeline.core.errors import NotFoundError
+
+CHANGE_CHANNEL = "spokeline_changes"
+
+_SESSION_OPTIONS = (
+    "-c timezone=UTC -c lock_timeout=8s -c idle_in_transaction_session_timeout=60s -c jit=off"
+)
+_NOTIFY_CHANGES = select(func.pg_notify(CHANGE_CHANNEL, bindparam("topics")))
+
+Parameters = Mapping[str, Any]
+SchemaT = TypeVar("SchemaT", bound=BaseModel)
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(database_url),
+        pool_size=16,
+        max_overflow=4,
+        hide_parameters=True,
+        connect_args={"options": _SESSION_OPTIONS, "connect_timeout": 3},
+    )
+
+
+@dataclass(frozen=True)
+class Actor:
+    """The administrator on whose behalf a transaction runs."""
+
+    id: UUID
+    name: str
+
+
+@dataclass
+class Transaction:
+    """What a service needs to do its work. Services never commit."""
+
+    database: "Database"
+    connection: AsyncConnection
+    now: datetime
+    actor: Actor | None
+    changed_topics: set[str] = field(default_factory=set)
+
+    @property
+    def settings(self) -> Settings:
+        return self.database.settings
+
+    @property
+    def time_zone(self) -> ZoneInfo:
+        return self.settings.business_time_zone
+
+    @property
+    def today(self) -> date:
+        return self.now.astimezone(self.time_zone).date()
+
+    @property
+    def admin_id(self) -> UUID | None:
+        return self.actor.id if self.actor else None
+
+    async def execute(self, statement: Executable, parameters: Parameters | None = None) -> None:
+        await self.connection.execute(statement, parameters)
+
+    async def fetch_rows(
+        self, statement: Executable, parameters: Parameters | None = None
+    ) -> Sequence[Row[Any]]:
+        return (await self.connection.execute(statement, parameters)).all()
+
+    async def fetch_optional_row(
+        self, statement: Executable, parameters: Parameters | None = None
+    ) -> Row[Any] | None:
+        return (await self.connection.execute(statement, parameters)).first()
+
+    async def fetch_row(
+        self, statement: Executable, parameters: Parameters | None = None
+    ) -> Row[Any]:
+        """Return the first row, or raise NotFoundError."""
+        row = await self.fetch_optional_row(statement, parameters)
+        if row is None:
+            raise NotFoundError
+        return row
+
+
+def convert_rows(schema: type[SchemaT], rows: Sequence[Row[Any]]) -> list[SchemaT]:
+    """Build one `schema` instance from each row, matching column labels to field names."""
+    labels = rows[0]._fields if rows else ()
+    return [schema.model_validate(dict(zip(labels, row, strict=True))) for row in rows]
+
+
+def convert_row(schema: type[SchemaT], row: Row[Any], **extra_fields: Any) -> SchemaT:
+    return schema.model_validate(row._asdict() | extra_fields)
+
+
+class Database:
+    def __init__(self, settings: Settings, clock: Clock) -> None:
+        self.settings = settings
+        self.clock = clock
+        self.engine = create_database_engine(settings.database_url)
+        self._snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
+
+    @asynccontextmanager
+    async def begin(
+        self, *, actor: Actor | None = None, now: datetime | None = None, snapshot: bool = False
+    ) -> AsyncIterator[Transaction]:
+        """Commit on success, and announce the changed topics with that commit.
+
+        With `snapshot`, all statements see the same data, so a response's figures agree.
+        """
+        async with (self._snapshot_engine if snapshot else self.engine).begin() as connection:
+            transaction = Transaction(self, connection, now or self.clock(), actor)
+            yield transaction
+            if transaction.changed_topics:
+                topics = ",".join(sorted(transaction.changed_topics))
+                await transaction.execute(_NOTIFY_CHANGES, {"topics": topics})
+
+
+async def _open_request_transaction(request: Request) -> AsyncIterator[Transaction]:
+    database: Database = request.app.state.database
+    async with database.begin(snapshot=request.method == "GET") as transaction:
+        yield transaction
+
+
+# scope="function" commits before the response is sent, so a failed commit is never a 200.
+RequestTransaction = Annotated[Transaction, Depends(_open_request_transaction, scope="function")]

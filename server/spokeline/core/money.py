@@ -1,0 +1,76 @@
+"""Money types and line arithmetic. Amounts are Decimals with two places from end to end."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from decimal import ROUND_HALF_UP, Decimal
+from typing import Annotated, Protocol
+
+from pydantic import AfterValidator, Field, PlainSerializer, WithJsonSchema
+
+from spokeline.core.errors import FieldError
+
+CENT = Decimal("0.01")
+ZERO = Decimal("0.00")
+MAX_AMOUNT = Decimal("9999999999.99")
+MAX_LINE_COUNT = 500
+
+
+def round_money(amount: Decimal) -> Decimal:
+    return amount.quantize(CENT, ROUND_HALF_UP)
+
+
+def format_money(amount: Decimal) -> str:
+    return f"{amount:.2f}"
+
+
+def _check_two_places(amount: Decimal) -> Decimal:
+    rounded_amount = round_money(amount)
+    if rounded_amount != amount:
+        raise ValueError("Use at most 2 decimals.")
+    return abs(rounded_amount)
+
+
+_SERIALIZER = PlainSerializer(format_money, return_type=str, when_used="json")
+_JSON_SCHEMA = WithJsonSchema({"type": "string", "pattern": r"^-?\d+(\.\d{1,2})?$"})
+_TWO_PLACES = AfterValidator(_check_two_places)
+
+# Output: an amount or a percentage, as a string with two decimals.
+Money = Annotated[Decimal, _SERIALIZER, _JSON_SCHEMA]
+
+# Input.
+Amount = Annotated[Decimal, Field(ge=0, le=MAX_AMOUNT), _TWO_PLACES, _SERIALIZER, _JSON_SCHEMA]
+PositiveAmount = Annotated[
+    Decimal, Field(gt=0, le=MAX_AMOUNT), _TWO_PLACES, _SERIALIZER, _JSON_SCHEMA
+]
+Percentage = Annotated[Decimal, Field(ge=0, le=100), _TWO_PLACES, _SERIALIZER, _JSON_SCHEMA]
+
+
+class PricedLine(Protocol):
+    @property
+    def qty(self) -> int: ...
+    @property
+    def unit_price(self) -> Decimal: ...
+    @property
+    def tax_rate_pct(self) -> Decimal: ...
+
+
+@dataclass(frozen=True)
+class Totals:
+    line_totals: list[Decimal]
+    subtotal: Decimal
+    tax_total: Decimal
+    total: Decimal
+
+
+def calculate_totals(lines: Iterable[PricedLine]) -> Totals:
+    """Round each line half up, then sum the rounded lines."""
+    subtotal = ZERO
+    line_totals = []
+    for line in lines:
+        net_amount = line.qty * line.unit_price
+        subtotal += net_amount
+        line_totals.append(round_money(net_amount * (100 + line.tax_rate_pct) / 100))
+    total = sum(line_totals, ZERO)
+    if total > MAX_AMOUNT:
+        raise FieldError({"lines": f"The total must be {MAX_AMOUNT:,} or less."})
+    return Totals(line_totals, subtotal, total - subtotal, total)

@@ -1,0 +1,111 @@
+"""Keyset paging. A cursor holds the sort values of the last row of the previous page."""
+
+import base64
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+from decimal import Decimal
+from functools import cache
+from typing import Annotated, Any, Generic, Literal, TypeVar
+from uuid import UUID
+
+from pydantic import Field, StringConstraints, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import Label, Row, Select, SQLColumnExpression, literal, tuple_
+
+from spokeline.core.database import Transaction, convert_rows
+from spokeline.core.errors import FieldError
+from spokeline.core.schemas import Day, Schema, Timestamp, constrain_text
+
+ItemT = TypeVar("ItemT", bound=Schema)
+
+_CURSOR_VALUE_TYPES: dict[type, Any] = {
+    str: Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")],
+    int: Annotated[int, Field(ge=-(2**63), lt=2**63)],
+    Decimal: Annotated[Decimal, Field(max_digits=40)],
+    date: Day,
+    datetime: Timestamp,
+    UUID: UUID,
+}
+
+
+class PageParameters(Schema):
+    limit: Annotated[int, Field(ge=1, le=200)] = 50
+    cursor: Annotated[str, Field(max_length=4000)] | None = None
+
+
+class ListParameters(PageParameters):
+    q: Annotated[str, constrain_text(200, min_length=0)] = ""
+
+
+class ExportableListParameters(ListParameters):
+    format: Literal["json", "csv"] = "json"
+
+
+class Page(Schema, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class SortOrder:
+    """Non-null sort columns that share one direction. The last one is unique, usually `id`."""
+
+    columns: Sequence[SQLColumnExpression[Any]]
+    descending: bool = False
+
+    def sort_statement(self, statement: Select[Any]) -> Select[Any]:
+        return statement.order_by(
+            *(column.desc() if self.descending else column for column in self.columns)
+        )
+
+
+@cache
+def _get_cursor_adapter(python_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
+    value_types = tuple(_CURSOR_VALUE_TYPES[python_type] for python_type in python_types)
+    return TypeAdapter(tuple[value_types])  # type: ignore[valid-type]
+
+
+def decode_cursor(cursor: str, python_types: tuple[type, ...]) -> tuple[Any, ...]:
+    try:
+        return _get_cursor_adapter(python_types).validate_json(base64.urlsafe_b64decode(cursor))
+    except ValueError:
+        raise FieldError({"cursor": "This page is not available. Reload the list."}) from None
+
+
+def encode_cursor(values: Sequence[Any]) -> str:
+    return base64.urlsafe_b64encode(to_json(values)).decode()
+
+
+async def fetch_page_rows(
+    transaction: Transaction, statement: Select[Any], order: SortOrder, parameters: PageParameters
+) -> tuple[Sequence[Row[Any]], str | None]:
+    """Return one page of `statement`'s rows and the cursor of the next page."""
+    keys: list[Label[Any]] = [
+        column.label(f"sort_key_{index}") for index, column in enumerate(order.columns)
+    ]
+    if parameters.cursor:
+        values = decode_cursor(parameters.cursor, tuple(key.type.python_type for key in keys))
+        position = tuple_(*order.columns)
+        boundary = tuple_(*map(literal, values))
+        statement = statement.where(
+            position < boundary if order.descending else position > boundary
+        )
+    rows = await transaction.fetch_rows(
+        order.sort_statement(statement).add_columns(*keys).limit(parameters.limit + 1)
+    )
+    if len(rows) <= parameters.limit:
+        return rows, None
+    return rows[:-1], encode_cursor(rows[-2][-len(keys) :])
+
+
+async def fetch_page(
+    transaction: Transaction,
+    statement: Select[Any],
+    order: SortOrder,
+    parameters: PageParameters,
+    item_schema: type[ItemT],
+) -> Page[ItemT]:
+    rows, next_cursor = await fetch_page_rows(transaction, statement, order, parameters)
+    page_schema = Page[item_schema]  # type: ignore[valid-type]
+    return page_schema(items=convert_rows(item_schema, rows), next_cursor=next_cursor)

@@ -1,0 +1,85 @@
+"""The base schema and the input types that every feature shares, each with its limit."""
+
+import re
+from datetime import UTC, date, datetime
+from typing import Annotated, Any
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
+from pydantic.alias_generators import to_camel
+
+MAX_QUANTITY = 1_000_000
+MIN_YEAR = 1900
+MAX_YEAR = 2199
+
+
+class Schema(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True
+    )
+
+
+def constrain_text(
+    max_length: int, *, min_length: int = 1, multiline: bool = False
+) -> StringConstraints:
+    """Return constraints for trimmed text without control characters (PostgreSQL rejects NUL)."""
+    pattern = r"^[^\x00-\x08\x0b\x0c\x0e-\x1f]*$" if multiline else r"^[^\x00-\x08\x0a-\x1f]*$"
+    return StringConstraints(
+        strip_whitespace=True, min_length=min_length, max_length=max_length, pattern=pattern
+    )
+
+
+def _convert_blank_to_none(value: Any) -> Any:
+    return None if isinstance(value, str) and not value.strip() else value
+
+
+def _normalize_email(value: str) -> str:
+    try:
+        return validate_email(value, check_deliverability=False).normalized
+    except EmailNotValidError:
+        raise ValueError("Enter an email address such as name@example.com.") from None
+
+
+def _check_phone(value: str) -> str:
+    if not re.search(r"[0-9].*[0-9].*[0-9]", value):
+        raise ValueError("Enter a phone number with at least 3 digits.")
+    return value
+
+
+def _check_iso_date(value: Any) -> Any:
+    # Pydantic would read a number as a Unix timestamp, and a timestamp as its UTC date.
+    if isinstance(value, date) or re.fullmatch(r"\d{4}-\d\d-\d\d", str(value)):
+        return value
+    raise ValueError("Enter a valid date.")
+
+
+def _check_year(value: date) -> date:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise ValueError(f"Enter a date between {MIN_YEAR} and {MAX_YEAR}.")
+    return value
+
+
+def _convert_to_utc(value: datetime) -> datetime:
+    return value.astimezone(UTC)
+
+
+# For optional text: `Annotated[Name | None, BlankAsNone]`.
+BlankAsNone = BeforeValidator(_convert_blank_to_none)
+
+Name = Annotated[str, constrain_text(200)]
+Label = Annotated[str, constrain_text(100)]
+Note = Annotated[str, constrain_text(500, multiline=True)]
+Email = Annotated[str, constrain_text(254), AfterValidator(_normalize_email)]
+Phone = Annotated[str, constrain_text(40), AfterValidator(_check_phone)]
+Quantity = Annotated[int, Field(strict=True, ge=0, le=MAX_QUANTITY)]
+PositiveQuantity = Annotated[int, Field(strict=True, ge=1, le=MAX_QUANTITY)]
+Day = Annotated[date, BeforeValidator(_check_iso_date), AfterValidator(_check_year)]
+Timestamp = Annotated[AwareDatetime, AfterValidator(_check_year), AfterValidator(_convert_to_utc)]

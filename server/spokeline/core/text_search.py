@@ -1,0 +1,30 @@
+"""Substring search without regard to case or accents, on a stored column with a trigram index.
+
+The SQL functions `normalize_search_text` and `build_search_pattern` come from the first migration.
+"""
+
+from sqlalchemy import ColumnElement, Computed, Index, SQLColumnExpression, Text, func
+from sqlalchemy.orm import MappedColumn, mapped_column
+
+
+def define_search_column(*expressions: str) -> MappedColumn[str]:
+    """Return a generated column that joins the normalized, non-null SQL `expressions`.
+
+    A line feed separates them and the collation is bytewise, so sorting by this column sorts by
+    the first expression, without regard to case or accents.
+    """
+    joined_text = " || chr(10) || ".join(expressions)
+    return mapped_column(Text(collation="C"), Computed(f"normalize_search_text({joined_text})"))
+
+
+def define_search_index(table_name: str) -> Index:
+    return Index(
+        f"ix_{table_name}_search_text_trigram",
+        "search_text",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+
+
+def match_search_text(search_column: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
+    return search_column.like(func.build_search_pattern(query))

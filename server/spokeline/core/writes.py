@@ -1,0 +1,151 @@
+"""Writes and locks lists of rows.
+
+Rows travel as one JSON parameter, so a form's single row and an import's thousands use the same
+cached statement.
+"""
+
+from collections.abc import Collection, Iterator, Sequence
+from datetime import datetime, timedelta
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+from pydantic import BaseModel
+from pydantic_core import to_json
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    ColumnElement,
+    Insert,
+    Row,
+    Select,
+    SQLColumnExpression,
+    Table,
+    Text,
+    Update,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    column,
+    func,
+    insert,
+    update,
+)
+from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.sql.selectable import TableValuedAlias
+
+from spokeline.core.database import Transaction
+from spokeline.core.errors import EditConflictError, NotFoundError
+
+BATCH_SIZE = 2000
+
+RowValues = dict[str, Any]
+
+
+def build_recordset(table: Table, column_names: Sequence[str]) -> TableValuedAlias:
+    """Return the JSON array bound to `json_rows` as a relation with `table`'s column types."""
+    columns = [column(name, table.c[name].type) for name in column_names]
+    json_rows = cast(bindparam("json_rows", type_=Text), JSON)
+    return func.json_to_recordset(json_rows).table_valued(*columns).render_derived(with_types=True)
+
+
+@cache
+def _build_insert(table: Table, column_names: tuple[str, ...]) -> Insert:
+    return insert(table).from_select(column_names, build_recordset(table, column_names).select())
+
+
+@cache
+def _build_update(table: Table, column_names: tuple[str, ...]) -> Update:
+    recordset = build_recordset(table, column_names)
+    values: RowValues = {name: recordset.c[name] for name in column_names if name != "id"}
+    if "updated_at" in table.c:
+        # updated_at is the row's version, so it must advance even if the clock does not.
+        next_version = table.c.updated_at + timedelta(microseconds=1)
+        values["updated_at"] = func.greatest(bindparam("now"), next_version)
+    return update(table).where(table.c.id == recordset.c.id).values(values)
+
+
+def encode_batches(rows: Sequence[RowValues]) -> Iterator[str]:
+    for start_index in range(0, len(rows), BATCH_SIZE):
+        yield to_json(rows[start_index : start_index + BATCH_SIZE]).decode()
+
+
+def _register_change(transaction: Transaction, model: type[DeclarativeBase]) -> Table:
+    table = model.metadata.tables[model.__tablename__]
+    if topic := table.info.get("topic"):
+        transaction.changed_topics.add(topic)
+    return table
+
+
+async def insert_rows(
+    transaction: Transaction, model: type[DeclarativeBase], rows: Sequence[RowValues]
+) -> None:
+    """Insert `rows`, which all have the same keys. Timestamps default to `transaction.now`."""
+    if not rows:
+        return
+    table = _register_change(transaction, model)
+    timestamps = {name: transaction.now for name in ("created_at", "updated_at") if name in table.c}
+    rows = [timestamps | row for row in rows]
+    statement = _build_insert(table, tuple(rows[0]))
+    for batch in encode_batches(rows):
+        await transaction.execute(statement, {"json_rows": batch})
+
+
+async def update_rows(
+    transaction: Transaction, model: type[DeclarativeBase], rows: Sequence[RowValues]
+) -> None:
+    """Update by `id` and advance `updated_at`. `rows` all have the same keys and are locked."""
+    if not rows:
+        return
+    statement = _build_update(_register_change(transaction, model), tuple(rows[0]))
+    for batch in encode_batches(rows):
+        await transaction.execute(statement, {"json_rows": batch, "now": transaction.now})
+
+
+def match_ids(id_column: SQLColumnExpression[Any], ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Return `id_column IN ids` with a single array parameter, whatever the number of ids."""
+    return id_column == any_(bindparam(None, list(ids), type_=ARRAY(Uuid)))
+
+
+async def lock_rows(
+    transaction: Transaction,
+    model: type[DeclarativeBase],
+    statement: Select[Any],
+    *,
+    shared: bool = False,
+) -> Sequence[Row[Any]]:
+    """Lock the rows of `model` that `statement` selects, in id order.
+
+    The lock is FOR NO KEY UPDATE, or FOR SHARE with `shared`. Tables are locked in this order:
+    idempotency key, dealers, orders, inventory items, invoices, number counter, rollups.
+    """
+    table = model.metadata.tables[model.__tablename__]
+    return await transaction.fetch_rows(
+        statement.order_by(table.c.id).with_for_update(of=table, read=shared, key_share=not shared)
+    )
+
+
+async def lock_row(
+    transaction: Transaction, model: type[DeclarativeBase], statement: Select[Any], row_id: UUID
+) -> Row[Any]:
+    """Lock the row of `model` whose id is `row_id`, or raise NotFoundError."""
+    rows = await lock_rows(transaction, model, statement.where(model.__table__.c.id == row_id))
+    if not rows:
+        raise NotFoundError
+    return rows[0]
+
+
+def merge_edit(stored: Row[Any], edit: BaseModel) -> RowValues:
+    """Return `edit`'s values by column name. A field that was left out keeps its stored value."""
+    return {
+        name: value if name in edit.model_fields_set else getattr(stored, name)
+        for name, value in vars(edit).items()
+        if name != "updated_at"
+    }
+
+
+def check_updated_at(row: Row[Any], expected_updated_at: datetime | None) -> None:
+    """Raise EditConflictError if the locked `row` changed after the client read it."""
+    if expected_updated_at is not None and row.updated_at != expected_updated_at:
+        raise EditConflictError

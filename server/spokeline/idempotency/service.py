@@ -1,0 +1,93 @@
+"""Applies a write at most once for each Idempotency-Key. Key and write commit together."""
+
+import hashlib
+import json
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Annotated
+
+from fastapi import Depends, Header, Request
+from pydantic import BaseModel
+from sqlalchemy import bindparam, select, text, update
+
+from spokeline.core.database import SchemaT, Transaction
+from spokeline.core.errors import ApiError
+from spokeline.models.idempotency import IdempotencyRecord
+
+KEY_LIFETIME = timedelta(hours=24)
+
+# Response fields that are never stored; a replay returns their default.
+_SECRET_FIELDS = {"temporary_password"}
+
+# A concurrent request with the same key waits here until the first commits or rolls back.
+# Text, because SQLAlchemy recompiles its ON CONFLICT construct on every execution.
+_CLAIM_KEY = text("""
+    INSERT INTO idempotency_records (admin_id, key, request_hash, expires_at)
+    VALUES (:owner_id, :request_key, :request_hash, :expires_at)
+    ON CONFLICT (admin_id, key) DO UPDATE
+    SET request_hash = excluded.request_hash, expires_at = excluded.expires_at
+    WHERE idempotency_records.expires_at <= :now
+    RETURNING key
+""")
+_MATCHES_KEY = (IdempotencyRecord.admin_id == bindparam("owner_id")) & (
+    IdempotencyRecord.key == bindparam("request_key")
+)
+_SELECT_RECORD = select(IdempotencyRecord).where(_MATCHES_KEY)
+_STORE_RESPONSE = (
+    update(IdempotencyRecord).where(_MATCHES_KEY).values(response_json=bindparam("response"))
+)
+
+
+@dataclass(frozen=True)
+class IdempotentRequest:
+    key: str | None
+    path: str
+
+
+async def _read_idempotent_request(
+    request: Request,
+    key: Annotated[
+        str | None, Header(alias="Idempotency-Key", max_length=200, pattern=r"^[ -~]*$")
+    ] = None,
+) -> IdempotentRequest:
+    return IdempotentRequest(key, request.scope["path"])
+
+
+Idempotency = Annotated[IdempotentRequest, Depends(_read_idempotent_request)]
+
+
+async def execute_idempotent_write(
+    transaction: Transaction,
+    request: IdempotentRequest,
+    body: BaseModel | None,
+    response_schema: type[SchemaT],
+    write: Callable[[], Awaitable[SchemaT]],
+) -> SchemaT:
+    """Return `write()`'s result, or the stored result if `request.key` has succeeded before."""
+    if not request.key:
+        return await write()
+
+    body_json = body.model_dump_json() if body else ""
+    request_hash = hashlib.sha256(f"{request.path}\n{body_json}".encode()).hexdigest()
+    identity = {"owner_id": transaction.admin_id, "request_key": request.key}
+    claim = {
+        "request_hash": request_hash,
+        "now": transaction.now,
+        "expires_at": transaction.now + KEY_LIFETIME,
+    }
+    if await transaction.fetch_optional_row(_CLAIM_KEY, identity | claim):
+        response = await write()
+        response_json = response.model_dump_json(exclude=_SECRET_FIELDS)
+        await transaction.execute(_STORE_RESPONSE, identity | {"response": response_json})
+        return response
+
+    record = await transaction.fetch_row(_SELECT_RECORD, identity)
+    if record.request_hash != request_hash:
+        raise ApiError(
+            422,
+            "idempotency_key_reused",
+            "An earlier attempt was already saved.",
+            extensions={"recordId": json.loads(record.response_json).get("id")},
+        )
+    return response_schema.model_validate_json(record.response_json)
