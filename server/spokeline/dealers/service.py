@@ -1,0 +1,115 @@
+"""Dealer writes. Each takes a list, so that a form and an import share one path."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, select
+
+from spokeline.activity.service import Activity, FieldChange, diff_fields, record_activities
+from spokeline.auth.accounts import revoke_sessions, set_password
+from spokeline.auth.passwords import generate_readable_secret
+from spokeline.core.database import Transaction
+from spokeline.core.errors import FieldError
+from spokeline.core.ids import generate_id
+from spokeline.core.labels import resolve_labels
+from spokeline.core.writes import (
+    RowValues,
+    check_updated_at,
+    insert_rows,
+    lock_row,
+    lock_rows,
+    merge_edit,
+    update_rows,
+)
+from spokeline.dealers.schemas import DealerCreate, DealerUpdate
+from spokeline.models.accounts import Account
+from spokeline.models.activity import ActivityKind
+from spokeline.models.dealers import Dealer
+
+# The rows that `update_dealers` takes.
+SELECT_STORED_DEALERS = select(Dealer, Account.email).join(Account, Account.id == Dealer.auth_uid)
+
+
+async def lock_referenced_dealer(
+    transaction: Transaction, dealer_id: UUID, *, field: str = "dealerId"
+) -> Row[Any]:
+    """Share-lock the dealer that a request body names, so its status holds until the commit."""
+    statement = select(Dealer).where(Dealer.id == dealer_id)
+    dealers = await lock_rows(transaction, Dealer, statement, shared=True)
+    if not dealers:
+        raise FieldError({field: "Choose a dealer from the list."})
+    return dealers[0]
+
+
+async def create_dealers(transaction: Transaction, dealers: Sequence[DealerCreate]) -> list[UUID]:
+    """Create `dealers`, each with an account that has no password yet."""
+    regions = await resolve_labels(transaction, Dealer.region, (item.region for item in dealers))
+    accounts: list[RowValues] = []
+    rows: list[RowValues] = []
+    activities = []
+    for dealer in dealers:
+        dealer_id, account_id = generate_id(), generate_id()
+        accounts.append({"id": account_id, "email": dealer.email})
+        rows.append(
+            dealer.model_dump(by_alias=False, exclude={"email"})
+            | {"id": dealer_id, "auth_uid": account_id, "region": regions[dealer.region]}
+        )
+        summary = f"Dealer {dealer.name} added"
+        activities.append(Activity("record_created", summary, "dealer", dealer_id, dealer_id))
+    await insert_rows(transaction, Account, accounts)
+    await insert_rows(transaction, Dealer, rows)
+    await record_activities(transaction, activities)
+    return [row["id"] for row in rows]
+
+
+def _describe_edit(stored: Row[Any], values: RowValues, changes: list[FieldChange]) -> Activity:
+    kind: ActivityKind = "record_updated"
+    verb = "updated"
+    if values["status"] != stored.status:
+        kind = "status_changed"
+        verb = "suspended" if values["status"] == "suspended" else "reactivated"
+    summary = f"Dealer {values['name']} {verb}"
+    return Activity(kind, summary, "dealer", stored.id, stored.id, field_changes=changes)
+
+
+async def update_dealers(
+    transaction: Transaction, edits: Sequence[tuple[Row[Any], DealerCreate]]
+) -> None:
+    """Apply each edit to its locked row of SELECT_STORED_DEALERS."""
+    regions = await resolve_labels(transaction, Dealer.region, (edit.region for _, edit in edits))
+    accounts, rows, activities, suspended_account_ids = [], [], [], []
+    for stored, edit in edits:
+        values = merge_edit(stored, edit) | {"region": regions[edit.region]}
+        if changes := diff_fields(stored, values):
+            activities.append(_describe_edit(stored, values, changes))
+        if (email := values.pop("email")) != stored.email:
+            accounts.append({"id": stored.auth_uid, "email": email})
+        if values["status"] == "suspended":
+            suspended_account_ids.append(stored.auth_uid)
+        rows.append(values | {"id": stored.id})
+    await update_rows(transaction, Account, accounts)
+    await update_rows(transaction, Dealer, rows)
+    await revoke_sessions(transaction, suspended_account_ids)
+    await record_activities(transaction, activities)
+
+
+async def update_dealer(transaction: Transaction, dealer_id: UUID, edit: DealerUpdate) -> None:
+    stored = await lock_row(transaction, Dealer, SELECT_STORED_DEALERS, dealer_id)
+    check_updated_at(stored, edit.updated_at)
+    await update_dealers(transaction, [(stored, edit)])
+
+
+async def issue_temporary_password(transaction: Transaction, dealer_id: UUID) -> str:
+    dealer = await transaction.fetch_row(select(Dealer.auth_uid).where(Dealer.id == dealer_id))
+    password = generate_readable_secret()
+    await set_password(transaction, dealer.auth_uid, password)
+    return password
+
+
+async def reset_dealer_password(transaction: Transaction, dealer_id: UUID) -> str:
+    password = await issue_temporary_password(transaction, dealer_id)
+    transaction.changed_topics.add("dealers")
+    activity = Activity("password_reset", "Dealer password reset", "dealer", dealer_id, dealer_id)
+    await record_activities(transaction, [activity])
+    return password

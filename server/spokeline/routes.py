@@ -1,0 +1,33 @@
+"""Lists the routers. A route is admin-only unless its router is in PUBLIC_ROUTERS."""
+
+from fastapi import APIRouter
+
+from spokeline.activity.router import router as activity_router
+from spokeline.billing.router import router as billing_router
+from spokeline.catalog.router import router as catalog_router
+from spokeline.csv_import.router import router as csv_import_router
+from spokeline.customers.router import router as customers_router
+from spokeline.dashboard.router import router as dashboard_router
+from spokeline.dealers.router import router as dealers_router
+from spokeline.inventory.router import router as inventory_router
+from spokeline.notifications.router import router as notifications_router
+from spokeline.orders.router import router as orders_router
+from spokeline.reports.router import router as reports_router
+from spokeline.search.router import router as search_router
+
+PUBLIC_ROUTERS: list[APIRouter] = []
+
+ADMIN_ROUTERS = [
+    dashboard_router,
+    dealers_router,
+    catalog_router,
+    inventory_router,
+    customers_router,
+    orders_router,
+    billing_router,
+    reports_router,
+    notifications_router,
+    activity_router,
+    search_router,
+    csv_import_router,
+]
