@@ -1,0 +1,34 @@
+/**
+ * A JSON client for `baseUrl`. Each method resolves with the response body, and rejects on a
+ * status other than 2xx with an error that has `status` and `body`.
+ */
+function createHttpClient(baseUrl, accessToken) {
+  async function sendRequest(method, path, body) {
+    const response = await fetch(`${baseUrl}${path}`, {
+      method,
+      headers: {
+        'Content-Type': 'application/json',
+        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+      },
+      body: JSON.stringify(body),
+    });
+    const text = await response.text();
+    const isJson = text && response.headers.get('Content-Type')?.includes('json');
+    const responseBody = isJson ? JSON.parse(text) : text;
+    if (!response.ok) {
+      const error = new Error(`${method} ${path} returned ${response.status}: ${text}`);
+      throw Object.assign(error, { status: response.status, body: responseBody });
+    }
+    return responseBody;
+  }
+
+  return {
+    get: (path, query) =>
+      sendRequest('GET', query ? `${path}?${new URLSearchParams(query)}` : path),
+    post: (path, body) => sendRequest('POST', path, body),
+    put: (path, body) => sendRequest('PUT', path, body),
+    delete: (path) => sendRequest('DELETE', path),
+  };
+}
+
+module.exports = { createHttpClient };
