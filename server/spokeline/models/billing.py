@@ -36,7 +36,11 @@ class Invoice(HasId, HasTimestamps, Base):
         define_choice_constraint("status", InvoiceStatus),
         define_search_index("invoices"),
         Index(None, "issue_date", "id"),
+        Index(None, "due_date", "id"),
         Index(None, "dealer_id", "issue_date", "id"),
+        Index(
+            "ix_invoices_not_paid", "issue_date", "id", postgresql_where=text("status <> 'paid'")
+        ),
         Index(
             "ix_invoices_unpaid",
             "due_date",
@@ -84,12 +88,15 @@ class Payment(HasId, Base):
             "amount <> 0 AND (amount < 0) = (reversed_payment_id IS NOT NULL)", name="amount"
         ),
         define_choice_constraint("method", PaymentMethod),
+        define_search_index("payments"),
         Index(None, "paid_on", "id"),
         Index(None, "dealer_id", "paid_on", "id"),
         {"info": {"topic": "payments"}},
     )
 
     invoice_id: Mapped[UUID] = mapped_column(ForeignKey(Invoice.id), index=True)
+    # A copy of the invoice's number or external number, so that one index serves the search.
+    invoice_number: Mapped[str]
     dealer_id: Mapped[UUID] = mapped_column(ForeignKey(Dealer.id))
     receipt_id: Mapped[UUID] = mapped_column(index=True)
     amount: Mapped[Decimal]
@@ -100,6 +107,7 @@ class Payment(HasId, Base):
     reversal_reason: Mapped[str | None]
     admin_id: Mapped[UUID] = mapped_column(ForeignKey(Admin.id))
     created_at: Mapped[datetime]
+    search_text: Mapped[str] = define_search_column("invoice_number", "coalesce(reference, '')")
 
 
 class NumberCounter(Base):

@@ -469,8 +469,16 @@ def upgrade() -> None:
         ["dealer_id", "issue_date", "id"],
         unique=False,
     )
+    op.create_index(op.f("ix_invoices_due_date_id"), "invoices", ["due_date", "id"], unique=False)
     op.create_index(
         op.f("ix_invoices_issue_date_id"), "invoices", ["issue_date", "id"], unique=False
+    )
+    op.create_index(
+        "ix_invoices_not_paid",
+        "invoices",
+        ["issue_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'paid'"),
     )
     op.create_index(
         "ix_invoices_search_text_trigram",
@@ -584,6 +592,7 @@ def upgrade() -> None:
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_number", sa.Text(), nullable=False),
         sa.Column("dealer_id", sa.Uuid(), nullable=False),
         sa.Column("receipt_id", sa.Uuid(), nullable=False),
         sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
@@ -594,6 +603,14 @@ def upgrade() -> None:
         sa.Column("reversal_reason", sa.Text(), nullable=True),
         sa.Column("admin_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(collation="C"),
+            sa.Computed(
+                "normalize_search_text(invoice_number || chr(10) || coalesce(reference, ''))",
+            ),
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "method IN ('cash', 'bank_transfer', 'cheque', 'other')",
             name=op.f("ck_payments_method"),
@@ -623,3 +640,11 @@ def upgrade() -> None:
     op.create_index(op.f("ix_payments_invoice_id"), "payments", ["invoice_id"], unique=False)
     op.create_index(op.f("ix_payments_paid_on_id"), "payments", ["paid_on", "id"], unique=False)
     op.create_index(op.f("ix_payments_receipt_id"), "payments", ["receipt_id"], unique=False)
+    op.create_index(
+        "ix_payments_search_text_trigram",
+        "payments",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
