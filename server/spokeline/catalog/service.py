@@ -1,0 +1,134 @@
+"""Brand and product writes. Those that take a list serve both a form and an import."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, select
+
+from spokeline.activity.service import Activity, describe_change, diff_fields, record_activities
+from spokeline.catalog.schemas import BrandCreate, BrandUpdate, ProductCreate, ProductUpdate
+from spokeline.core.database import Transaction
+from spokeline.core.errors import FieldError
+from spokeline.core.ids import generate_id
+from spokeline.core.labels import resolve_labels
+from spokeline.core.writes import (
+    RowValues,
+    check_updated_at,
+    insert_rows,
+    lock_row,
+    match_ids,
+    merge_edit,
+    update_rows,
+)
+from spokeline.models.catalog import Brand, Product
+
+SELECT_STORED_BRANDS = select(Brand)
+
+# The rows that `update_products` takes. A subquery, because a join would drop a row whose
+# brand_id changes while its lock is awaited.
+SELECT_STORED_PRODUCTS = select(
+    Product, select(Brand.name).where(Brand.id == Product.brand_id).label("brand_name")
+)
+
+
+def check_brand_active(brand: Row[Any] | None) -> None:
+    """Check the brand that a product is given. `brand` is None for an unknown id."""
+    if brand is None or not brand.active:
+        raise FieldError({"brandId": "Choose an active brand."})
+
+
+async def _fetch_active_brand_names(
+    transaction: Transaction, brand_ids: set[UUID]
+) -> dict[UUID, str]:
+    if not brand_ids:
+        return {}
+    rows = await transaction.fetch_rows(SELECT_STORED_BRANDS.where(match_ids(Brand.id, brand_ids)))
+    brands = {brand.id: brand for brand in rows}
+    for brand_id in brand_ids:
+        check_brand_active(brands.get(brand_id))
+    return {brand.id: brand.name for brand in rows}
+
+
+def _describe_edit_verb(stored: Row[Any], values: RowValues) -> str:
+    if values["active"] == stored.active:
+        return "updated"
+    return "activated" if values["active"] else "deactivated"
+
+
+async def create_brands(transaction: Transaction, brands: Sequence[BrandCreate]) -> list[UUID]:
+    rows = [vars(brand) | {"id": generate_id()} for brand in brands]
+    await insert_rows(transaction, Brand, rows)
+    await record_activities(
+        transaction,
+        [
+            Activity("record_created", f"Brand {row['name']} added", "brand", row["id"])
+            for row in rows
+        ],
+    )
+    return [row["id"] for row in rows]
+
+
+async def update_brand(transaction: Transaction, brand_id: UUID, edit: BrandUpdate) -> None:
+    stored = await lock_row(transaction, Brand, SELECT_STORED_BRANDS, brand_id)
+    check_updated_at(stored, edit.updated_at)
+    values = merge_edit(stored, edit)
+    await update_rows(transaction, Brand, [values | {"id": brand_id}])
+    if changes := diff_fields(stored, values):
+        summary = f"Brand {edit.name} {_describe_edit_verb(stored, values)}"
+        activity = Activity("record_updated", summary, "brand", brand_id, field_changes=changes)
+        await record_activities(transaction, [activity])
+
+
+async def create_products(
+    transaction: Transaction, products: Sequence[ProductCreate]
+) -> list[UUID]:
+    await _fetch_active_brand_names(transaction, {product.brand_id for product in products})
+    categories = await resolve_labels(
+        transaction, Product.category, (product.category for product in products)
+    )
+    rows = [
+        vars(product) | {"id": generate_id(), "category": categories[product.category]}
+        for product in products
+    ]
+    await insert_rows(transaction, Product, rows)
+    await record_activities(
+        transaction,
+        [
+            Activity("record_created", f"Product {row['name']} added", "product", row["id"])
+            for row in rows
+        ],
+    )
+    return [row["id"] for row in rows]
+
+
+async def update_products(
+    transaction: Transaction, edits: Sequence[tuple[Row[Any], ProductCreate]]
+) -> None:
+    """Apply each edit to its locked row of SELECT_STORED_PRODUCTS."""
+    new_brand_ids = {edit.brand_id for stored, edit in edits if edit.brand_id != stored.brand_id}
+    brand_names = await _fetch_active_brand_names(transaction, new_brand_ids)
+    categories = await resolve_labels(
+        transaction, Product.category, (edit.category for _, edit in edits)
+    )
+    rows, activities = [], []
+    for stored, edit in edits:
+        values = merge_edit(stored, edit) | {"category": categories[edit.category]}
+        rows.append(values | {"id": stored.id})
+        brand_id = values.pop("brand_id")
+        changes = diff_fields(stored, values)
+        if brand_id != stored.brand_id:
+            changes.append(describe_change("brand", stored.brand_name, brand_names[brand_id]))
+        if changes:
+            summary = f"Product {edit.name} {_describe_edit_verb(stored, values)}"
+            activities.append(
+                Activity("record_updated", summary, "product", stored.id, field_changes=changes)
+            )
+    await update_rows(transaction, Product, rows)
+    await record_activities(transaction, activities)
+
+
+async def update_product(transaction: Transaction, product_id: UUID, edit: ProductUpdate) -> None:
+    stored = await lock_row(transaction, Product, SELECT_STORED_PRODUCTS, product_id)
+    check_updated_at(stored, edit.updated_at)
+    await update_products(transaction, [(stored, edit)])

@@ -1,0 +1,131 @@
+"""Customer writes. Those that take a list serve both a form and an import."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, select
+
+from spokeline.activity.service import Activity, describe_change, diff_fields, record_activities
+from spokeline.core.database import Transaction
+from spokeline.core.errors import FieldError
+from spokeline.core.ids import generate_id
+from spokeline.core.writes import (
+    check_updated_at,
+    insert_rows,
+    lock_row,
+    lock_rows,
+    match_ids,
+    merge_edit,
+    update_rows,
+)
+from spokeline.customers.queries import HAS_ORDERS
+from spokeline.customers.schemas import CustomerCreate, CustomerUpdate
+from spokeline.dealers.service import lock_referenced_dealer
+from spokeline.models.customers import Customer
+from spokeline.models.dealers import Dealer
+
+# The rows that `update_customers` takes.
+SELECT_STORED_CUSTOMERS = select(Customer, HAS_ORDERS)
+
+
+def check_customer_move(stored: Row[Any], dealer_id: UUID) -> None:
+    """Check that `stored`, a row of SELECT_STORED_CUSTOMERS, may belong to `dealer_id`."""
+    if dealer_id != stored.dealer_id and stored.has_orders:
+        raise FieldError({"dealerId": "A customer with orders cannot move to another dealer."})
+
+
+async def lock_dealer_customer(
+    transaction: Transaction, dealer_id: UUID, customer_id: UUID
+) -> Row[Any]:
+    """Share-lock an order's customer, so that it stays with `dealer_id` until the commit."""
+    statement = select(Customer).where(Customer.id == customer_id, Customer.dealer_id == dealer_id)
+    customers = await lock_rows(transaction, Customer, statement, shared=True)
+    if not customers:
+        raise FieldError({"customerId": "Choose one of this dealer's customers."})
+    return customers[0]
+
+
+async def create_customers(
+    transaction: Transaction, customers: Sequence[CustomerCreate]
+) -> list[UUID]:
+    """Create `customers`. The caller has checked that their dealers exist."""
+    rows, activities = [], []
+    for customer in customers:
+        customer_id = generate_id()
+        rows.append(vars(customer) | {"id": customer_id})
+        summary = f"Customer {customer.name} added"
+        activities.append(
+            Activity("record_created", summary, "customer", customer_id, customer.dealer_id)
+        )
+    await insert_rows(transaction, Customer, rows)
+    await record_activities(transaction, activities)
+    return [row["id"] for row in rows]
+
+
+async def create_customer(transaction: Transaction, customer: CustomerCreate) -> UUID:
+    await lock_referenced_dealer(transaction, customer.dealer_id)
+    [customer_id] = await create_customers(transaction, [customer])
+    return customer_id
+
+
+async def _check_moves(transaction: Transaction, dealer_ids: dict[UUID, UUID]) -> dict[UUID, str]:
+    """Check the move of each customer id to its dealer id. Return the old and new dealers' names.
+
+    The customers are read again, because the locking statement's snapshot lacks an order that
+    was committed while it waited.
+    """
+    if not dealer_ids:
+        return {}
+    customers = await transaction.fetch_rows(
+        SELECT_STORED_CUSTOMERS.where(match_ids(Customer.id, dealer_ids))
+    )
+    for customer in customers:
+        check_customer_move(customer, dealer_ids[customer.id])
+    named_ids = {*dealer_ids.values(), *(customer.dealer_id for customer in customers)}
+    dealers = await transaction.fetch_rows(
+        select(Dealer.id, Dealer.name).where(match_ids(Dealer.id, named_ids))
+    )
+    return {dealer.id: dealer.name for dealer in dealers}
+
+
+async def update_customers(
+    transaction: Transaction, edits: Sequence[tuple[Row[Any], CustomerCreate]]
+) -> None:
+    """Apply each edit to its locked row of SELECT_STORED_CUSTOMERS. The edits' dealers exist."""
+    dealer_names = await _check_moves(
+        transaction,
+        {stored.id: edit.dealer_id for stored, edit in edits if edit.dealer_id != stored.dealer_id},
+    )
+    rows, activities = [], []
+    for stored, edit in edits:
+        values = merge_edit(stored, edit)
+        rows.append(values | {"id": stored.id})
+        dealer_id = values.pop("dealer_id")
+        changes = diff_fields(stored, values)
+        if dealer_id != stored.dealer_id:
+            old_name, new_name = dealer_names[stored.dealer_id], dealer_names[dealer_id]
+            changes.append(describe_change("dealer", old_name, new_name))
+        if changes:
+            summary = f"Customer {edit.name} updated"
+            activities.append(
+                Activity(
+                    "record_updated",
+                    summary,
+                    "customer",
+                    stored.id,
+                    dealer_id,
+                    field_changes=changes,
+                )
+            )
+    await update_rows(transaction, Customer, rows)
+    await record_activities(transaction, activities)
+
+
+async def update_customer(
+    transaction: Transaction, customer_id: UUID, edit: CustomerUpdate
+) -> None:
+    await lock_referenced_dealer(transaction, edit.dealer_id)
+    stored = await lock_row(transaction, Customer, SELECT_STORED_CUSTOMERS, customer_id)
+    check_updated_at(stored, edit.updated_at)
+    await update_customers(transaction, [(stored, edit)])

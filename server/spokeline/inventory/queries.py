@@ -1,0 +1,127 @@
+from typing import Any
+from uuid import UUID
+
+from fastapi.responses import StreamingResponse
+from sqlalchemy import Select, func, select
+
+from spokeline.core.csv_export import export_statement
+from spokeline.core.database import Transaction, convert_row, convert_rows
+from spokeline.core.pagination import (
+    Page,
+    PageParameters,
+    SortOrder,
+    decode_cursor,
+    fetch_page,
+    fetch_page_rows,
+)
+from spokeline.core.text_search import match_search_text
+from spokeline.inventory.schemas import (
+    InventoryItemResponse,
+    InventoryListParameters,
+    InventoryPage,
+    StockMovementResponse,
+)
+from spokeline.metrics.stock import IS_LOW_STOCK, NEEDS_RESTOCK
+from spokeline.models.accounts import Admin
+from spokeline.models.catalog import Product
+from spokeline.models.dealers import Dealer
+from spokeline.models.inventory import InventoryItem, StockMovement
+from spokeline.models.orders import Order
+
+_SELECT_ITEMS = (
+    select(
+        InventoryItem.__table__,
+        Dealer.name.label("dealer_name"),
+        Dealer.code.label("dealer_code"),
+        Product.name.label("product_name"),
+        Product.sku,
+        IS_LOW_STOCK.label("low_stock"),
+    )
+    .join(Product, Product.id == InventoryItem.product_id)
+    .join(Dealer, Dealer.id == InventoryItem.dealer_id)
+)
+# The products' index supplies the first key, and each product's items are sorted incrementally.
+_ITEM_ORDER = SortOrder([Product.search_text, Dealer.search_text, InventoryItem.id])
+_EXPORT_COLUMNS = (
+    "dealer_code",
+    "sku",
+    "product_name",
+    "qty_on_hand",
+    "reorder_level",
+    "id",
+    "updated_at",
+)
+
+_SELECT_MOVEMENTS = (
+    select(
+        StockMovement.__table__,
+        Order.number.label("order_number"),
+        Dealer.name.label("counterpart_dealer_name"),
+        Admin.name.label("admin_name"),
+    )
+    .outerjoin(Order, Order.id == StockMovement.order_id)
+    .outerjoin(Dealer, Dealer.id == StockMovement.counterpart_dealer_id)
+    .outerjoin(Admin, Admin.id == StockMovement.admin_id)
+)
+# Ids are generated under the item's lock; created_at is read before the lock is awaited.
+_MOVEMENT_ORDER = SortOrder([StockMovement.id], descending=True)
+
+
+def _filter_items(parameters: InventoryListParameters) -> Select[Any]:
+    statement = _SELECT_ITEMS
+    if parameters.q:
+        statement = statement.where(match_search_text(Product.search_text, parameters.q))
+    if parameters.dealer_id:
+        statement = statement.where(InventoryItem.dealer_id == parameters.dealer_id)
+    if parameters.product_id:
+        statement = statement.where(InventoryItem.product_id == parameters.product_id)
+    if parameters.low_stock is not None:
+        statement = statement.where(NEEDS_RESTOCK if parameters.low_stock else ~IS_LOW_STOCK)
+    return statement
+
+
+async def _count_low_stock(transaction: Transaction, parameters: InventoryListParameters) -> int:
+    statement = _filter_items(parameters.model_copy(update={"low_stock": True}))
+    row = await transaction.fetch_row(
+        statement.with_only_columns(func.count(), maintain_column_froms=True)
+    )
+    return int(row[0])
+
+
+async def get_inventory_item(transaction: Transaction, item_id: UUID) -> InventoryItemResponse:
+    statement = _SELECT_ITEMS.where(InventoryItem.id == item_id)
+    return convert_row(InventoryItemResponse, await transaction.fetch_row(statement))
+
+
+async def list_inventory_items(
+    transaction: Transaction, parameters: InventoryListParameters
+) -> InventoryPage:
+    statement = _filter_items(parameters)
+    if parameters.cursor:
+        # The keyset condition spans three tables, so no index serves it without this bound.
+        product_key, _, _ = decode_cursor(parameters.cursor, (str, str, UUID))
+        statement = statement.where(Product.search_text >= product_key)
+    rows, next_cursor = await fetch_page_rows(transaction, statement, _ITEM_ORDER, parameters)
+    count = None if parameters.cursor else await _count_low_stock(transaction, parameters)
+    return InventoryPage(
+        items=convert_rows(InventoryItemResponse, rows),
+        next_cursor=next_cursor,
+        low_stock_count=count,
+    )
+
+
+def export_inventory_items(
+    transaction: Transaction, parameters: InventoryListParameters
+) -> StreamingResponse:
+    statement = _ITEM_ORDER.sort_statement(_filter_items(parameters))
+    return export_statement(transaction, "inventory", statement, _EXPORT_COLUMNS)
+
+
+async def list_stock_movements(
+    transaction: Transaction, item_id: UUID, parameters: PageParameters
+) -> Page[StockMovementResponse]:
+    await transaction.fetch_row(select(InventoryItem.id).where(InventoryItem.id == item_id))
+    statement = _SELECT_MOVEMENTS.where(StockMovement.inventory_item_id == item_id)
+    return await fetch_page(
+        transaction, statement, _MOVEMENT_ORDER, parameters, StockMovementResponse
+    )

@@ -1,0 +1,163 @@
+"""Inventory writes. Those that take a list serve both a form and an import."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, select, text
+
+from spokeline.activity.service import Activity, diff_fields, record_activities
+from spokeline.core.database import Transaction
+from spokeline.core.errors import FieldError
+from spokeline.core.ids import generate_id
+from spokeline.core.writes import (
+    check_updated_at,
+    insert_rows,
+    lock_row,
+    lock_rows,
+    match_ids,
+    update_rows,
+)
+from spokeline.dealers.service import lock_referenced_dealer
+from spokeline.inventory.movements import Movement, apply_stock_movements
+from spokeline.inventory.schemas import (
+    InventoryItemCreate,
+    InventoryItemEdit,
+    InventoryItemUpdate,
+    StockAdjustment,
+)
+from spokeline.models.catalog import Product
+from spokeline.models.inventory import InventoryItem
+
+# The rows that `update_inventory_items` and `Movement` take.
+SELECT_STORED_INVENTORY_ITEMS = select(InventoryItem, Product.name.label("product_name")).join(
+    Product, Product.id == InventoryItem.product_id
+)
+
+# Text, because SQLAlchemy recompiles its ON CONFLICT construct on every execution.
+_INSERT_MISSING_ITEM = text("""
+    INSERT INTO inventory_items
+        (id, dealer_id, product_id, qty_on_hand, reorder_level, created_at, updated_at)
+    VALUES (:id, :dealer_id, :product_id, 0, 0, :now, :now)
+    ON CONFLICT (dealer_id, product_id) DO NOTHING
+""")
+
+
+async def create_inventory_items(
+    transaction: Transaction, items: Sequence[InventoryItemCreate]
+) -> list[UUID]:
+    """Create `items` with their opening stock. The caller has checked dealers and products."""
+    items_by_id = {generate_id(): item for item in items}
+    rows = [vars(item) | {"id": item_id, "qty_on_hand": 0} for item_id, item in items_by_id.items()]
+    await insert_rows(transaction, InventoryItem, rows)
+    movements, activities = [], []
+    for stored in await transaction.fetch_rows(
+        SELECT_STORED_INVENTORY_ITEMS.where(match_ids(InventoryItem.id, items_by_id))
+    ):
+        if opening_qty := items_by_id[stored.id].qty_on_hand:
+            movements.append(Movement(stored, opening_qty, "restock", note="Opening stock"))
+        else:
+            summary = f"{stored.product_name} added to inventory"
+            activities.append(
+                Activity("record_created", summary, "inventory_item", stored.id, stored.dealer_id)
+            )
+    await apply_stock_movements(transaction, movements)
+    await record_activities(transaction, activities)
+    return list(items_by_id)
+
+
+async def create_inventory_item(transaction: Transaction, item: InventoryItemCreate) -> UUID:
+    await lock_referenced_dealer(transaction, item.dealer_id)
+    select_product = select(Product.id).where(Product.id == item.product_id)
+    if await transaction.fetch_optional_row(select_product) is None:
+        raise FieldError({"productId": "Choose a product from the list."})
+    [item_id] = await create_inventory_items(transaction, [item])
+    return item_id
+
+
+async def update_inventory_items(
+    transaction: Transaction,
+    edits: Sequence[tuple[Row[Any], InventoryItemEdit | InventoryItemCreate]],
+) -> None:
+    """Set the reorder level of each locked row of SELECT_STORED_INVENTORY_ITEMS."""
+    rows, activities = [], []
+    for stored, edit in edits:
+        values = {"reorder_level": edit.reorder_level}
+        rows.append({"id": stored.id, **values})
+        if changes := diff_fields(stored, values):
+            activities.append(
+                Activity(
+                    "record_updated",
+                    f"Reorder level of {stored.product_name} changed",
+                    "inventory_item",
+                    stored.id,
+                    stored.dealer_id,
+                    field_changes=changes,
+                )
+            )
+    await update_rows(transaction, InventoryItem, rows)
+    await record_activities(transaction, activities)
+
+
+async def update_inventory_item(
+    transaction: Transaction, item_id: UUID, edit: InventoryItemUpdate
+) -> None:
+    stored = await lock_row(transaction, InventoryItem, SELECT_STORED_INVENTORY_ITEMS, item_id)
+    check_updated_at(stored, edit.updated_at)
+    await update_inventory_items(transaction, [(stored, edit)])
+
+
+def _check_adjustment(adjustment: StockAdjustment) -> None:
+    if adjustment.delta == 0:
+        raise FieldError({"delta": "Enter a quantity other than 0."})
+    if adjustment.reason == "restock" and adjustment.delta < 0:
+        raise FieldError({"delta": "A restock can only add stock."})
+    if adjustment.reason == "damage" and adjustment.delta > 0:
+        raise FieldError({"delta": "Damage can only remove stock."})
+    if adjustment.counterpart_dealer_id and adjustment.reason != "transfer":
+        raise FieldError({"counterpartDealerId": "Only a transfer has another dealer."})
+
+
+async def _lock_transfer_items(
+    transaction: Transaction, item_id: UUID, counterpart_dealer_id: UUID
+) -> tuple[Row[Any], Row[Any]]:
+    """Lock the item and the counterpart's item of that product, which is created if missing."""
+    item = await transaction.fetch_row(select(InventoryItem).where(InventoryItem.id == item_id))
+    if counterpart_dealer_id == item.dealer_id:
+        raise FieldError({"counterpartDealerId": "Choose a different dealer."})
+    await lock_referenced_dealer(transaction, counterpart_dealer_id, field="counterpartDealerId")
+    # The insert can wait for another transaction, so it precedes the item locks.
+    await transaction.execute(
+        _INSERT_MISSING_ITEM,
+        {
+            "id": generate_id(),
+            "dealer_id": counterpart_dealer_id,
+            "product_id": item.product_id,
+            "now": transaction.now,
+        },
+    )
+    statement = SELECT_STORED_INVENTORY_ITEMS.where(
+        InventoryItem.product_id == item.product_id,
+        match_ids(InventoryItem.dealer_id, [item.dealer_id, counterpart_dealer_id]),
+    )
+    items = {row.dealer_id: row for row in await lock_rows(transaction, InventoryItem, statement)}
+    return items[item.dealer_id], items[counterpart_dealer_id]
+
+
+async def adjust_stock(
+    transaction: Transaction, item_id: UUID, adjustment: StockAdjustment
+) -> None:
+    _check_adjustment(adjustment)
+    delta, note = adjustment.delta, adjustment.note
+    if adjustment.counterpart_dealer_id is None:
+        item = await lock_row(transaction, InventoryItem, SELECT_STORED_INVENTORY_ITEMS, item_id)
+        movements = [Movement(item, delta, adjustment.reason, note=note)]
+    else:
+        item, other = await _lock_transfer_items(
+            transaction, item_id, adjustment.counterpart_dealer_id
+        )
+        movements = [
+            Movement(item, delta, "transfer", counterpart_dealer_id=other.dealer_id, note=note),
+            Movement(other, -delta, "transfer", counterpart_dealer_id=item.dealer_id, note=note),
+        ]
+    await apply_stock_movements(transaction, movements)
