@@ -20,6 +20,16 @@ def upgrade() -> None:
         "uq_accounts_email", "accounts", [sa.literal_column("lower(email)")], unique=True
     )
     op.create_table(
+        "auth_throttles",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_auth_throttles")),
+    )
+    op.create_index(
+        op.f("ix_auth_throttles_attempted_at"), "auth_throttles", ["attempted_at"], unique=False
+    )
+    op.create_table(
         "brands",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -113,6 +123,20 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_delivery_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivery_attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("code_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("code_attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_password_resets_account_id")
+        ),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_password_resets")),
     )
     op.create_table(
         "products",
