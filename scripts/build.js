@@ -2,6 +2,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
+const testLogin = require('../dev/testLogin.json');
 const { runCommand, runScript } = require('./lib/commands');
 const { ROOT_DIRECTORY, getNpmExecutable } = require('./lib/project');
 
@@ -24,7 +25,13 @@ function checkBundle(platform, bundlePath) {
     throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}.`);
   }
 
-  const megabytes = fs.statSync(bundlePath).size / 1e6;
+  const bundle = fs.readFileSync(bundlePath);
+  // A Hermes source map does not list JSON modules.
+  if (bundle.includes(testLogin.password)) {
+    throw new Error(`The ${platform} bundle contains the password of dev/testLogin.json.`);
+  }
+
+  const megabytes = bundle.length / 1e6;
   const summary = `The ${platform} bundle is ${megabytes.toFixed(2)} MB`;
   if (megabytes >= MAX_BUNDLE_MEGABYTES) {
     throw new Error(`${summary}; the limit is ${MAX_BUNDLE_MEGABYTES} MB.`);
