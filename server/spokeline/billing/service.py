@@ -1,5 +1,6 @@
-"""Invoice writes."""
+"""Invoice rules, and the invoices that fulfilment and import create."""
 
+from collections.abc import Sequence
 from datetime import date, timedelta
 from decimal import Decimal
 from typing import Any
@@ -9,10 +10,12 @@ from sqlalchemy import Row
 
 from spokeline.activity.service import Activity, record_activities
 from spokeline.billing.numbering import allocate_invoice_number
+from spokeline.billing.schemas import OpeningInvoiceCreate
 from spokeline.core.database import Transaction
+from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.money import ZERO
-from spokeline.core.writes import insert_rows
+from spokeline.core.writes import RowValues, insert_rows
 from spokeline.models.billing import Invoice, InvoiceStatus
 
 
@@ -21,6 +24,17 @@ def derive_status(amount: Decimal, paid_amount: Decimal) -> InvoiceStatus:
     if paid_amount >= amount:
         return "paid"
     return "partially_paid" if paid_amount else "issued"
+
+
+def check_invoice_dates(issue_date: date, due_date: date, today: date) -> None:
+    """Raise FieldError unless an invoice with these dates can be issued on `today`."""
+    field_messages = {}
+    if issue_date > today:
+        field_messages["issueDate"] = "The issue date must be today or earlier."
+    if due_date < issue_date:
+        field_messages["dueDate"] = "The due date cannot be before the issue date."
+    if field_messages:
+        raise FieldError(field_messages)
 
 
 async def issue_order_invoice(transaction: Transaction, order: Row[Any], issue_date: date) -> UUID:
@@ -46,3 +60,33 @@ async def issue_order_invoice(transaction: Transaction, order: Row[Any], issue_d
     )
     await record_activities(transaction, [activity])
     return invoice_id
+
+
+async def create_opening_invoices(
+    transaction: Transaction, invoices: Sequence[OpeningInvoiceCreate]
+) -> list[UUID]:
+    """Create issued invoices that have no lines and stay outside the number sequence."""
+    today = transaction.today
+    rows: list[RowValues] = []
+    activities = []
+    for invoice in invoices:
+        check_invoice_dates(invoice.issue_date, invoice.due_date, today)
+        invoice_id = generate_id()
+        rows.append(
+            vars(invoice)
+            | {
+                "id": invoice_id,
+                "subtotal": invoice.amount,
+                "paid_amount": ZERO,
+                "status": "issued",
+            }
+        )
+        summary = f"Opening invoice {invoice.external_number} added"
+        activities.append(
+            Activity(
+                "record_created", summary, "invoice", invoice_id, invoice.dealer_id, invoice.amount
+            )
+        )
+    await insert_rows(transaction, Invoice, rows)
+    await record_activities(transaction, activities)
+    return [row["id"] for row in rows]

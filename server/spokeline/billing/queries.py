@@ -1,0 +1,145 @@
+from datetime import date
+from functools import lru_cache
+from typing import Any
+from uuid import UUID
+
+from fastapi.responses import StreamingResponse
+from sqlalchemy import Select, bindparam, case, func, select, text
+
+from spokeline.billing.filters import apply_billing_filters
+from spokeline.billing.payment_queries import list_invoice_payments
+from spokeline.billing.schemas import (
+    InvoiceLineResponse,
+    InvoiceListItem,
+    InvoiceListParameters,
+    InvoicePage,
+    InvoiceResponse,
+    InvoiceSummary,
+)
+from spokeline.core.csv_export import export_statement
+from spokeline.core.database import Transaction, convert_row, convert_rows
+from spokeline.core.pagination import SortOrder, fetch_page_rows
+from spokeline.metrics.balances import INVOICE_BALANCE, IS_UNPAID, build_ageing_columns, is_overdue
+from spokeline.models.billing import Invoice, InvoiceLine
+from spokeline.models.dealers import Dealer
+from spokeline.models.orders import Order, OrderLine
+
+_EXPORT_COLUMNS = (
+    "number",
+    "external_number",
+    "dealer_code",
+    "dealer_name",
+    "order_number",
+    "issue_date",
+    "due_date",
+    "status",
+    "subtotal",
+    "tax_total",
+    "amount",
+    "paid_amount",
+    "balance",
+    "days_overdue",
+)
+
+_SELECT_MANUAL_LINES = (
+    select(InvoiceLine)
+    .where(InvoiceLine.invoice_id == bindparam("parent_id"))
+    .order_by(InvoiceLine.position)
+)
+_SELECT_ORDER_LINES = (
+    select(OrderLine, OrderLine.product_name.label("description"))
+    .where(OrderLine.order_id == bindparam("parent_id"))
+    .order_by(OrderLine.position)
+)
+
+
+@lru_cache(maxsize=1)
+def _select_invoices(today: date) -> Select[Any]:
+    return (
+        select(
+            Invoice.__table__,
+            Dealer.code.label("dealer_code"),
+            Dealer.name.label("dealer_name"),
+            Order.number.label("order_number"),
+            (Invoice.amount - Invoice.subtotal).label("tax_total"),
+            case((IS_UNPAID, INVOICE_BALANCE), else_=0).label("balance"),
+            is_overdue(today).label("overdue"),
+            case((is_overdue(today), today - Invoice.due_date), else_=0).label("days_overdue"),
+        )
+        .join(Dealer, Dealer.id == Invoice.dealer_id)
+        .outerjoin(Order, Order.id == Invoice.order_id)
+    )
+
+
+async def _filter_invoices(
+    transaction: Transaction, parameters: InvoiceListParameters
+) -> Select[Any]:
+    statement = await apply_billing_filters(
+        transaction, _select_invoices(transaction.today), Invoice, Invoice.issue_date, parameters
+    )
+    statuses = set(parameters.status)
+    if statuses == {"issued", "partially_paid"}:
+        statement = statement.where(IS_UNPAID)
+    elif statuses:
+        statement = statement.where(Invoice.status.in_(statuses))
+        if "paid" not in statuses:
+            # A literal, because a prepared statement's parameters cannot match a partial index.
+            statement = statement.where(Invoice.status != text("'paid'"))
+    if parameters.overdue is not None:
+        overdue = is_overdue(transaction.today)
+        statement = statement.where(overdue if parameters.overdue else ~overdue)
+    return statement
+
+
+def _get_sort_order(sort: str) -> SortOrder:
+    sort_columns = {"issueDate": Invoice.issue_date, "dueDate": Invoice.due_date}
+    return SortOrder([sort_columns[sort.lstrip("-")], Invoice.id], descending=sort.startswith("-"))
+
+
+async def _summarize_invoices(transaction: Transaction, dealer_id: UUID | None) -> InvoiceSummary:
+    statement = select(
+        func.coalesce(func.sum(INVOICE_BALANCE), 0).label("outstanding_total"),
+        func.count().filter(is_overdue(transaction.today)).label("overdue_count"),
+        *build_ageing_columns(INVOICE_BALANCE, Invoice.due_date, transaction.today),
+    ).where(IS_UNPAID)
+    if dealer_id:
+        statement = statement.where(Invoice.dealer_id == dealer_id)
+    row = await transaction.fetch_row(statement)
+    overdue_over_30 = row.overdue_31_to_60 + row.overdue_61_to_90 + row.overdue_over_90
+    return convert_row(InvoiceSummary, row, overdue_over_30=overdue_over_30)
+
+
+async def get_invoice(transaction: Transaction, invoice_id: UUID) -> InvoiceResponse:
+    invoice = await transaction.fetch_row(
+        _select_invoices(transaction.today).where(Invoice.id == invoice_id)
+    )
+    lines = await transaction.fetch_rows(
+        _SELECT_ORDER_LINES if invoice.order_id else _SELECT_MANUAL_LINES,
+        {"parent_id": invoice.order_id or invoice_id},
+    )
+    return convert_row(
+        InvoiceResponse,
+        invoice,
+        lines=convert_rows(InvoiceLineResponse, lines),
+        payments=await list_invoice_payments(transaction, invoice_id),
+    )
+
+
+async def list_invoices(transaction: Transaction, parameters: InvoiceListParameters) -> InvoicePage:
+    statement = await _filter_invoices(transaction, parameters)
+    order = _get_sort_order(parameters.sort)
+    rows, next_cursor = await fetch_page_rows(transaction, statement, order, parameters)
+    summary = (
+        None if parameters.cursor else await _summarize_invoices(transaction, parameters.dealer_id)
+    )
+    return InvoicePage(
+        items=convert_rows(InvoiceListItem, rows), next_cursor=next_cursor, summary=summary
+    )
+
+
+async def export_invoices(
+    transaction: Transaction, parameters: InvoiceListParameters
+) -> StreamingResponse:
+    statement = await _filter_invoices(transaction, parameters)
+    statement = _get_sort_order(parameters.sort).sort_statement(statement)
+    return export_statement(transaction, "invoices", statement, _EXPORT_COLUMNS)
