@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from spokeline.models.accounts import Admin
@@ -31,6 +31,12 @@ class InventoryItem(HasId, HasTimestamps, Base):
             info=define_field_error("productId", "This dealer already stocks this product."),
         ),
         CheckConstraint("qty_on_hand >= 0 AND reorder_level >= 0", name="quantities"),
+        Index(
+            "ix_inventory_items_low_stock",
+            "product_id",
+            "dealer_id",
+            postgresql_where=text("qty_on_hand <= reorder_level"),
+        ),
         {"info": {"topic": "inventory"}},
     )
 
@@ -46,7 +52,7 @@ class StockMovement(HasId, Base):
         CheckConstraint("delta <> 0", name="delta"),
         CheckConstraint("(reason = 'sale') = (order_id IS NOT NULL)", name="sale_order"),
         define_choice_constraint("reason", MovementReason),
-        Index(None, "inventory_item_id", "created_at", "id"),
+        Index(None, "inventory_item_id", "id"),
     )
 
     inventory_item_id: Mapped[UUID] = mapped_column(ForeignKey(InventoryItem.id))

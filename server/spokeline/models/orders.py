@@ -27,8 +27,11 @@ class Order(HasId, HasTimestamps, Base):
         define_search_index("orders"),
         Index(None, "created_at", "id"),
         Index(None, "status", "created_at", "id"),
+        Index(None, "type", "created_at", "id"),
         Index(None, "dealer_id", "created_at", "id"),
         Index(None, "customer_id", "created_at", "id"),
+        Index(None, "booking_date", "id", postgresql_where=text("booking_date IS NOT NULL")),
+        Index(None, "fulfilled_on", "id", postgresql_where=text("fulfilled_on IS NOT NULL")),
         Index(
             "ix_orders_sales",
             "fulfilled_on",

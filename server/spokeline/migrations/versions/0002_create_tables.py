@@ -300,6 +300,13 @@ def upgrade() -> None:
         info={"topic": "inventory"},
     )
     op.create_index(
+        "ix_inventory_items_low_stock",
+        "inventory_items",
+        ["product_id", "dealer_id"],
+        unique=False,
+        postgresql_where=sa.text("qty_on_hand <= reorder_level"),
+    )
+    op.create_index(
         op.f("ix_inventory_items_product_id"), "inventory_items", ["product_id"], unique=False
     )
     op.create_table(
@@ -411,6 +418,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("number", name=op.f("uq_orders_number")),
         info={"topic": "orders"},
     )
+    op.create_index(
+        op.f("ix_orders_booking_date_id"),
+        "orders",
+        ["booking_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("booking_date IS NOT NULL"),
+    )
     op.create_index(op.f("ix_orders_created_at_id"), "orders", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_orders_customer_id_created_at_id"),
@@ -423,6 +437,13 @@ def upgrade() -> None:
         "orders",
         ["dealer_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_fulfilled_on_id"),
+        "orders",
+        ["fulfilled_on", "id"],
+        unique=False,
+        postgresql_where=sa.text("fulfilled_on IS NOT NULL"),
     )
     op.create_index(
         "ix_orders_sales",
@@ -445,6 +466,9 @@ def upgrade() -> None:
         "orders",
         ["status", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_type_created_at_id"), "orders", ["type", "created_at", "id"], unique=False
     )
     op.create_table(
         "invoices",
@@ -589,9 +613,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_movements")),
     )
     op.create_index(
-        op.f("ix_stock_movements_inventory_item_id_created_at_id"),
+        op.f("ix_stock_movements_inventory_item_id_id"),
         "stock_movements",
-        ["inventory_item_id", "created_at", "id"],
+        ["inventory_item_id", "id"],
         unique=False,
     )
     op.create_table(
