@@ -118,7 +118,7 @@ async def lock_rows(
     """Lock the rows of `model` that `statement` selects, in id order.
 
     The lock is FOR NO KEY UPDATE, or FOR SHARE with `shared`. Tables are locked in this order:
-    idempotency key, dealers, orders, inventory items, invoices, number counter, rollups.
+    idempotency key, dealers, customers, orders, inventory items, invoices, number counter, rollups.
     """
     table = model.metadata.tables[model.__tablename__]
     return await transaction.fetch_rows(

@@ -1,0 +1,166 @@
+from typing import Any
+from uuid import UUID
+
+from fastapi.responses import StreamingResponse
+from sqlalchemy import ColumnElement, Date, Select, Text, bindparam, cast, func, select
+
+from spokeline.core.clock import get_day_end, get_day_start
+from spokeline.core.csv_export import export_statement
+from spokeline.core.database import Transaction, convert_row, convert_rows
+from spokeline.core.errors import FieldError
+from spokeline.core.pagination import Page, SortOrder, fetch_page
+from spokeline.core.text_search import match_search_text
+from spokeline.core.writes import match_ids
+from spokeline.customers.queries import match_customer_name
+from spokeline.metrics.stock import select_qty_on_hand
+from spokeline.models.billing import Invoice
+from spokeline.models.catalog import Product
+from spokeline.models.customers import Customer
+from spokeline.models.dealers import Dealer
+from spokeline.models.orders import Order, OrderLine
+from spokeline.orders.schemas import (
+    OrderLineResponse,
+    OrderListParameters,
+    OrderResponse,
+    OrderSummary,
+)
+from spokeline.orders.transitions import ALLOWED_TRANSITIONS
+
+_MAX_LISTED_CUSTOMER_IDS = 500
+_DATE_COLUMNS = {
+    "createdAt": Order.created_at,
+    "fulfilledOn": Order.fulfilled_on,
+    "bookingDate": Order.booking_date,
+}
+_EXPORT_COLUMNS = (
+    "number",
+    "type",
+    "status",
+    "dealer_code",
+    "dealer_name",
+    "customer_name",
+    "created_on",
+    "booking_date",
+    "fulfilled_on",
+    "subtotal",
+    "tax_total",
+    "total",
+)
+
+_SELECT_ORDERS = (
+    select(
+        Order.__table__,
+        Dealer.name.label("dealer_name"),
+        Dealer.code.label("dealer_code"),
+        Customer.name.label("customer_name"),
+    )
+    .join(Dealer, Dealer.id == Order.dealer_id)
+    .join(Customer, Customer.id == Order.customer_id)
+)
+_SELECT_ORDER_DETAIL = (
+    _SELECT_ORDERS.add_columns(
+        Customer.phone.label("customer_phone"),
+        Dealer.status.label("dealer_status"),
+        Invoice.id.label("invoice_id"),
+        Invoice.number.label("invoice_number"),
+    )
+    .outerjoin(Invoice, Invoice.order_id == Order.id)
+    .where(Order.id == bindparam("order_id"))
+)
+_SELECT_LINES = (
+    select(OrderLine.__table__, Product.sku, select_qty_on_hand(bindparam("dealer_id")))
+    .join(Product, Product.id == OrderLine.product_id)
+    .where(OrderLine.order_id == bindparam("order_id"))
+    .order_by(OrderLine.position)
+)
+
+
+async def get_order(transaction: Transaction, order_id: UUID) -> OrderResponse:
+    order = await transaction.fetch_row(_SELECT_ORDER_DETAIL, {"order_id": order_id})
+    lines = await transaction.fetch_rows(
+        _SELECT_LINES, {"order_id": order_id, "dealer_id": order.dealer_id}
+    )
+    return convert_row(
+        OrderResponse,
+        order,
+        created_on=order.created_at.astimezone(transaction.time_zone).date(),
+        lines=convert_rows(OrderLineResponse, lines),
+        allowed_transitions=ALLOWED_TRANSITIONS[order.status],
+    )
+
+
+async def _match_order_search(transaction: Transaction, query: str) -> ColumnElement[bool]:
+    """Match an order's number or its customer's name.
+
+    No index serves an OR across two tables. A few customers are therefore listed by id, which
+    indexes serve; with many, a scan in sort order fills the page early.
+    """
+    matches_number = match_search_text(Order.search_text, query)
+    matches_name = match_customer_name(query)
+    customers = await transaction.fetch_rows(
+        select(Customer.id).where(matches_name).limit(_MAX_LISTED_CUSTOMER_IDS + 1)
+    )
+    if len(customers) > _MAX_LISTED_CUSTOMER_IDS:
+        return matches_number | matches_name
+    if not customers:
+        return matches_number
+    return matches_number | match_ids(Order.customer_id, [customer.id for customer in customers])
+
+
+def _match_dates(
+    transaction: Transaction, parameters: OrderListParameters
+) -> list[ColumnElement[bool]]:
+    from_date, to_date = parameters.from_date, parameters.to_date
+    if from_date and to_date and to_date < from_date:
+        raise FieldError({"to": "The end date cannot be before the start date."})
+    conditions: list[ColumnElement[bool]] = []
+    if parameters.date_field == "createdAt":
+        if from_date:
+            conditions.append(Order.created_at >= get_day_start(from_date, transaction.time_zone))
+        if to_date:
+            conditions.append(Order.created_at < get_day_end(to_date, transaction.time_zone))
+        return conditions
+    column = _DATE_COLUMNS[parameters.date_field]
+    conditions.append(column >= from_date if from_date else column.is_not(None))
+    if to_date:
+        conditions.append(column <= to_date)
+    return conditions
+
+
+async def _filter_orders(transaction: Transaction, parameters: OrderListParameters) -> Select[Any]:
+    local_time = func.timezone(cast(transaction.time_zone.key, Text), Order.created_at)
+    statement = _SELECT_ORDERS.add_columns(cast(local_time, Date).label("created_on"))
+    statement = statement.where(*_match_dates(transaction, parameters))
+    if parameters.q:
+        statement = statement.where(await _match_order_search(transaction, parameters.q))
+    if parameters.type:
+        statement = statement.where(Order.type == parameters.type)
+    if parameters.status:
+        statement = statement.where(Order.status.in_(parameters.status))
+    if parameters.dealer_id:
+        statement = statement.where(Order.dealer_id == parameters.dealer_id)
+    if parameters.customer_id:
+        statement = statement.where(Order.customer_id == parameters.customer_id)
+    return statement
+
+
+def _get_sort_order(parameters: OrderListParameters) -> SortOrder:
+    return SortOrder(
+        [_DATE_COLUMNS[parameters.date_field], Order.id], descending=parameters.sort == "-date"
+    )
+
+
+async def list_orders(
+    transaction: Transaction, parameters: OrderListParameters
+) -> Page[OrderSummary]:
+    statement = await _filter_orders(transaction, parameters)
+    order = _get_sort_order(parameters)
+    return await fetch_page(transaction, statement, order, parameters, OrderSummary)
+
+
+async def export_orders(
+    transaction: Transaction, parameters: OrderListParameters
+) -> StreamingResponse:
+    statement = await _filter_orders(transaction, parameters)
+    statement = _get_sort_order(parameters).sort_statement(statement)
+    return export_statement(transaction, "orders", statement, _EXPORT_COLUMNS)
