@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -6,13 +7,14 @@ from typing import Any
 from fastapi import Depends, FastAPI
 
 from spokeline.auth.access import require_admin
+from spokeline.auth.throttling import MAX_CONCURRENT_ATTEMPTS
 from spokeline.config import Settings
 from spokeline.core.clock import Clock
 from spokeline.core.database import Database
 from spokeline.core.mail import Mailer
 from spokeline.core.problems import Problem, register_problem_handlers
 from spokeline.models import metadata
-from spokeline.routes import ADMIN_ROUTERS, PUBLIC_ROUTERS
+from spokeline.routes import ADMIN_ROUTERS, PUBLIC_ROUTERS, SELF_AUTHENTICATING_ROUTERS
 
 _PROBLEM_RESPONSES: dict[int | str, dict[str, Any]] = {
     "default": {"model": Problem, "description": "An error, as application/problem+json."}
@@ -37,7 +39,7 @@ def build_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     register_problem_handlers(app, metadata)
-    for router in PUBLIC_ROUTERS:
+    for router in PUBLIC_ROUTERS + SELF_AUTHENTICATING_ROUTERS:
         app.include_router(router)
     for router in ADMIN_ROUTERS:
         app.include_router(router, dependencies=[Depends(require_admin)])
@@ -48,4 +50,5 @@ def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
     app = build_api()
     app.state.database = Database(settings, clock)
     app.state.mailer = mailer
+    app.state.attempt_semaphore = asyncio.Semaphore(MAX_CONCURRENT_ATTEMPTS)
     return app

@@ -1,8 +1,7 @@
 """Lists the routers. A route is admin-only unless its router is in PUBLIC_ROUTERS."""
 
-from fastapi import APIRouter
-
 from spokeline.activity.router import router as activity_router
+from spokeline.auth.router import password_router, profile_router, public_router
 from spokeline.billing.router import router as billing_router
 from spokeline.catalog.router import router as catalog_router
 from spokeline.csv_import.router import router as csv_import_router
@@ -15,9 +14,13 @@ from spokeline.orders.router import router as orders_router
 from spokeline.reports.router import router as reports_router
 from spokeline.search.router import router as search_router
 
-PUBLIC_ROUTERS: list[APIRouter] = []
+PUBLIC_ROUTERS = [public_router]
+
+# These run the admin check themselves, because they must not hold a connection while they wait.
+SELF_AUTHENTICATING_ROUTERS = [password_router]
 
 ADMIN_ROUTERS = [
+    profile_router,
     dashboard_router,
     dealers_router,
     catalog_router,

@@ -1,5 +1,6 @@
 """The admin check, which main.py puts on every route that is not explicitly public."""
 
+from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
@@ -8,8 +9,12 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
 
 from spokeline.auth.tokens import NotAdminError, TokenExpiredError, decode_token
-from spokeline.core.database import Actor, RequestTransaction, Transaction
+from spokeline.core.database import Actor, AppDatabase, RequestTransaction, Transaction
 from spokeline.models.accounts import Admin, AuthSession
+
+_BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
 
 _SELECT_SESSION_ADMIN = (
     select(Admin.id, Admin.name, Admin.active)
@@ -32,12 +37,22 @@ async def authenticate_admin(transaction: Transaction, access_token: str) -> UUI
     return session_id
 
 
-async def require_admin(
-    transaction: RequestTransaction,
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
-) -> UUID:
+async def require_admin(transaction: RequestTransaction, credentials: _BearerCredentials) -> UUID:
     if credentials is None:
         raise NotAdminError
     return await authenticate_admin(transaction, credentials.credentials)
+
+
+@dataclass(frozen=True)
+class AdminSession:
+    id: UUID
+    actor: Actor | None
+
+
+async def require_admin_session(
+    database: AppDatabase, credentials: _BearerCredentials
+) -> AdminSession:
+    """Run the admin check in its own transaction, for a route that waits for bcrypt."""
+    async with database.begin() as transaction:
+        session_id = await require_admin(transaction, credentials)
+        return AdminSession(session_id, transaction.actor)

@@ -1,3 +1,4 @@
+import hmac
 from datetime import datetime, timedelta
 from typing import Any, Literal
 from uuid import UUID
@@ -48,3 +49,9 @@ def decode_token(
     if claims["exp"] <= now.timestamp():
         raise TokenExpiredError
     return claims
+
+
+def compute_keyed_hash(settings: Settings, *parts: str) -> str:
+    """Return an HMAC of `parts`, which a copy of the database alone cannot brute-force."""
+    secret_key = settings.secret_key.get_secret_value()
+    return hmac.digest(secret_key.encode(), "\n".join(parts).encode(), "sha256").hex()

@@ -4,20 +4,25 @@ from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import date, datetime
+from functools import cached_property
 from typing import Annotated, Any, TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from fastapi import Depends, Request
+from fastapi.requests import HTTPConnection
 from pydantic import BaseModel
-from sqlalchemy import URL, Executable, Row, bindparam, func, make_url, select
+from sqlalchemy import URL, Executable, Row, bindparam, exc, func, make_url, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 
-from spokeline.config import Settings
+from spokeline.config import DatabaseSettings, Settings
 from spokeline.core.clock import Clock
 from spokeline.core.errors import NotFoundError
 
 CHANGE_CHANNEL = "spokeline_changes"
+
+# A failed or lost connection, a lock timeout, or an exhausted pool.
+DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
 _SESSION_OPTIONS = (
     "-c timezone=UTC -c lock_timeout=8s -c idle_in_transaction_session_timeout=60s -c jit=off"
@@ -110,11 +115,18 @@ def convert_row(schema: type[SchemaT], row: Row[Any], **extra_fields: Any) -> Sc
 
 
 class Database:
-    def __init__(self, settings: Settings, clock: Clock) -> None:
-        self.settings = settings
+    def __init__(self, settings: DatabaseSettings, clock: Clock) -> None:
+        self._settings = settings
         self.clock = clock
         self.engine = create_database_engine(settings.database_url)
         self._snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
+
+    @cached_property
+    def settings(self) -> Settings:
+        """The full settings. Operator commands pass DatabaseSettings and must not read them."""
+        if not isinstance(self._settings, Settings):
+            raise TypeError("Database.settings requires Settings, not DatabaseSettings")
+        return self._settings
 
     @asynccontextmanager
     async def begin(
@@ -130,6 +142,15 @@ class Database:
             if transaction.changed_topics:
                 topics = ",".join(sorted(transaction.changed_topics))
                 await transaction.execute(_NOTIFY_CHANGES, {"topics": topics})
+
+
+async def _get_database(connection: HTTPConnection) -> Database:
+    database: Database = connection.app.state.database
+    return database
+
+
+# For routes that open their own short transactions, so that no connection is held while they wait.
+AppDatabase = Annotated[Database, Depends(_get_database)]
 
 
 async def _open_request_transaction(request: Request) -> AsyncIterator[Transaction]:
