@@ -1,0 +1,103 @@
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select
+
+from spokeline.core.database import SchemaT, Transaction, convert_rows
+from spokeline.core.text_search import match_search_text
+from spokeline.customers.queries import match_customer_search
+from spokeline.metrics.balances import INVOICE_BALANCE
+from spokeline.models.billing import Invoice
+from spokeline.models.catalog import Brand, Product
+from spokeline.models.customers import Customer
+from spokeline.models.dealers import Dealer
+from spokeline.models.orders import Order
+from spokeline.search.schemas import (
+    CustomerMatch,
+    DealerMatch,
+    InvoiceMatch,
+    OrderMatch,
+    ProductMatch,
+    SearchResults,
+)
+
+GROUP_SIZE = 5
+_TRIGRAM_LENGTH = 3
+
+_DEALER_NAME = Dealer.name.label("dealer_name")
+
+
+def _get_match_position(column: SQLColumnExpression[str], query: str) -> ColumnElement[int]:
+    return func.strpos(column, func.normalize_search_text(query))
+
+
+def _select_dealers(query: str) -> Select[Any]:
+    return (
+        select(Dealer.id, Dealer.code, Dealer.name, Dealer.city, Dealer.status)
+        .where(match_search_text(Dealer.search_text, query))
+        .order_by(
+            Dealer.code != query.upper(),
+            _get_match_position(Dealer.search_text, query),
+            Dealer.search_text,
+        )
+    )
+
+
+def _select_products(query: str) -> Select[Any]:
+    return (
+        select(Product.id, Product.sku, Product.name, Product.unit_price, Product.active)
+        .add_columns(Brand.name.label("brand_name"))
+        .join(Brand, Brand.id == Product.brand_id)
+        .where(match_search_text(Product.search_text, query))
+        .order_by(
+            func.lower(Product.sku) != func.lower(query),
+            _get_match_position(Product.search_text, query),
+            Product.search_text,
+        )
+    )
+
+
+def _select_customers(query: str) -> Select[Any]:
+    return (
+        select(Customer.id, Customer.name, Customer.phone, _DEALER_NAME)
+        .join(Dealer, Dealer.id == Customer.dealer_id)
+        .where(match_customer_search(query))
+        .order_by(Customer.search_text, Customer.id)
+    )
+
+
+# Numbers are zero-padded, so the lowest number that contains some digits is their exact match.
+def _select_orders(query: str) -> Select[Any]:
+    return (
+        select(Order.id, Order.number, Order.type, Order.status, Order.total, _DEALER_NAME)
+        .add_columns(Customer.name.label("customer_name"))
+        .join(Dealer, Dealer.id == Order.dealer_id)
+        .join(Customer, Customer.id == Order.customer_id)
+        .where(match_search_text(Order.search_text, query))
+        .order_by(Order.number)
+    )
+
+
+def _select_invoices(query: str) -> Select[Any]:
+    return (
+        select(Invoice.id, Invoice.number, Invoice.external_number, Invoice.status, Invoice.amount)
+        .add_columns(INVOICE_BALANCE.label("balance"), _DEALER_NAME)
+        .join(Dealer, Dealer.id == Invoice.dealer_id)
+        .where(match_search_text(Invoice.search_text, query))
+        .order_by(Invoice.number)
+    )
+
+
+async def search_records(transaction: Transaction, query: str) -> SearchResults:
+    async def fetch_matches(schema: type[SchemaT], statement: Select[Any]) -> list[SchemaT]:
+        return convert_rows(schema, await transaction.fetch_rows(statement.limit(GROUP_SIZE)))
+
+    results = SearchResults(dealers=[], products=[], customers=[], orders=[], invoices=[])
+    if query:
+        results.dealers = await fetch_matches(DealerMatch, _select_dealers(query))
+        results.products = await fetch_matches(ProductMatch, _select_products(query))
+        results.customers = await fetch_matches(CustomerMatch, _select_customers(query))
+    # One or two letters identify no number, and without a trigram would scan both tables.
+    if len(query) >= _TRIGRAM_LENGTH or query.isdecimal():
+        results.orders = await fetch_matches(OrderMatch, _select_orders(query))
+        results.invoices = await fetch_matches(InvoiceMatch, _select_invoices(query))
+    return results
