@@ -446,6 +446,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("fulfilled_on IS NOT NULL"),
     )
     op.create_index(
+        "ix_orders_open",
+        "orders",
+        ["type", "status", "booking_date"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('pending', 'confirmed')"),
+    )
+    op.create_index(
         "ix_orders_sales",
         "orders",
         ["fulfilled_on"],
@@ -527,6 +534,13 @@ def upgrade() -> None:
         ["issue_date", "id"],
         unique=False,
         postgresql_where=sa.text("status <> 'paid'"),
+    )
+    op.create_index(
+        "ix_invoices_receivables",
+        "invoices",
+        ["issue_date", "updated_at"],
+        unique=False,
+        postgresql_include=["id", "dealer_id", "due_date"],
     )
     op.create_index(
         "ix_invoices_search_text_trigram",
@@ -617,6 +631,13 @@ def upgrade() -> None:
         "stock_movements",
         ["inventory_item_id", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_stock_movements_valuation",
+        "stock_movements",
+        ["created_at"],
+        unique=False,
+        postgresql_include=["inventory_item_id", "delta"],
     )
     op.create_table(
         "invoice_lines",

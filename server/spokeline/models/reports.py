@@ -1,0 +1,26 @@
+"""Covering indexes that only the dashboard and the reports read."""
+
+from sqlalchemy import Index, text
+
+from spokeline.models.billing import Invoice
+from spokeline.models.inventory import StockMovement
+from spokeline.models.orders import Order
+
+Index(
+    "ix_orders_open",
+    Order.type,
+    Order.status,
+    Order.booking_date,
+    postgresql_where=text("status IN ('pending', 'confirmed')"),
+)
+Index(
+    "ix_stock_movements_valuation",
+    StockMovement.created_at,
+    postgresql_include=["inventory_item_id", "delta"],
+)
+Index(
+    "ix_invoices_receivables",
+    Invoice.issue_date,
+    Invoice.updated_at,
+    postgresql_include=["id", "dealer_id", "due_date"],
+)
