@@ -5,14 +5,21 @@ from importlib.metadata import version
 from typing import Any
 
 from fastapi import Depends, FastAPI
+from starlette.middleware.gzip import GZipMiddleware
+from starlette.types import ASGIApp
+from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from spokeline.auth.access import require_admin
 from spokeline.auth.throttling import MAX_CONCURRENT_ATTEMPTS
 from spokeline.config import Settings
-from spokeline.core.clock import Clock
+from spokeline.core.clock import Clock, read_system_clock
 from spokeline.core.database import Database
-from spokeline.core.mail import Mailer
+from spokeline.core.logs import configure_logging
+from spokeline.core.mail import Mailer, SmtpMailer
+from spokeline.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
 from spokeline.core.problems import Problem, register_problem_handlers
+from spokeline.events.listener import ChangeListener
+from spokeline.jobs import run_scheduler
 from spokeline.models import metadata
 from spokeline.routes import ADMIN_ROUTERS, PUBLIC_ROUTERS, SELF_AUTHENTICATING_ROUTERS
 
@@ -24,13 +31,21 @@ _PROBLEM_RESPONSES: dict[int | str, dict[str, Any]] = {
 @asynccontextmanager
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     database: Database = app.state.database
-    yield
+    listener: ChangeListener = app.state.change_listener
+    async with listener.run_in_background(), run_scheduler(database, app.state.mailer):
+        yield
     await database.engine.dispose()
+
+
+class _Api(FastAPI):
+    def build_middleware_stack(self) -> ASGIApp:
+        # add_middleware would put it inside the 500 handler, whose response would lack the headers.
+        return RequestContextMiddleware(super().build_middleware_stack())
 
 
 def build_api() -> FastAPI:
     """Return the routes and handlers without settings, which is all that OpenAPI needs."""
-    app = FastAPI(
+    app = _Api(
         title="Spokeline",
         version=version("spokeline"),
         lifespan=_run_lifespan,
@@ -51,4 +66,15 @@ def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
     app.state.database = Database(settings, clock)
     app.state.mailer = mailer
     app.state.attempt_semaphore = asyncio.Semaphore(MAX_CONCURRENT_ATTEMPTS)
+    app.state.change_listener = ChangeListener(settings.database_url)
+    app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=settings.trusted_proxies)
     return app
+
+
+def create_production_app() -> FastAPI:
+    """The factory that each uvicorn worker calls."""
+    configure_logging()
+    settings = Settings()
+    return create_app(settings, SmtpMailer(settings), read_system_clock)

@@ -8,16 +8,18 @@ from spokeline.csv_import.router import router as csv_import_router
 from spokeline.customers.router import router as customers_router
 from spokeline.dashboard.router import router as dashboard_router
 from spokeline.dealers.router import router as dealers_router
+from spokeline.events.router import router as events_router
+from spokeline.health.router import router as health_router
 from spokeline.inventory.router import router as inventory_router
 from spokeline.notifications.router import router as notifications_router
 from spokeline.orders.router import router as orders_router
 from spokeline.reports.router import router as reports_router
 from spokeline.search.router import router as search_router
 
-PUBLIC_ROUTERS = [public_router]
+PUBLIC_ROUTERS = [public_router, health_router]
 
 # These run the admin check themselves, because they must not hold a connection while they wait.
-SELF_AUTHENTICATING_ROUTERS = [password_router]
+SELF_AUTHENTICATING_ROUTERS = [password_router, events_router]
 
 ADMIN_ROUTERS = [
     profile_router,

@@ -11,6 +11,12 @@ Secret = Annotated[str, Field(min_length=1, max_length=1000, repr=False)]
 NewPassword = Annotated[Secret, AfterValidator(check_password_length)]
 
 
+class AdminCreate(Schema):
+    email: Email
+    name: Name
+    password: NewPassword
+
+
 class LoginRequest(Schema):
     email: Email
     password: Secret
