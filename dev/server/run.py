@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import logging
 import os
 import secrets
 import signal
@@ -19,6 +20,7 @@ from mailer import PrintingMailer
 from network import TEST_LOGIN, populate_database
 from spokeline.config import Settings
 from spokeline.core.clock import read_system_clock
+from spokeline.core.logs import configure_logging
 from spokeline.main import create_app
 from spokeline.migrations import upgrade_schema
 
@@ -48,6 +50,7 @@ def build_settings(database_url: str, *, time_zone: str = "UTC", currency: str =
 
 
 def serve_api(settings: Settings, arguments: argparse.Namespace) -> None:
+    configure_logging(logging.WARNING)
     mailer = PrintingMailer()
     app = create_app(settings, mailer, read_system_clock)
     if arguments.test:
