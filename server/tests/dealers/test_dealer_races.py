@@ -1,0 +1,12 @@
+from tests.support.factories import build_dealer_body
+from tests.support.races import run_concurrently
+from tests.support.responses import get_field_errors, list_values, read_json
+
+
+async def test_concurrent_dealers_with_one_code_create_only_the_first(client, database):
+    first_response, second_response = await run_concurrently(
+        database,
+        *(client.post("/dealers", json=build_dealer_body(code="NRT01")) for _ in range(2)),
+    )
+    assert get_field_errors(second_response) == {"code": "Another dealer already uses this code."}
+    assert await list_values(client, "/dealers", "id") == [read_json(first_response, 201)["id"]]

@@ -1,0 +1,64 @@
+from tests.support.factories import (
+    create_dealer,
+    create_inventory_item,
+    create_product,
+    update_record,
+)
+from tests.support.responses import get_csv_rows, get_json, list_items
+
+
+async def test_pages_are_sorted_by_product_then_dealer(client):
+    dealers = [await create_dealer(client, name=name) for name in ("Summit", "harbour", "River")]
+    for name in ("Rack", "éclair Bell"):
+        product = await create_product(client, name=name)
+        for dealer in dealers:
+            await create_inventory_item(client, dealer, product)
+
+    page = await get_json(client, "/inventory", limit=2)
+    items = page["items"]
+    while page["nextCursor"]:
+        page = await get_json(client, "/inventory", limit=2, cursor=page["nextCursor"])
+        items += page["items"]
+
+    assert [(item["productName"], item["dealerName"]) for item in items] == [
+        (product_name, dealer_name)
+        for product_name in ("éclair Bell", "Rack")
+        for dealer_name in ("harbour", "River", "Summit")
+    ]
+
+
+async def test_search_matches_product_name_and_sku(client, dealer, item):
+    await create_inventory_item(client, dealer, await create_product(client))
+    assert await list_items(client, "/inventory", q="HELMET") == [item]
+    assert await list_items(client, "/inventory", q="hl-00") == [item]
+
+
+async def test_low_stock_excludes_inactive_products_and_suspended_dealers(client, dealer, product):
+    low_item = await create_inventory_item(client, dealer, product, qtyOnHand=2)
+    await create_inventory_item(client, dealer, await create_product(client), qtyOnHand=3)
+    inactive_product = await create_product(client, active=False)
+    await create_inventory_item(client, dealer, inactive_product, qtyOnHand=0)
+    suspended_dealer = await create_dealer(client, status="suspended")
+    await create_inventory_item(client, suspended_dealer, product, qtyOnHand=0)
+
+    assert await list_items(client, "/inventory", lowStock=True) == [low_item]
+    assert (await get_json(client, "/inventory"))["lowStockCount"] == 1
+
+
+async def test_low_stock_count_follows_the_dealer_filter(client, dealer, product, item):
+    await update_record(client, "/inventory", item, reorderLevel=5)
+    await create_inventory_item(client, await create_dealer(client), product, qtyOnHand=0)
+    assert (await get_json(client, "/inventory", dealerId=dealer["id"]))["lowStockCount"] == 1
+
+
+async def test_export_has_the_import_columns(client, dealer, item):
+    [row] = await get_csv_rows(client, "/inventory")
+    assert list(row.items()) == [
+        ("dealerCode", dealer["code"]),
+        ("sku", "HL-0017"),
+        ("productName", "Aero Helmet M"),
+        ("qtyOnHand", "5"),
+        ("reorderLevel", "2"),
+        ("id", item["id"]),
+        ("updatedAt", item["updatedAt"]),
+    ]
