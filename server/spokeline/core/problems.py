@@ -84,6 +84,9 @@ def register_problem_handlers(app: FastAPI, metadata: MetaData) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> ProblemResponse:
+        if error.status_code == 400:
+            # FastAPI's status for a body that it cannot decode.
+            return ProblemResponse(FieldError({"": "The request could not be read."}))
         code = _CODES_BY_STATUS.get(error.status_code, "bad_request")
         return ProblemResponse(ApiError(error.status_code, code, error.detail))
 
