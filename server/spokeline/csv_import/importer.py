@@ -1,0 +1,58 @@
+"""What the planner needs to know about a resource. resources/ has one subclass for each."""
+
+from abc import ABC, abstractmethod
+from collections.abc import Sequence
+from typing import Any, ClassVar, Generic
+
+from sqlalchemy import Row, Select
+from sqlalchemy.orm import DeclarativeBase
+
+from spokeline.core.database import SchemaT, Transaction
+from spokeline.core.writes import RowValues
+from spokeline.csv_import.fields import ImportField
+from spokeline.csv_import.matching import KeyPart
+from spokeline.csv_import.source import Source
+from spokeline.models.activity import RecordType
+
+
+class Importer(ABC, Generic[SchemaT]):
+    """An instance serves one request and holds the records that its rows refer to."""
+
+    record_type: ClassVar[RecordType]
+    # For the user, in lower case: "stock record".
+    record_label: ClassVar[str]
+    model: ClassVar[type[DeclarativeBase]]
+    schema: type[SchemaT]
+    fields: ClassVar[Sequence[ImportField]]
+    key_parts: ClassVar[Sequence[KeyPart]]
+    # For the user: "dealer and SKU".
+    key_label: ClassVar[str]
+    has_unique_key: ClassVar[bool] = True
+    # Selects `model.id`, joined to the tables of `key_parts`.
+    select_ids: ClassVar[Select[Any]]
+    # Selects what the update service takes, and a column for each of `fields`.
+    select_stored: ClassVar[Select[Any]]
+
+    def __init__(self, transaction: Transaction) -> None:
+        self.transaction = transaction
+
+    @abstractmethod
+    async def load_references(self, source: Source, *, lock: bool) -> None:
+        """Read what `resolve_references` and `check_record` need. They run in a thread."""
+
+    @abstractmethod
+    def resolve_references(self, values: RowValues, errors: dict[str, str]) -> None:
+        """Add the ids that the new or changed `values` name and adopt stored spellings."""
+
+    @abstractmethod
+    def check_record(self, record: SchemaT, stored: Row[Any] | None, row_number: int) -> None:
+        """Raise FieldError to refuse a new or changed record. This is a row's last check."""
+
+    @abstractmethod
+    async def create_records(self, records: Sequence[SchemaT]) -> None: ...
+
+    @abstractmethod
+    async def update_records(self, edits: Sequence[tuple[Row[Any], SchemaT]]) -> None: ...
+
+    def list_new_brands(self) -> list[str]:
+        return []

@@ -1,0 +1,177 @@
+"""Decides what each row of a file does. It runs no statement, so it can run in a thread."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from typing import Any, Generic
+
+from pydantic import TypeAdapter, ValidationError
+from pydantic.alias_generators import to_camel
+from sqlalchemy import Row
+
+from spokeline.core.csv_export import format_cell
+from spokeline.core.database import SchemaT
+from spokeline.core.errors import FieldError
+from spokeline.core.schemas import Timestamp
+from spokeline.core.validation_messages import REQUIRED_MESSAGE, describe_validation_error
+from spokeline.core.writes import RowValues
+from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
+from spokeline.csv_import.importer import Importer
+from spokeline.csv_import.matching import Key, build_key
+from spokeline.csv_import.plan import Plan
+from spokeline.csv_import.source import WHOLE_ROW, Source, SourceRow
+
+_TIMESTAMP_ADAPTER = TypeAdapter(Timestamp)
+
+
+def _describe_value(value: Any) -> str:
+    return "empty" if value is None else value if isinstance(value, str) else format_cell(value)
+
+
+def _is_stale(exported_version: str, stored: Row[Any]) -> bool:
+    try:
+        return bool(_TIMESTAMP_ADAPTER.validate_python(exported_version) != stored.updated_at)
+    except ValidationError:
+        return True
+
+
+class Planner(Generic[SchemaT]):
+    def __init__(
+        self, importer: Importer[SchemaT], source: Source, stored_rows: Sequence[Row[Any]]
+    ) -> None:
+        self._importer = importer
+        self._source = source
+        self._fields = [item for item in importer.fields if item not in EXPORT_FIELDS]
+        self._unmapped_fields = [
+            item
+            for item in self._fields
+            if item.required
+            and source.column_mapping[item.api_name] is None
+            and item.name not in source.default_values
+        ]
+        self._stored_by_id = {str(stored.id): stored for stored in stored_rows}
+        self._stored_by_key: dict[Key | None, list[Row[Any]]] = defaultdict(list)
+        for stored in stored_rows:
+            key = build_key(importer.key_parts, stored._mapping)  # type: ignore[arg-type]
+            self._stored_by_key[key].append(stored)
+        # The first row that names each stored id or new key.
+        self._row_numbers: dict[object, int] = {}
+        self._plan = Plan[SchemaT](self._fields)
+
+    def build_plan(self) -> Plan[SchemaT]:
+        for row in self._source.rows:
+            try:
+                if WHOLE_ROW not in row.errors:
+                    self._plan_row(row)
+            except FieldError as error:
+                row.errors = error.field_messages | row.errors
+            if row.errors:
+                self._plan.invalid_rows.append(row)
+        return self._plan
+
+    def _plan_row(self, row: SourceRow) -> None:
+        values = self._source.default_values | row.values
+        key = build_key(self._importer.key_parts, values)
+        if (stored := self._stored_by_id.get(values.get("id", "").lower())) is not None:
+            self._plan_edit(row, stored, row.values)
+        elif matches := self._stored_by_key.get(key):
+            self._plan.has_matched_rows = True
+            if len(matches) > 1:
+                raise self._build_key_error(
+                    f"{len(matches)} {self._importer.record_label}s have this "
+                    f"{self._importer.key_label}. Export them and edit that file instead."
+                )
+            # An equal key in another case or spacing is not an edit.
+            key_values = {
+                part.name: getattr(matches[0], part.name) for part in self._importer.key_parts
+            }
+            self._plan_edit(row, matches[0], row.values | key_values)
+        else:
+            self._plan_creation(row, key, values)
+
+    def _plan_creation(self, row: SourceRow, key: Key | None, values: RowValues) -> None:
+        if self._unmapped_fields:
+            self._plan.missing_fields = self._unmapped_fields
+            labels = ", ".join(item.label for item in self._unmapped_fields)
+            message = f"This is a new {self._importer.record_label}, so it also needs: {labels}."
+            raise FieldError({WHOLE_ROW: message})
+        if key:
+            self._claim_identity(key, row)
+        record = self._validate_values(row, values, {})
+        self._importer.check_record(record, None, row.number)
+        self._plan.new_records.append(record)
+        self._plan.add_sample(row.number, "create", values | vars(record), None)
+
+    def _plan_edit(self, row: SourceRow, stored: Row[Any], file_values: RowValues) -> None:
+        self._plan.has_matched_rows = True
+        self._claim_identity(stored.id, row)
+        old_values = dict(zip(stored._fields, stored, strict=True))
+        values = old_values | file_values
+        changed_fields = self._list_changed_fields(old_values, values)
+        if changed_fields or row.errors:
+            new_values = {item.name: values[item.name] for item in changed_fields}
+            record = self._validate_values(row, new_values, old_values)
+            values = old_values | new_values | vars(record)
+            changed_fields = self._list_changed_fields(old_values, values)
+        if not changed_fields:
+            self._plan.unchanged_count += 1
+            self._plan.add_sample(row.number, "unchanged", old_values, old_values)
+            return
+
+        if "updated_at" in row.values and _is_stale(row.values["updated_at"], stored):
+            differences = "; ".join(
+                f"{item.label} is now {_describe_value(old_values[item.name])}, and the file has "
+                f"{_describe_value(values[item.name])}"
+                for item in changed_fields
+            )
+            message = (
+                f"This {self._importer.record_label} has changed since the file was exported. "
+                f"{differences}. Export it again and repeat your edit."
+            )
+            raise FieldError({"updatedAt": message})
+        self._check_changed_key(row, old_values, values)
+        self._importer.check_record(record, stored, row.number)
+        self._plan.edits.append((stored, record))
+        self._plan.add_sample(row.number, "update", values, old_values)
+
+    def _list_changed_fields(self, old_values: RowValues, values: RowValues) -> list[ImportField]:
+        return [item for item in self._fields if values[item.name] != old_values[item.name]]
+
+    def _validate_values(self, row: SourceRow, values: RowValues, old_values: RowValues) -> SchemaT:
+        """Resolve `values` in place and validate them over `old_values`, reporting every fault."""
+        errors = {
+            item.api_name: REQUIRED_MESSAGE
+            for item in self._fields
+            if item.required and item.name not in values and item.name not in old_values
+        }
+        self._importer.resolve_references(values, errors)
+        try:
+            record = self._importer.schema.model_validate(old_values | values)
+        except ValidationError as error:
+            # A missing value, or a missing id of a reference, is in `errors` already.
+            for item in error.errors():
+                if item["type"] != "missing":
+                    name = to_camel(str(item["loc"][0])) if item["loc"] else WHOLE_ROW
+                    errors[name] = describe_validation_error(item)
+        if errors or row.errors:
+            raise FieldError(errors | row.errors)
+        return record
+
+    def _check_changed_key(self, row: SourceRow, old_values: RowValues, values: RowValues) -> None:
+        importer = self._importer
+        key = build_key(importer.key_parts, values)
+        if importer.has_unique_key and key != build_key(importer.key_parts, old_values):
+            if key in self._stored_by_key:
+                raise self._build_key_error(
+                    f"Another {importer.record_label} already has this {importer.key_label}."
+                )
+            self._claim_identity(key, row)
+
+    def _claim_identity(self, identity: object, row: SourceRow) -> None:
+        first_number = self._row_numbers.setdefault(identity, row.number)
+        if first_number != row.number:
+            raise self._build_key_error(
+                f"Row {first_number} is for the same {self._importer.record_label}. Keep only one."
+            )
+
+    def _build_key_error(self, message: str) -> FieldError:
+        return FieldError({to_camel(self._importer.key_parts[-1].name): message})

@@ -1,0 +1,105 @@
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from pydantic import ValidationError
+from sqlalchemy import Row, select
+
+from spokeline.catalog.schemas import BrandCreate, ProductCreate
+from spokeline.catalog.service import (
+    SELECT_STORED_PRODUCTS,
+    check_brand_active,
+    create_brands,
+    create_products,
+    update_products,
+)
+from spokeline.core.errors import FieldError
+from spokeline.core.ids import generate_id
+from spokeline.core.labels import resolve_labels
+from spokeline.core.validation_messages import describe_validation_error
+from spokeline.core.writes import RowValues
+from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
+from spokeline.csv_import.importer import Importer
+from spokeline.csv_import.matching import KeyPart
+from spokeline.csv_import.source import Source
+from spokeline.models.catalog import Brand, Product
+
+
+class ProductImporter(Importer[ProductCreate]):
+    record_type = "product"
+    record_label = "product"
+    model = Product
+    schema = ProductCreate
+    fields = (
+        ImportField("sku", "SKU", aliases=("Product code",)),
+        ImportField("name", "Name", aliases=("Product name", "Product")),
+        ImportField("brand", "Brand", aliases=("Brand name",), allows_default=True),
+        ImportField("category", "Category", allows_default=True),
+        ImportField("unit_price", "Unit price", "amount", ("Price",), allows_default=True),
+        ImportField("tax_rate_pct", "Tax rate", "percentage", ("Tax", "VAT"), allows_default=True),
+        ImportField("active", "Active", "boolean", required=False, allows_default=True),
+        *EXPORT_FIELDS,
+    )
+    key_parts = (KeyPart("sku", Product.sku),)
+    key_label = "SKU"
+    select_ids = select(Product.id)
+    select_stored = SELECT_STORED_PRODUCTS.add_columns(
+        SELECT_STORED_PRODUCTS.selected_columns.brand_name.label("brand")
+    )
+
+    async def load_references(self, source: Source, *, lock: bool) -> None:
+        categories = source.collect_values("category")
+        self._categories = await resolve_labels(self.transaction, Product.category, categories)
+        brands = await self.transaction.fetch_rows(select(Brand.id, Brand.name, Brand.active))
+        self._stored_brands = {brand.id: brand for brand in brands}
+        self._brands_by_name = {brand.name.lower(): (brand.id, brand.name) for brand in brands}
+        # A new brand has a provisional id until it is created for its first valid product.
+        self._provisional_brands: dict[UUID, BrandCreate] = {}
+        self._new_brands: dict[UUID, BrandCreate] = {}
+        self._created_brand_ids: dict[UUID, UUID] = {}
+
+    def resolve_references(self, values: RowValues, errors: dict[str, str]) -> None:
+        if category := self._categories.get(values.get("category", "")):
+            values["category"] = category
+        if name := values.get("brand"):
+            try:
+                values["brand_id"], values["brand"] = self._resolve_brand(name)
+            except ValidationError as error:
+                errors["brand"] = describe_validation_error(error.errors()[0])
+
+    def _resolve_brand(self, name: str) -> tuple[UUID, str]:
+        if name.lower() not in self._brands_by_name:
+            provisional_id = generate_id()
+            self._provisional_brands[provisional_id] = BrandCreate(name=name)
+            self._brands_by_name[name.lower()] = (provisional_id, name)
+        return self._brands_by_name[name.lower()]
+
+    def check_record(self, record: ProductCreate, stored: Row[Any] | None, row_number: int) -> None:
+        if brand := self._provisional_brands.get(record.brand_id):
+            self._new_brands[record.brand_id] = brand
+        elif stored is None or stored.brand_id != record.brand_id:
+            try:
+                check_brand_active(self._stored_brands[record.brand_id])
+            except FieldError as error:
+                raise FieldError({"brand": error.detail}) from None
+
+    def list_new_brands(self) -> list[str]:
+        return [brand.name for brand in self._new_brands.values()]
+
+    async def _create_new_brands(self, records: Sequence[ProductCreate]) -> None:
+        """Create the brands that `records` are first to use, and replace provisional ids."""
+        used_ids = {record.brand_id for record in records if record.brand_id in self._new_brands}
+        pending_ids = sorted(used_ids.difference(self._created_brand_ids))
+        brands = [self._new_brands[provisional_id] for provisional_id in pending_ids]
+        brand_ids = await create_brands(self.transaction, brands)
+        self._created_brand_ids.update(zip(pending_ids, brand_ids, strict=True))
+        for record in records:
+            record.brand_id = self._created_brand_ids.get(record.brand_id, record.brand_id)
+
+    async def create_records(self, records: Sequence[ProductCreate]) -> None:
+        await self._create_new_brands(records)
+        await create_products(self.transaction, records)
+
+    async def update_records(self, edits: Sequence[tuple[Row[Any], ProductCreate]]) -> None:
+        await self._create_new_brands([record for _, record in edits])
+        await update_products(self.transaction, edits)
