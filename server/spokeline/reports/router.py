@@ -68,7 +68,9 @@ async def get_receivables_report(
 ) -> ReceivablesReport | StreamingResponse:
     """As of `to`."""
     period = resolve_report_period(parameters, transaction.today)
-    table = receivables.build_receivables_table(period.to_date, parameters.dealer_id)
+    table = receivables.build_receivables_table(
+        period.to_date, transaction.time_zone, parameters.dealer_id
+    )
     return await render_report(transaction, table, period, parameters, ReceivablesReport)
 
 

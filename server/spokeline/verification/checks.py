@@ -13,9 +13,8 @@ STOCK_QUANTITIES = """
     WHERE item.qty_on_hand <> coalesce(movements.qty, 0)
 """
 
-# Timestamps are read before locks are taken, so they do not give the order of concurrent
-# movements. In any order, each quantity is reached as often as it is left, when the chain starts
-# at 0 and ends at qty_on_hand.
+# Ids and timestamps come from several hosts' clocks, so this check assumes no order. In a chain
+# from 0 to qty_on_hand, each quantity is reached as often as it is left.
 MOVEMENT_CHAINS = """
     SELECT DISTINCT format(
         'inventory item %s: the qty_after values of its movements do not form a chain', item_id)
@@ -120,6 +119,7 @@ INVOICE_STATUSES = """
     END
 """
 
+# The receivables report relies on updated_at. The extra day allows for the business time zone.
 PAYMENT_INVOICES = """
     SELECT format('payment %s: dealer_id, invoice_number or paid_on contradicts invoice %s',
                   payment.id, invoice.id)
@@ -127,6 +127,7 @@ PAYMENT_INVOICES = """
     WHERE payment.dealer_id <> invoice.dealer_id
        OR payment.invoice_number IS DISTINCT FROM coalesce(invoice.number, invoice.external_number)
        OR payment.paid_on < invoice.issue_date
+       OR payment.paid_on > invoice.updated_at::date + 1
 """
 
 REVERSALS = """
