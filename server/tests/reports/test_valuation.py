@@ -1,0 +1,52 @@
+import pytest
+
+from tests.support.factories import (
+    create_dealer,
+    create_inventory_item,
+    create_product,
+    update_record,
+)
+from tests.support.reports import adjust_stock, get_report_totals
+from tests.support.responses import list_items
+
+
+@pytest.mark.parametrize(
+    ("as_of_date", "expected_qty"),
+    [("03-23", 0), ("03-24", 7), ("03-25", 11), ("04-28", 11), ("04-29", 8), ("04-30", 0)],
+)
+async def test_quantity_is_that_of_the_end_of_the_business_day(
+    client, clock, dealer, as_of_date, expected_qty
+):
+    item = await create_inventory_item(client, dealer, await create_product(client), qtyOnHand=5)
+    movements = {"03-25T05:59": 2, "03-25T06:00": 4, "04-30T05:59": -3, "04-30T06:00": -8}
+    for timestamp, delta in movements.items():
+        clock.set_time(f"2027-{timestamp}Z")
+        await adjust_stock(client, item, delta)
+    totals = await get_report_totals(client, "inventory-valuation", to=f"2027-{as_of_date}")
+    assert totals == {"qty": expected_qty, "stockValue": f"{expected_qty * 100}.00"}
+
+
+async def test_past_quantity_is_valued_at_the_current_price_before_tax(client, clock, dealer):
+    product = await create_product(client)
+    await create_inventory_item(client, dealer, product, qtyOnHand=5)
+    clock.advance_time(days=3)
+    await update_record(client, "/products", product, unitPrice="2.50")
+    totals = await get_report_totals(client, "inventory-valuation", to="2027-03-24")
+    assert totals["stockValue"] == "12.50"
+
+
+async def test_dealer_filter_lists_its_products_in_stock(client, dealer):
+    product = await create_product(client)
+    await create_inventory_item(client, dealer, product, qtyOnHand=3)
+    await create_inventory_item(client, dealer, await create_product(client), qtyOnHand=0)
+    await create_inventory_item(client, await create_dealer(client), product)
+    assert await list_items(client, "/reports/inventory-valuation", dealerId=dealer["id"]) == [
+        {
+            "productId": product["id"],
+            "sku": product["sku"],
+            "productName": product["name"],
+            "qty": 3,
+            "unitPrice": "100.00",
+            "stockValue": "300.00",
+        }
+    ]
