@@ -94,7 +94,7 @@ def _schedule_sale(simulation: Simulation, sale_day: int) -> None:
 def schedule_orders(simulation: Simulation) -> None:
     random = simulation.random
     for day in range(-HISTORY_DAY_COUNT, -_RECENT_DAY_COUNT):
-        if random.random() < 0.5:
+        if random.random() < 0.4:
             _schedule_sale(simulation, day)
     # Sales that fall after today leave confirmed orders and bookings open.
     for day in range(-_RECENT_DAY_COUNT, 8):

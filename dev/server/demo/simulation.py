@@ -1,9 +1,9 @@
-"""Runs actions in chronological order, each in a transaction that is dated in the past."""
+"""Runs actions in chronological order, each with its own past time as `transaction.now`."""
 
 import heapq
 import itertools
 from collections.abc import Awaitable, Callable
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import date, datetime, time, timedelta
 from random import Random
 from uuid import UUID
@@ -84,8 +84,9 @@ class Simulation:
             heapq.heappush(self._queue, (day, day_fraction, next(self._sequence), action))
 
     async def run_actions(self) -> None:
-        while self._queue:
-            self.current_day, self._day_fraction, _, action = heapq.heappop(self._queue)
-            now = self.get_time(self.current_day, self._day_fraction)
-            async with self.database.begin(actor=self.admin, now=now) as transaction:
-                await action(transaction)
+        # One database transaction, because a commit for each action adds three round trips.
+        async with self.database.begin(actor=self.admin, now=self.now) as transaction:
+            while self._queue:
+                self.current_day, self._day_fraction, _, action = heapq.heappop(self._queue)
+                now = self.get_time(self.current_day, self._day_fraction)
+                await action(replace(transaction, now=now))
