@@ -4,7 +4,7 @@ from contextlib import suppress
 from email.utils import parseaddr
 from ipaddress import ip_network
 from typing import Annotated, Literal
-from zoneinfo import ZoneInfo
+from zoneinfo import ZoneInfo, available_timezones
 
 from babel.numbers import get_currency_precision, is_currency
 from pydantic import Field, SecretStr, ValidationInfo, field_validator
@@ -51,6 +51,14 @@ class Settings(DatabaseSettings):
                 "generate them with `openssl rand -hex 32`"
             )
         return secret_key
+
+    @field_validator("business_time_zone", mode="before")
+    @classmethod
+    def validate_time_zone(cls, time_zone: object) -> object:
+        # ZoneInfo raises IsADirectoryError for a region such as "America".
+        if str(time_zone) not in available_timezones():
+            raise ValueError(f"{time_zone} is not an IANA time zone such as Europe/London")
+        return time_zone
 
     @field_validator("business_currency")
     @classmethod
