@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 from fastapi.responses import StreamingResponse
 
 from spokeline.core.csv_export import CSV_RESPONSES
-from spokeline.core.database import RequestTransaction
+from spokeline.core.database import RequestTransaction, force_custom_plans
 from spokeline.reports import receivables, sales, statements, valuation
 from spokeline.reports.periods import PeriodParameters, resolve_period, resolve_report_period
 from spokeline.reports.schemas import (
@@ -21,7 +21,7 @@ from spokeline.reports.schemas import (
 )
 from spokeline.reports.tables import render_report
 
-router = APIRouter(tags=["reports"])
+router = APIRouter(tags=["reports"], dependencies=[Depends(force_custom_plans)])
 
 ReportQuery = Annotated[ReportParameters, Query()]
 

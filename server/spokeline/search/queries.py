@@ -57,11 +57,14 @@ def _select_products(query: str) -> Select[Any]:
 
 
 def _select_customers(query: str) -> Select[Any]:
+    sort_columns = (Customer.search_text, Customer.id)
+    # Selecting only ids lets a query that is too short for a trigram use an index-only scan.
+    ids = select(Customer.id).where(match_customer_search(query)).order_by(*sort_columns)
     return (
         select(Customer.id, Customer.name, Customer.phone, _DEALER_NAME)
         .join(Dealer, Dealer.id == Customer.dealer_id)
-        .where(match_customer_search(query))
-        .order_by(Customer.search_text, Customer.id)
+        .where(Customer.id.in_(ids.limit(GROUP_SIZE).correlate(None)))
+        .order_by(*sort_columns)
     )
 
 

@@ -1,12 +1,12 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
-from spokeline.core.database import RequestTransaction
+from spokeline.core.database import RequestTransaction, force_custom_plans
 from spokeline.search import queries
 from spokeline.search.schemas import SearchParameters, SearchResults
 
-router = APIRouter(tags=["search"])
+router = APIRouter(tags=["search"], dependencies=[Depends(force_custom_plans)])
 
 
 @router.get("/search")
