@@ -3,6 +3,7 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import cache
 from typing import Any, TypedDict
 from uuid import UUID
 
@@ -14,6 +15,8 @@ from spokeline.core.database import Transaction
 from spokeline.core.ids import generate_id
 from spokeline.core.writes import insert_rows
 from spokeline.models.activity import ActivityEvent, ActivityKind, RecordType
+
+_get_api_name = cache(to_camel)
 
 
 class FieldChange(TypedDict):
@@ -46,7 +49,7 @@ def diff_fields(row: Row[Any], new_values: Mapping[str, Any]) -> list[FieldChang
     """Return a change for each of `new_values` that differs from `row`'s column of that name."""
     old_values = row._mapping
     return [
-        describe_change(to_camel(name), old_values[name], new_value)
+        describe_change(_get_api_name(name), old_values[name], new_value)
         for name, new_value in new_values.items()
         if old_values[name] != new_value
     ]

@@ -4,7 +4,7 @@ import re
 from datetime import UTC, date, datetime
 from typing import Annotated, Any
 
-from email_validator import EmailNotValidError, validate_email
+from email_validator import SPECIAL_USE_DOMAIN_NAMES, EmailNotValidError, validate_email
 from pydantic import (
     AfterValidator,
     AwareDatetime,
@@ -19,6 +19,15 @@ from pydantic.alias_generators import to_camel
 MAX_QUANTITY = 1_000_000
 MIN_YEAR = 1900
 MAX_YEAR = 2199
+
+# ASCII addresses that email-validator accepts, changing only the case of the domain. A single word
+# with a capital is left out, because the library lower-cases role names such as `Sales`.
+_PLAIN_EMAIL_PATTERN = re.compile(
+    r"(?=[^@]{1,64}@.{1,63}$)(?![a-z]*[A-Z][A-Za-z]*@)"
+    r"([\w+-]+(?:\.[\w+-]+)*)@((?:[A-Za-z0-9]+[.-])*[A-Za-z0-9]+\.[A-Za-z]+)",
+    re.ASCII,
+)
+_RESERVED_DOMAIN_SUFFIXES = tuple(SPECIAL_USE_DOMAIN_NAMES)
 
 
 class Schema(BaseModel):
@@ -42,6 +51,10 @@ def _convert_blank_to_none(value: Any) -> Any:
 
 
 def _normalize_email(value: str) -> str:
+    # The library costs 0.2 ms an address, which would dominate an import.
+    match = _PLAIN_EMAIL_PATTERN.fullmatch(value)
+    if match and not (domain := match[2].lower()).endswith(_RESERVED_DOMAIN_SUFFIXES):
+        return f"{match[1]}@{domain}"
     try:
         return validate_email(value, check_deliverability=False).normalized
     except EmailNotValidError:
