@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import ColumnElement, Date, Select, Text, bindparam, cast, func, select
+from sqlalchemy import ColumnElement, Date, Select, Text, bindparam, cast, false, func, select
 
 from spokeline.core.clock import get_day_end, get_day_start
 from spokeline.core.csv_export import export_statement
@@ -26,6 +26,7 @@ from spokeline.orders.schemas import (
 )
 from spokeline.orders.transitions import ALLOWED_TRANSITIONS
 
+_TRIGRAM_LENGTH = 3
 _MAX_LISTED_CUSTOMER_IDS = 500
 _DATE_COLUMNS = {
     "createdAt": Order.created_at,
@@ -89,13 +90,23 @@ async def get_order(transaction: Transaction, order_id: UUID) -> OrderResponse:
     )
 
 
+def _match_number(query: str) -> ColumnElement[bool]:
+    if len(query) >= _TRIGRAM_LENGTH:
+        return match_search_text(Order.search_text, query)
+    # The index cannot serve a shorter query. It matches either no number or a great many, and
+    # strpos makes the planner expect many and scan in sort order.
+    if query.isdigit() or query.lower() in "ord-0":
+        return func.strpos(Order.search_text, query.lower()) > 0
+    return false()
+
+
 async def _match_order_search(transaction: Transaction, query: str) -> ColumnElement[bool]:
     """Match an order's number or its customer's name.
 
     No index serves an OR across two tables. A few customers are therefore listed by id, which
     indexes serve; with many, a scan in sort order fills the page early.
     """
-    matches_number = match_search_text(Order.search_text, query)
+    matches_number = _match_number(query)
     matches_name = match_customer_name(query)
     customers = await transaction.fetch_rows(
         select(Customer.id).where(matches_name).limit(_MAX_LISTED_CUSTOMER_IDS + 1)

@@ -31,6 +31,12 @@ async def test_search_matches_the_number(client, dealer, product, order):
     assert await list_values(client, "/orders", "id", q=order["number"].lower()) == [order["id"]]
 
 
+async def test_two_character_search_matches_the_number(client, order):
+    assert await list_values(client, "/orders", "id", q=order["number"][-2:]) == [order["id"]]
+    assert await list_values(client, "/orders", "id", q="OR") == [order["id"]]
+    assert await list_items(client, "/orders", q="zq") == []
+
+
 @pytest.mark.parametrize("max_listed_ids", [0, 500])
 async def test_search_matches_the_customer_name(
     client, monkeypatch, dealer, product, order, max_listed_ids
