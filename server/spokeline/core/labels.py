@@ -12,7 +12,7 @@ class LabelList(Schema):
     items: list[str]
 
 
-def _get_label_key(label: str) -> str:
+def get_label_key(label: str) -> str:
     return " ".join(label.split()).casefold()
 
 
@@ -22,7 +22,7 @@ def match_label(column: SQLColumnExpression[str | None], label: str) -> ColumnEl
 
 async def list_labels(transaction: Transaction, column: SQLColumnExpression[str]) -> list[str]:
     rows = await transaction.fetch_rows(select(column).distinct())
-    labels_by_key = {_get_label_key(label): label for (label,) in sorted(rows, reverse=True)}
+    labels_by_key = {get_label_key(label): label for (label,) in sorted(rows, reverse=True)}
     return [labels_by_key[key] for key in sorted(labels_by_key)]
 
 
@@ -30,8 +30,8 @@ async def resolve_labels(
     transaction: Transaction, column: SQLColumnExpression[str], labels: Iterable[str]
 ) -> dict[str, str]:
     """Map each of `labels` to the spelling stored in `column`, or else to its first spelling."""
-    spellings = {_get_label_key(label): label for label in await list_labels(transaction, column)}
+    spellings = {get_label_key(label): label for label in await list_labels(transaction, column)}
     return {
-        label: spellings.setdefault(_get_label_key(label), " ".join(label.split()))
+        label: spellings.setdefault(get_label_key(label), " ".join(label.split()))
         for label in labels
     }

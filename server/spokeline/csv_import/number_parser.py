@@ -15,6 +15,7 @@ _OPPOSITE_MARKS = {".": ",", ",": "."}
 _CURRENCY_NAMES = {*list_currencies(), "kr", "kr.", "zł", "Kč", "Ft", "Fr.", "Rs", "Rs.", "R", "RM"}
 _CELL_PATTERN = re.compile(r"(\D*?)((?:[0-9]|(?<![^\W\d])[.,][0-9])(?:[0-9.,'’\s]*[0-9])?)(\D*)")
 _PLAIN_PATTERN = re.compile(r"[0-9]+(\.[0-9]{1,2})?")
+_EXPONENT_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?[Ee][+-]?[0-9]{1,2}")
 _SIGN_PATTERN = re.compile(r"[-−–+()\s]")
 _INVALID_MESSAGES = {
     "amount": "Enter an amount such as 1234.50.",
@@ -50,6 +51,8 @@ def _interpret_cell(cell: str, kind: FieldKind) -> dict[str, Decimal]:
         return {}
     if plain := _PLAIN_PATTERN.fullmatch(cell):
         return dict.fromkeys("." if plain[1] else ".,", Decimal(cell))
+    if _EXPONENT_PATTERN.fullmatch(cell):
+        return dict.fromkeys(".,", Decimal(cell.replace(",", ".")))
     match = _CELL_PATTERN.fullmatch(cell)
     if not match:
         # The accounting format shows zero as a currency sign and a dash.

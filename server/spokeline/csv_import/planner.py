@@ -48,7 +48,9 @@ class Planner(Generic[SchemaT]):
             and source.column_mapping[item.api_name] is None
             and item.name not in source.default_values
         ]
-        self._stored_by_id = {str(stored.id): stored for stored in stored_rows}
+        self._stored_labels = stored_rows[0]._fields if stored_rows else ()
+        has_ids = source.column_mapping.get("id") is not None
+        self._stored_by_id = {str(stored.id): stored for stored in stored_rows} if has_ids else {}
         self._stored_by_key: dict[Key | None, list[Row[Any]]] = defaultdict(list)
         for stored in stored_rows:
             key = build_key(importer.key_parts, stored._mapping)  # type: ignore[arg-type]
@@ -104,7 +106,7 @@ class Planner(Generic[SchemaT]):
     def _plan_edit(self, row: SourceRow, stored: Row[Any], file_values: RowValues) -> None:
         self._plan.has_matched_rows = True
         self._claim_identity(stored.id, row)
-        old_values = dict(zip(stored._fields, stored, strict=True))
+        old_values = dict(zip(self._stored_labels, stored, strict=True))
         values = old_values | file_values
         changed_fields = self._list_changed_fields(old_values, values)
         if changed_fields or row.errors:

@@ -87,7 +87,7 @@ def _read_rows(text: str, delimiter: str) -> Iterator[NumberedRow]:
     record: list[str] = []
     try:
         for row_number, record in enumerate(_parse_records(text, delimiter), start=1):
-            cells = [cell.strip() for cell in record]
+            cells = list(map(str.strip, record))
             while cells and not cells[-1]:
                 cells.pop()
             if cells:

@@ -15,7 +15,7 @@ from spokeline.catalog.service import (
 )
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
-from spokeline.core.labels import resolve_labels
+from spokeline.core.labels import get_label_key, resolve_labels
 from spokeline.core.validation_messages import describe_validation_error
 from spokeline.core.writes import RowValues
 from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
@@ -52,7 +52,9 @@ class ProductImporter(Importer[ProductCreate]):
         self._categories = await resolve_labels(self.transaction, Product.category, categories)
         brands = await self.transaction.fetch_rows(select(Brand.id, Brand.name, Brand.active))
         self._stored_brands = {brand.id: brand for brand in brands}
-        self._brands_by_name = {brand.name.lower(): (brand.id, brand.name) for brand in brands}
+        self._brands_by_name = {
+            get_label_key(brand.name): (brand.id, brand.name) for brand in brands
+        }
         # A new brand has a provisional id until it is created for its first valid product.
         self._provisional_brands: dict[UUID, BrandCreate] = {}
         self._new_brands: dict[UUID, BrandCreate] = {}
@@ -68,11 +70,12 @@ class ProductImporter(Importer[ProductCreate]):
                 errors["brand"] = describe_validation_error(error.errors()[0])
 
     def _resolve_brand(self, name: str) -> tuple[UUID, str]:
-        if name.lower() not in self._brands_by_name:
+        key = get_label_key(name)
+        if key not in self._brands_by_name:
             provisional_id = generate_id()
             self._provisional_brands[provisional_id] = BrandCreate(name=name)
-            self._brands_by_name[name.lower()] = (provisional_id, name)
-        return self._brands_by_name[name.lower()]
+            self._brands_by_name[key] = (provisional_id, name)
+        return self._brands_by_name[key]
 
     def check_record(self, record: ProductCreate, stored: Row[Any] | None, row_number: int) -> None:
         if brand := self._provisional_brands.get(record.brand_id):
