@@ -1,0 +1,99 @@
+/** One administrator's cached reads, in memory and in AsyncStorage. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+
+import { showRequestErrorToast } from '../utils/toasts';
+
+const CACHE_KEY = 'spokeline.cache';
+const OWNER_KEY = 'spokeline.cacheOwner';
+const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const STALE_TIME_MS = 10_000;
+
+// At most 1.8 MB in UTF-8; Android cannot read an entry of more than 2 MB.
+export const MAX_CACHE_LENGTH = 600_000;
+
+function toStoredQuery({ state, ...query }) {
+  const { pages, pageParams } = state.data;
+  const data = pages
+    ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }
+    : state.data;
+  return {
+    ...query,
+    state: { ...state, data, status: 'success', error: null, isInvalidated: true },
+  };
+}
+
+/** Keeps the most recently fetched reads that fit in MAX_CACHE_LENGTH, one page of each list. */
+export function serializeCache(client) {
+  const queries = client.clientState.queries.map(toStoredQuery);
+  queries.sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt);
+  const serializeQueries = (keptQueries) =>
+    JSON.stringify({ ...client, clientState: { mutations: [], queries: keptQueries } });
+  let length = serializeQueries([]).length;
+  return serializeQueries(
+    queries.filter((query) => (length += JSON.stringify(query).length + 1) <= MAX_CACHE_LENGTH),
+  );
+}
+
+function createQueryClient() {
+  const retryFailedQueries = () =>
+    queryClient.refetchQueries({
+      type: 'active',
+      predicate: (query) => query.state.status === 'error',
+    });
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onError(error, query) {
+        if (error.isRetryable && query.isActive()) showRequestErrorToast(error, retryFailedQueries);
+      },
+    }),
+    defaultOptions: {
+      queries: {
+        retry: false,
+        staleTime: STALE_TIME_MS,
+        gcTime: Infinity,
+        refetchOnReconnect: 'always',
+      },
+    },
+  });
+  return queryClient;
+}
+
+export const readCacheOwner = () => AsyncStorage.getItem(OWNER_KEY);
+
+export const deleteStoredCache = () => AsyncStorage.multiRemove([CACHE_KEY, OWNER_KEY]);
+
+/** Restores the stored reads of `owner`, a string that names the server and the administrator. */
+export async function openQueryCache(owner) {
+  let isOpen = true;
+  const storage = {
+    getItem: (key) => AsyncStorage.getItem(key),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+    // Saves are throttled, so one can still be due after sign-out has deleted the cache.
+    setItem: (key, value) => isOpen && AsyncStorage.setItem(key, value),
+  };
+  const queryClient = createQueryClient();
+  await AsyncStorage.setItem(OWNER_KEY, owner);
+  const [stopPersisting, restoration] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key: CACHE_KEY, serialize: serializeCache }),
+    buster: owner,
+    maxAge: MAX_AGE_MS,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
+    },
+  });
+  // The library discards a cache that it cannot read, and then rejects.
+  await restoration.catch(() => {});
+
+  return {
+    queryClient,
+    close() {
+      isOpen = false;
+      stopPersisting();
+      queryClient.clear();
+    },
+  };
+}

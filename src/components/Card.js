@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+
+import { radii, shadows, spacing } from '../constants/theme';
+import { createThemedStyles } from '../context/ThemeContext';
+
+/** `gap` is a key of `spacing`. */
+export function Card({ gap = 'md', style, ...props }) {
+  const styles = useStyles();
+  return <View style={[styles.card, { gap: spacing[gap] }, style]} {...props} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+}));

@@ -1,0 +1,43 @@
+import { hashKey } from '@tanstack/react-query';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '../constants/theme';
+import { useNumberFormat } from '../hooks/useNumberFormat';
+import { Chip } from './Chip';
+
+/**
+ * Scrolling chips. Each of `options` is `{ label, count?, values }`: it is selected while
+ * `values` (the filters) holds its values, and passes them to `onChange`. `children` follow them.
+ */
+export function ChipRow({ options = [], values, onChange, children }) {
+  const { formatNumber } = useNumberFormat();
+  const isSelected = (option) =>
+    Object.entries(option.values).every(
+      ([name, value]) => hashKey([values[name]]) === hashKey([value]),
+    );
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          label={option.count ? `${option.label} ${formatNumber(option.count)}` : option.label}
+          isSelected={isSelected(option)}
+          onPress={() => onChange(option.values)}
+        />
+      ))}
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

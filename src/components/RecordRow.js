@@ -1,0 +1,64 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../constants/theme';
+import { AppText } from './AppText';
+import { Column } from './Column';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/**
+ * The row of every list: `leading`, a title over a subtitle, then `value` over `trailing`.
+ * The title is truncated before the value is.
+ */
+export function RecordRow({
+  leading,
+  title,
+  subtitle,
+  value,
+  trailing,
+  hasChevron,
+  lineCount = 1,
+  onPress,
+  style,
+  ...props
+}) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container onPress={onPress} style={[styles.row, style]} {...props}>
+      {leading}
+      <Column isFlexible>
+        <AppText variant="title" numberOfLines={lineCount}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="secondary" numberOfLines={lineCount}>
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      {Boolean(value || trailing) && (
+        <Column align="flex-end">
+          {Boolean(value) && (
+            <AppText variant="title" isNumeric>
+              {value}
+            </AppText>
+          )}
+          {trailing}
+        </Column>
+      )}
+      {hasChevron && <Icon source={ChevronRight} color="textSecondary" />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,44 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { sizes, spacing } from '../../constants/theme';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useScrollToError } from '../../hooks/useScrollToError';
+import { Screen } from '../screen/Screen';
+import { FormNotice } from './FormNotice';
+import { SubmitButton } from './SubmitButton';
+
+/** The screen of a `useApiForm`. `actions` replaces the single button labelled `submitLabel`. */
+export function FormScreen({ form, submitLabel, actions, children, ...screenProps }) {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard(form);
+  const { scrollRef, contentRef } = useScrollToError(form);
+
+  usePreventRemove(form.isDirty, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  const footer = (
+    <>
+      <FormNotice form={form} />
+      {actions ?? <SubmitButton form={form} label={submitLabel} />}
+    </>
+  );
+
+  return (
+    <Screen isForm footer={footer} {...screenProps}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={sizes.keyboardClearance}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg, padding: spacing.lg } });

@@ -1,0 +1,25 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, shadows, sizes, spacing } from '../../constants/theme';
+import { Button } from '../Button';
+
+export function FloatingButton(props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.anchor, { bottom: insets.bottom + spacing.lg }]}>
+      <Button icon={Plus} needsConnection style={styles.button} {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: {
+    position: 'absolute',
+    right: spacing.lg,
+    borderRadius: radii.card,
+    boxShadow: shadows.floating,
+  },
+  button: { minHeight: sizes.floatingButton, borderRadius: radii.card },
+});

@@ -1,0 +1,17 @@
+import { ActivityIndicator } from 'react-native-paper';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+
+export function NextPageStatus({ query }) {
+  if (!query.hasNextPage) return null;
+  if (query.isPaused) {
+    return (
+      <AppText variant="secondary" align="center">
+        Reconnect to load more.
+      </AppText>
+    );
+  }
+  if (query.isFetchingNextPage) return <ActivityIndicator aria-label="Loading more" />;
+  return <Button variant="text" label="Load more" onPress={() => query.fetchNextPage()} />;
+}

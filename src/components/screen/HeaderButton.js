@@ -1,0 +1,5 @@
+import { IconButton } from '../IconButton';
+
+export function HeaderButton(props) {
+  return <IconButton color="onBrand" size="lg" {...props} />;
+}

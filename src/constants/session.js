@@ -1,0 +1,1 @@
+export const IDLE_TIMEOUT_MINUTES = 15;

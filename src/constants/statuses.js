@@ -1,0 +1,20 @@
+/** The word and badge tone of each status that the API or a screen reports. */
+export const STATUSES = {
+  active: { label: 'Active', tone: 'green' },
+  fulfilled: { label: 'Fulfilled', tone: 'green' },
+  paid: { label: 'Paid', tone: 'green' },
+  sent: { label: 'Sent', tone: 'green' },
+  pending: { label: 'Pending', tone: 'amber' },
+  partially_paid: { label: 'Partially paid', tone: 'amber' },
+  confirmed: { label: 'Confirmed', tone: 'blue' },
+  issued: { label: 'Issued', tone: 'blue' },
+  scheduled: { label: 'Scheduled', tone: 'blue' },
+  suspended: { label: 'Suspended', tone: 'red' },
+  overdue: { label: 'Overdue', tone: 'red' },
+  failed: { label: 'Failed', tone: 'red' },
+  cancelled: { label: 'Cancelled', tone: 'grey' },
+  draft: { label: 'Draft', tone: 'grey' },
+  void: { label: 'Void', tone: 'grey' },
+  inactive: { label: 'Inactive', tone: 'grey' },
+  reversed: { label: 'Reversed', tone: 'grey' },
+};

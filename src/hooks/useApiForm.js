@@ -1,0 +1,63 @@
+import { useRef } from 'react';
+
+import { useSession } from '../context/SessionContext';
+import { showRequestErrorToast } from '../utils/toasts';
+import { useFormFields } from './useFormFields';
+import { useWrite } from './useWrite';
+
+/**
+ * A form that saves through the API. The values are read once, when the form opens, so an edit
+ * sends the `updatedAt` that it opened with, whatever was fetched since.
+ *
+ * @param {object} options
+ * @param {object} [options.record] The record being edited.
+ * @param {(record?: object) => object} options.getValues
+ * @param {(values: object, intent?: string) => import('../api/requests').ApiRequest} options.buildRequest
+ * @param {import('../api/requests').ApiRequest} [options.reloadRequest] Reads `record` again.
+ * @param {Record<string, string>} [options.fieldNames] See useFormFields.
+ * @param {string | ((result: object) => string)} [options.successMessage]
+ * @param {(result: object) => void} options.onSuccess
+ * @param {(recordId: string | null) => void} options.onAlreadySaved
+ */
+export function useApiForm(options) {
+  const { record, getValues, buildRequest, reloadRequest, fieldNames, successMessage } = options;
+  const { api } = useSession();
+  const form = useFormFields(getValues(record), fieldNames);
+  const { write, isSaving } = useWrite();
+  const isSavedRef = useRef(false);
+
+  function finishSave(notifyCaller) {
+    return (outcome) => {
+      isSavedRef.current = true;
+      notifyCaller(outcome);
+    };
+  }
+
+  /** `intent` reaches `buildRequest`, for a form with more than one button. */
+  function submit(intent) {
+    if (isSavedRef.current) return;
+    form.clearRejection();
+    write(buildRequest(form.getValues(), intent), {
+      successMessage,
+      onSuccess: finishSave(options.onSuccess),
+      onAlreadySaved: finishSave(options.onAlreadySaved),
+      onRejected: form.showRejection,
+      onRetry: () => submit(intent),
+    });
+  }
+
+  // Reading dirtyFields subscribes to it, which keepDirtyValues requires.
+  const hasEdits = Object.keys(form.formState.dirtyFields).length > 0;
+
+  /** Shows the other administrator's changes in every field that this one has not edited. */
+  async function reload() {
+    try {
+      form.reset(getValues(await api.send(reloadRequest)), { keepDirtyValues: hasEdits });
+      form.clearRejection();
+    } catch (error) {
+      showRequestErrorToast(error, reload);
+    }
+  }
+
+  return { ...form, submit, reload, isSaving, isSaved: () => isSavedRef.current };
+}

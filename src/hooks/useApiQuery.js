@@ -1,0 +1,63 @@
+import { useIsFocused } from '@react-navigation/native';
+import { hashKey, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { buildQueryOptions } from '../api/queryOptions';
+import { useIsOnline } from '../context/ConnectivityContext';
+import { useSession } from '../context/SessionContext';
+import { useDebouncedValue } from './useDebouncedValue';
+
+const NO_REQUEST = { method: 'GET', url: '', topics: [] };
+
+/** A covered screen keeps its data but does not refetch until it is on screen again. */
+function useQueryOptions(request) {
+  const { api, isSignedIn } = useSession();
+  const isFocused = useIsFocused();
+  return {
+    ...buildQueryOptions(api, request || NO_REQUEST),
+    enabled: Boolean(request),
+    subscribed: isFocused && isSignedIn,
+  };
+}
+
+/** Reads `request` through the cache. A falsy `request` sends nothing. */
+export function useApiQuery(request) {
+  return useQuery(useQueryOptions(request));
+}
+
+/**
+ * Reads a request that changes as the user types, such as a form's preview. The last result stays
+ * until the next arrives; `isCurrent` tells whether `data` answers the present `request`.
+ */
+export function useDebouncedQuery(request) {
+  const requestJson = JSON.stringify(request || null);
+  const debouncedJson = useDebouncedValue(requestJson);
+  const { data, error, isPlaceholderData, refetch } = useQuery({
+    ...useQueryOptions(JSON.parse(debouncedJson)),
+    placeholderData: keepPreviousData,
+  });
+  const isCurrent = requestJson === debouncedJson && data !== undefined && !isPlaceholderData;
+  return { data: request ? data : undefined, error, isCurrent, refetch };
+}
+
+const hashFilters = ([url, { q, ...filters }]) => hashKey([url, filters]);
+
+/** Reads a list page by page. Returns `{ query, items, firstPage, filterKey }`. */
+export function usePagedQuery(request) {
+  const isOnline = useIsOnline();
+  const options = useQueryOptions(request);
+  const filterKey = hashFilters(options.queryKey);
+  const query = useInfiniteQuery({
+    ...options,
+    // The rows stay while only the search text changes.
+    placeholderData: (data, previousQuery) =>
+      isOnline && data && hashFilters(previousQuery.queryKey) === filterKey ? data : undefined,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+  return { query, items, firstPage: pages?.[0], filterKey };
+}
+
+export function loadNextPage(query) {
+  if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+}

@@ -1,0 +1,41 @@
+import { useRoute } from '@react-navigation/native';
+import { hashKey } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { usePagedQuery } from './useApiQuery';
+import { useDebouncedValue } from './useDebouncedValue';
+
+/**
+ * The search text, filters and pages of a list screen. The route's params are the initial filters.
+ *
+ * @param {(filters: object) => import('../api/requests').ApiRequest} buildRequest
+ * @param {object} defaultFilters Every filter, with the value that does not narrow the list.
+ * @param {object} [defaultView] Parameters that clearing the filters keeps, such as `sort`.
+ */
+export function useFilteredList(buildRequest, defaultFilters, defaultView = {}) {
+  const { params } = useRoute();
+  const [filters, setFilters] = useState({ ...defaultFilters, ...defaultView, ...params });
+  const [searchText, setSearchText] = useState('');
+  const q = useDebouncedValue(searchText.trim());
+  const request = buildRequest({ ...filters, q });
+  const activeFilterCount = Object.keys(defaultFilters).filter(
+    (name) => hashKey([filters[name]]) !== hashKey([defaultFilters[name]]),
+  ).length;
+  const updateFilters = (changes) => setFilters((current) => ({ ...current, ...changes }));
+
+  return {
+    ...usePagedQuery(request),
+    request,
+    filters,
+    defaultFilters,
+    updateFilters,
+    searchText,
+    setSearchText,
+    activeFilterCount,
+    isFiltered: activeFilterCount > 0 || q !== '' || searchText !== '',
+    clearFilters() {
+      updateFilters(defaultFilters);
+      setSearchText('');
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { useEffect, useRef, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+/**
+ * The values and errors of a form: react-hook-form, plus a registry of the fields on screen.
+ * Validation rules live on the server, whose field errors `showRejection` puts beside the fields.
+ *
+ * @param {object} defaultValues
+ * @param {Record<string, string>} [fieldNames] Form field names by API path, where they differ.
+ */
+export function useFormFields(defaultValues, fieldNames = {}) {
+  const methods = useForm({ defaultValues });
+  const [fields] = useState(() => new Map());
+  const [rejection, setRejection] = useState(null);
+
+  function findFieldName(apiPath) {
+    // A field that holds a record, such as `dealer`, shows the errors of `dealerId`.
+    const candidates = [fieldNames[apiPath], apiPath, apiPath.replace(/Id$/, '')];
+    return candidates.find((name) => fields.has(name));
+  }
+
+  return {
+    ...methods,
+    fields,
+    isDirty: methods.formState.isDirty,
+
+    /** `{ isConflict, message, fieldNames }`; `message` is whatever no field could show. */
+    rejection,
+
+    showRejection({ code, message, fieldErrors }) {
+      const errors = fieldErrors.map((error) => ({ ...error, name: findFieldName(error.field) }));
+      const shownErrors = errors.filter(({ name }) => name);
+      shownErrors.forEach((error) => methods.setError(error.name, { message: error.message }));
+      setRejection({
+        isConflict: code === 'edit_conflict',
+        message: errors.length > 0 ? errors.find(({ name }) => !name)?.message : message,
+        fieldNames: shownErrors.map(({ name }) => name),
+      });
+    },
+
+    clearRejection() {
+      methods.clearErrors();
+      setRejection(null);
+    },
+  };
+}
+
+/** Registers a field of `form`. Attach `viewRef` to its frame and `inputRef` to a text input. */
+export function useField(form, name) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const viewRef = useRef(null);
+  const inputRef = useRef(null);
+  const { fields } = form;
+
+  useEffect(() => {
+    fields.set(name, { viewRef, inputRef });
+    return () => fields.delete(name);
+  }, [fields, name]);
+
+  return {
+    value: field.value,
+    error: fieldState.error?.message,
+    viewRef,
+    inputRef,
+
+    setValue(value) {
+      if (fieldState.error) form.clearErrors(name);
+      field.onChange(value);
+    },
+
+    focusNextInput() {
+      const inputs = [...fields.values()].map((entry) => entry.inputRef.current).filter(Boolean);
+      const nextInput = inputs[inputs.indexOf(inputRef.current) + 1];
+      if (nextInput) nextInput.focus();
+      else inputRef.current.blur();
+    },
+  };
+}

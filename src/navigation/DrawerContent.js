@@ -1,0 +1,66 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../components/AppText';
+import { Column } from '../components/Column';
+import { LogoTile } from '../components/LogoTile';
+import { Row } from '../components/Row';
+import { MODULES } from '../constants/modules';
+import { sizes, spacing } from '../constants/theme';
+import { useSession } from '../context/SessionContext';
+import { createThemedStyles } from '../context/ThemeContext';
+import { joinDetails } from '../utils/text';
+import { DrawerItem } from './DrawerItem';
+
+export function DrawerContent({ state, navigation }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { admin, signOut } = useSession();
+  const isOpen = useDrawerStatus() === 'open';
+  const safePadding = { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.lg };
+
+  function openModule(name) {
+    navigation.navigate(name);
+    navigation.closeDrawer();
+  }
+
+  return (
+    <ScrollView aria-hidden={!isOpen} contentContainerStyle={[styles.content, safePadding]}>
+      <Row gap="md" style={styles.identity}>
+        <LogoTile size={sizes.control} />
+        <Column isFlexible>
+          <AppText variant="header" color="onBrand">
+            Spokeline
+          </AppText>
+          <AppText variant="secondary" color="onBrand" numberOfLines={1}>
+            {joinDetails(admin.name, 'Administrator')}
+          </AppText>
+        </Column>
+      </Row>
+      <Column role="menu" style={styles.modules}>
+        {state.routeNames.map((name, index) => (
+          <DrawerItem
+            key={name}
+            {...MODULES[name]}
+            isSelected={index === state.index}
+            onPress={() => openModule(name)}
+          />
+        ))}
+      </Column>
+      <DrawerItem title="Sign out" icon={LogOut} isOutlined onPress={signOut} />
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.md },
+  identity: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.lg,
+    borderBottomWidth: sizes.border,
+    borderBottomColor: colors.brandOutline,
+  },
+  modules: { flexGrow: 1 },
+}));

@@ -1,0 +1,44 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { ToastHost } from '../components/ToastHost';
+import { useSession } from '../context/SessionContext';
+import { createThemedStyles } from '../context/ThemeContext';
+import { useSessionTimers } from '../hooks/useSessionTimers';
+import { AdminNavigator } from './AdminNavigator';
+import { AuthNavigator } from './AuthNavigator';
+
+/**
+ * Shows Sign In or the administrator's screens. When a session times out, those screens stay
+ * mounted but hidden, so the same administrator finds their input again.
+ */
+export function SessionGate({ openSocket }) {
+  const styles = useStyles();
+  const { admin, cache, isSignedIn, recordActivity } = useSession();
+  useSessionTimers();
+  useEffect(() => Keyboard.dismiss(), [isSignedIn]);
+
+  return (
+    // A touch after the idle timeout is captured, so it reaches no control.
+    <View style={styles.page} onStartShouldSetResponderCapture={() => !recordActivity()}>
+      <ErrorBoundary>
+        {admin && (
+          <View key={admin.id} style={isSignedIn ? styles.page : styles.hidden}>
+            <QueryClientProvider client={cache.queryClient}>
+              <AdminNavigator openSocket={openSocket} />
+            </QueryClientProvider>
+          </View>
+        )}
+        {!isSignedIn && <AuthNavigator />}
+      </ErrorBoundary>
+      <ToastHost />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  hidden: { display: 'none' },
+}));

@@ -1,0 +1,10 @@
+/** Joins the parts that are present: "NRT01 · Leeds". */
+export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+export function getInitials(name) {
+  const words = name.split(/\s+/).filter((word) => word && word !== '&');
+  return words
+    .slice(0, 2)
+    .map((word) => [...word][0].toUpperCase())
+    .join('');
+}
