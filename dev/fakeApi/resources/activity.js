@@ -1,0 +1,1 @@
+export const activityResource = { createTables: () => ({}), routes: {} };

@@ -1,0 +1,1 @@
+export const billingResource = { createTables: () => ({}), routes: {} };

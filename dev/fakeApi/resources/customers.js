@@ -1,0 +1,1 @@
+export const customersResource = { createTables: () => ({}), routes: {} };

@@ -1,0 +1,1 @@
+export const ordersResource = { createTables: () => ({}), routes: {} };

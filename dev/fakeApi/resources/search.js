@@ -1,0 +1,1 @@
+export const searchResource = { createTables: () => ({}), routes: {} };
