@@ -65,6 +65,8 @@ class Transaction:
     now: datetime
     actor: Actor | None
     changed_topics: set[str] = field(default_factory=set)
+    # By column, so that `resolve_labels` scans a table once for all of an import's batches.
+    label_spellings: dict[str, dict[str, str]] = field(default_factory=dict)
 
     @property
     def settings(self) -> Settings:

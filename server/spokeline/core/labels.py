@@ -30,8 +30,11 @@ async def resolve_labels(
     transaction: Transaction, column: SQLColumnExpression[str], labels: Iterable[str]
 ) -> dict[str, str]:
     """Map each of `labels` to the spelling stored in `column`, or else to its first spelling."""
-    spellings = {get_label_key(label): label for label in await list_labels(transaction, column)}
+    spellings = transaction.label_spellings.setdefault(str(column), {})
+    if not spellings:
+        stored_labels = await list_labels(transaction, column)
+        spellings.update((get_label_key(label), label) for label in stored_labels)
     return {
         label: spellings.setdefault(get_label_key(label), " ".join(label.split()))
-        for label in labels
+        for label in dict.fromkeys(labels)
     }
