@@ -23,3 +23,11 @@ export const resetDealerPassword = (dealerId) =>
 
 /** @returns {ApiRequest<Schemas['LabelList']>} */
 export const listRegions = () => buildRead('/regions', ['dealers']);
+
+/** @returns {ApiRequest<Schemas['DealerPerformance']>} */
+export const getDealerPerformance = (dealerId, period) =>
+  buildRead(`/dealers/${dealerId}/performance`, ['dealers', 'orders'], period);
+
+/** @returns {ApiRequest<Schemas['DealerStatement']>} */
+export const getDealerStatement = (dealerId, period) =>
+  buildList(`/dealers/${dealerId}/statement`, ['invoices', 'payments'], period);

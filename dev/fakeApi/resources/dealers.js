@@ -1,6 +1,7 @@
 import { createFieldProblem, replyCreated, replyPage } from '../responses';
 import {
   buildId,
+  CURRENT_DATE,
   filterRecords,
   findRecord,
   FIXTURE_TIMESTAMP,
@@ -54,6 +55,51 @@ export const DEALERS = [
   ...dealer,
 }));
 
+const STATEMENT_ENTRIES = [
+  { date: '2027-03-04', type: 'invoice', amount: '4350.00', balance: '34350.00' },
+  {
+    date: '2027-03-18',
+    type: 'payment',
+    method: 'cheque',
+    reference: '004417',
+    amount: '-2000.00',
+    balance: '32350.00',
+  },
+].map((entry, index) => ({
+  id: buildId(91, index),
+  invoiceId: buildId(91, 0),
+  invoiceNumber: 'INV-000871',
+  method: null,
+  reference: null,
+  ...entry,
+}));
+
+function getPerformance({ monthSales, salesTargetMonthly }, { from, to }) {
+  const hasSales = to === CURRENT_DATE && Number(monthSales) > 0;
+  const attainmentPct = hasSales ? '107.13' : '0.00';
+  return {
+    from,
+    to,
+    salesTotal: hasSales ? monthSales : '0.00',
+    orderCount: hasSales ? 30 : 0,
+    avgOrderValue: hasSales ? '1607.00' : '0.00',
+    salesTargetMonthly,
+    attainmentPct: Number(salesTargetMonthly) > 0 ? attainmentPct : null,
+  };
+}
+
+function getStatement({ code, name, unpaidBalance }, params) {
+  const hasBalance = Number(unpaidBalance) > 0;
+  return replyPage(hasBalance ? STATEMENT_ENTRIES : [], params, {
+    from: params.from,
+    to: params.to,
+    dealerCode: code,
+    dealerName: name,
+    openingBalance: hasBalance ? '30000.00' : '0.00',
+    closingBalance: unpaidBalance,
+  });
+}
+
 function validateDealer({ dealers }, body, id) {
   requireFields(body, REQUIRED_FIELDS);
   if (dealers.some((dealer) => dealer.code === body.code && dealer.id !== id)) {
@@ -89,6 +135,10 @@ export const dealersResource = {
       ...Object.assign(findRecord(tables.dealers, id), { hasPassword: true }),
       temporaryPassword: TEMPORARY_PASSWORD,
     }),
+    'GET /dealers/{id}/performance': ({ tables, id, params }) =>
+      getPerformance(findRecord(tables.dealers, id), params),
+    'GET /dealers/{id}/statement': ({ tables, id, params }) =>
+      getStatement(findRecord(tables.dealers, id), params),
     'GET /regions': ({ tables }) => ({
       items: [...new Set(tables.dealers.map(({ region }) => region))],
     }),
