@@ -1,0 +1,99 @@
+import { buildId, CURRENT_DATE, FIXTURE_TIMESTAMP } from '../tables';
+import { DEALERS } from './dealers';
+
+const [NORTHGATE, HARBOUR] = DEALERS;
+
+export const describeDealer = ({ id, code, name }) => ({
+  dealerId: id,
+  dealerCode: code,
+  dealerName: name,
+});
+
+export const INVOICE_TOTALS = { subtotal: '3000.00', taxTotal: '540.00' };
+
+export const INVOICE_DEFAULTS = {
+  ...INVOICE_TOTALS,
+  number: null,
+  externalNumber: null,
+  orderId: null,
+  orderNumber: null,
+  issueDate: '2027-03-03',
+  dueDate: '2027-04-02',
+  amount: '3540.00',
+  paidAmount: '0.00',
+  balance: '0.00',
+  status: 'draft',
+  overdue: false,
+  daysOverdue: 0,
+  voidReason: null,
+  lines: [
+    { description: 'City E-Bike 400', unitPrice: '1400.00', lineTotal: '3304.00' },
+    { description: 'Aero Helmet M', unitPrice: '100.00', lineTotal: '236.00' },
+  ].map((line, index) => ({ id: buildId(41, index), qty: 2, taxRatePct: '18.00', ...line })),
+  createdAt: FIXTURE_TIMESTAMP,
+  updatedAt: FIXTURE_TIMESTAMP,
+};
+
+export const INVOICES = [
+  {
+    ...describeDealer(NORTHGATE),
+    externalNumber: 'OLD-871',
+    issueDate: '2027-01-06',
+    dueDate: '2027-02-05',
+    subtotal: '9320.00',
+    taxTotal: '0.00',
+    amount: '9320.00',
+    balance: '9320.00',
+    status: 'issued',
+    overdue: true,
+    daysOverdue: 47,
+    lines: [],
+  },
+  {
+    ...describeDealer(HARBOUR),
+    number: 'INV-000934',
+    paidAmount: '2000.00',
+    balance: '1540.00',
+    status: 'partially_paid',
+  },
+  { ...describeDealer(NORTHGATE), number: 'INV-000951', balance: '3540.00', status: 'issued' },
+  describeDealer(HARBOUR),
+].map((invoice, index) => ({ ...INVOICE_DEFAULTS, id: buildId(40, index), ...invoice }));
+
+export const INVOICE_SUMMARY = {
+  outstandingTotal: '14400.00',
+  notDue: '5080.00',
+  overdue1To30: '0.00',
+  overdue31To60: '9320.00',
+  overdue61To90: '0.00',
+  overdueOver90: '0.00',
+  overdueOver30: '9320.00',
+  overdueCount: 1,
+};
+
+export const PAYMENT_DEFAULTS = {
+  method: 'bank_transfer',
+  reference: null,
+  paidOn: CURRENT_DATE,
+  receiptId: buildId(43, 0),
+  receiptPartCount: 1,
+  reversed: false,
+  reversedPaymentId: null,
+  reversalReason: null,
+  adminId: buildId(1, 0),
+  adminName: 'Sam Okoro',
+  createdAt: FIXTURE_TIMESTAMP,
+};
+
+export const PAYMENTS = [
+  {
+    ...PAYMENT_DEFAULTS,
+    ...describeDealer(HARBOUR),
+    id: buildId(42, 0),
+    invoiceId: INVOICES[1].id,
+    invoiceNumber: INVOICES[1].number,
+    amount: '2000.00',
+    receiptAmount: '2000.00',
+    reference: 'TRX-88213',
+  },
+];
