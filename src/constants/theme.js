@@ -106,6 +106,7 @@ export const sizes = {
   bar: 8,
   textArea: 132,
   fieldColumn: 132,
+  tableColumn: 52,
   sheetHandle: 40,
   drawer: 316,
   illustration: 148,

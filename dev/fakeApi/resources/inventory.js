@@ -1,1 +1,97 @@
-export const inventoryResource = { createTables: () => ({}), routes: {} };
+import { createFieldProblem, replyCreated, replyPage } from '../responses';
+import {
+  buildId,
+  filterRecords,
+  findRecord,
+  FIXTURE_TIMESTAMP,
+  insertRecord,
+  requireFields,
+  updateRecord,
+} from '../tables';
+import { PRODUCTS } from './catalog';
+import { DEALERS } from './dealers';
+
+const describeItem = (dealer, product, qtyOnHand, reorderLevel) => ({
+  dealerId: dealer.id,
+  dealerName: dealer.name,
+  dealerCode: dealer.code,
+  productId: product.id,
+  productName: product.name,
+  sku: product.sku,
+  qtyOnHand,
+  reorderLevel,
+  lowStock: qtyOnHand <= reorderLevel,
+});
+
+const INVENTORY = [
+  describeItem(DEALERS[0], PRODUCTS[0], 5, 2),
+  describeItem(DEALERS[1], PRODUCTS[2], 2, 2),
+  describeItem(DEALERS[0], PRODUCTS[1], 14, 4),
+  describeItem(DEALERS[1], PRODUCTS[1], 0, 3),
+].map((item, index) => ({ ...item, id: buildId(6, index), updatedAt: FIXTURE_TIMESTAMP }));
+
+const MOVEMENT_DEFAULTS = {
+  inventoryItemId: INVENTORY[0].id,
+  orderId: null,
+  orderNumber: null,
+  counterpartDealerId: null,
+  counterpartDealerName: null,
+  note: null,
+  adminId: null,
+  adminName: 'Alex Rivera',
+  createdAt: FIXTURE_TIMESTAMP,
+};
+
+const STOCK_MOVEMENTS = [
+  { delta: -2, qtyAfter: 5, reason: 'sale', orderId: buildId(8, 0), orderNumber: 'ORD-001283' },
+  { delta: 7, qtyAfter: 7, reason: 'restock', note: 'Spring delivery' },
+].map((movement, index) => ({ ...MOVEMENT_DEFAULTS, id: buildId(61, index), ...movement }));
+
+function adjustStock({ tables, id, body: { delta, ...movement } }) {
+  requireFields({ delta }, ['delta']);
+  const item = findRecord(tables.inventory, id);
+  const qtyAfter = item.qtyOnHand + delta;
+  if (qtyAfter < 0) {
+    const message = `Insufficient stock: ${item.qtyOnHand} available`;
+    throw createFieldProblem('delta', message, 'insufficient_stock');
+  }
+  insertRecord(tables.stockMovements, {
+    ...MOVEMENT_DEFAULTS,
+    ...movement,
+    inventoryItemId: id,
+    delta,
+    qtyAfter,
+  });
+  const lowStock = qtyAfter <= item.reorderLevel;
+  return updateRecord(tables.inventory, id, { qtyOnHand: qtyAfter, lowStock });
+}
+
+export const inventoryResource = {
+  createTables: () => ({ inventory: INVENTORY, stockMovements: STOCK_MOVEMENTS }),
+  routes: {
+    'GET /inventory': ({ tables, params }) => {
+      const matches = filterRecords(tables.inventory, params, {
+        searchFields: ['productName', 'sku'],
+        filterFields: ['dealerId', 'productId'],
+      });
+      return replyPage(filterRecords(matches, params, { filterFields: ['lowStock'] }), params, {
+        lowStockCount: matches.filter(({ lowStock }) => lowStock).length,
+      });
+    },
+    'POST /inventory': ({ tables, body }) => {
+      requireFields(body, ['dealerId', 'productId', 'qtyOnHand', 'reorderLevel']);
+      const dealer = findRecord(tables.dealers, body.dealerId);
+      const product = findRecord(tables.products, body.productId);
+      const item = describeItem(dealer, product, body.qtyOnHand, body.reorderLevel);
+      return replyCreated(insertRecord(tables.inventory, item));
+    },
+    'GET /inventory/{id}': ({ tables, id }) => findRecord(tables.inventory, id),
+    'PUT /inventory/{id}': ({ tables, id, body }) => updateRecord(tables.inventory, id, body),
+    'POST /inventory/{id}/adjust': adjustStock,
+    'GET /inventory/{id}/movements': ({ tables, id, params }) =>
+      replyPage(
+        tables.stockMovements.filter(({ inventoryItemId }) => inventoryItemId === id),
+        params,
+      ),
+  },
+};
