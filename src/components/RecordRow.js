@@ -9,12 +9,13 @@ import { Touchable } from './Touchable';
 
 /**
  * The row of every list: `leading`, a title over a subtitle, then `value` over `trailing`.
- * The title is truncated before the value is.
+ * The title is truncated before the value is. `footnote` is an element under the subtitle.
  */
 export function RecordRow({
   leading,
   title,
   subtitle,
+  footnote,
   value,
   trailing,
   hasChevron,
@@ -36,6 +37,7 @@ export function RecordRow({
             {subtitle}
           </AppText>
         )}
+        {footnote}
       </Column>
       {Boolean(value || trailing) && (
         <Column align="flex-end">

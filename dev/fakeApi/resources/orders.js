@@ -1,1 +1,104 @@
-export const ordersResource = { createTables: () => ({}), routes: {} };
+import { createFieldProblem, replyCreated, replyPage } from '../responses';
+import {
+  CURRENT_DATE,
+  filterRecords,
+  findRecord,
+  FIXTURE_TIMESTAMP,
+  insertRecord,
+  requireFields,
+  updateRecord,
+} from '../tables';
+import {
+  ALLOWED_TRANSITIONS,
+  getCustomerFields,
+  HELMET_LINE,
+  identifyLines,
+  INVOICE_FIELDS,
+  ORDER_DEFAULTS,
+  ORDERS,
+  TOTALS,
+} from './orderFixtures';
+
+function listOrders({ tables, params }) {
+  const { dateField = 'createdAt', from = '0001', to = '9999', sort } = params;
+  const dayField = dateField === 'createdAt' ? 'createdOn' : dateField;
+  const direction = sort === 'date' ? 1 : -1;
+  const matches = filterRecords(tables.orders, params, {
+    searchFields: ['number', 'customerName'],
+    filterFields: ['type', 'status', 'dealerId', 'customerId'],
+  })
+    .filter((order) => order[dayField] && order[dayField] >= from && order[dayField] <= to)
+    .sort((left, right) => direction * left[dayField].localeCompare(right[dayField]));
+  return replyPage(matches, params);
+}
+
+function resolveLines({ products, orders }, lines) {
+  const storedLines = orders.flatMap((order) => order.lines);
+  return lines.map(({ productId, qty, unitPrice }) => {
+    const storedLine = storedLines.find((line) => line.productId === productId);
+    const product = storedLine ?? findRecord(products, productId);
+    return {
+      ...HELMET_LINE,
+      productId,
+      productName: product.productName ?? product.name,
+      qty,
+      unitPrice: unitPrice || product.unitPrice,
+    };
+  });
+}
+
+function readOrder(tables, body) {
+  requireFields(body, ['dealerId', 'customerId']);
+  if (body.lines.length === 0) throw createFieldProblem('lines', 'Add at least one item.');
+  return {
+    ...body,
+    ...getCustomerFields(findRecord(tables.customers, body.customerId)),
+    lines: resolveLines(tables, body.lines),
+  };
+}
+
+function checkStock({ lines }) {
+  const index = lines.findIndex((line) => line.qty > line.qtyOnHand);
+  if (index < 0) return;
+  const message = `Insufficient stock: ${lines[index].qtyOnHand} available`;
+  throw createFieldProblem(`lines.${index}.qty`, message, 'insufficient_stock');
+}
+
+function transitionOrder({ tables, id, body }) {
+  if (body.status === 'fulfilled') checkStock(findRecord(tables.orders, id));
+  const changesByStatus = {
+    confirmed: { confirmedAt: FIXTURE_TIMESTAMP },
+    cancelled: { cancelledAt: FIXTURE_TIMESTAMP },
+    fulfilled: { ...INVOICE_FIELDS, fulfilledOn: body.fulfilledOn ?? CURRENT_DATE },
+  };
+  return updateRecord(tables.orders, id, {
+    ...body,
+    ...changesByStatus[body.status],
+    allowedTransitions: ALLOWED_TRANSITIONS[body.status],
+  });
+}
+
+export const ordersResource = {
+  createTables: () => ({ orders: ORDERS }),
+  routes: {
+    'GET /orders': listOrders,
+    'POST /orders': ({ tables, body }) => {
+      const values = { ...ORDER_DEFAULTS, ...readOrder(tables, body) };
+      const number = `ORD-00${1280 + tables.orders.length}`;
+      const order = insertRecord(tables.orders, { ...values, number });
+      return replyCreated(Object.assign(order, { lines: identifyLines(order.lines, order.id) }));
+    },
+    'POST /orders/preview': ({ tables, body }) => {
+      const dealer = findRecord(tables.dealers, body.dealerId);
+      const { creditLimit, unpaidBalance, overCreditLimit, overCreditLimitBy } = dealer;
+      const credit = { creditLimit, unpaidBalance, overCreditLimit, overCreditLimitBy };
+      return { lines: resolveLines(tables, body.lines), ...TOTALS, ...credit };
+    },
+    'GET /orders/{id}': ({ tables, id }) => findRecord(tables.orders, id),
+    'PUT /orders/{id}': ({ tables, id, body }) => {
+      const order = readOrder(tables, body);
+      return updateRecord(tables.orders, id, { ...order, lines: identifyLines(order.lines, id) });
+    },
+    'POST /orders/{id}/transition': transitionOrder,
+  },
+};

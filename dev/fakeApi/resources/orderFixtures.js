@@ -1,0 +1,99 @@
+import { buildId, CURRENT_DATE, FIXTURE_TIMESTAMP } from '../tables';
+import { CUSTOMERS } from './customers';
+
+const [PRIYA, TOM, ZOE] = CUSTOMERS;
+
+export const ALLOWED_TRANSITIONS = {
+  pending: ['confirmed', 'cancelled'],
+  confirmed: ['fulfilled', 'cancelled'],
+  fulfilled: [],
+  cancelled: [],
+};
+
+export const HELMET_LINE = {
+  productId: buildId(23, 0),
+  productName: 'Aero Helmet M',
+  sku: 'HLM-AERO-M',
+  qty: 2,
+  unitPrice: '100.00',
+  taxRatePct: '18.00',
+  lineTotal: '236.00',
+  qtyOnHand: 5,
+};
+
+const BIKE_LINE = {
+  ...HELMET_LINE,
+  productId: buildId(23, 1),
+  productName: 'City E-Bike 400',
+  sku: 'EBK-CITY-400',
+  unitPrice: '1400.00',
+  lineTotal: '3304.00',
+  qtyOnHand: 14,
+};
+
+export const TOTALS = { subtotal: '200.00', taxTotal: '36.00', total: '236.00' };
+
+export const INVOICE_FIELDS = { invoiceId: buildId(24, 0), invoiceNumber: 'INV-000912' };
+
+export const ORDER_DEFAULTS = {
+  ...TOTALS,
+  type: 'order',
+  status: 'pending',
+  allowedTransitions: ALLOWED_TRANSITIONS.pending,
+  dealerStatus: 'active',
+  bookingDate: null,
+  fulfilledOn: null,
+  confirmedAt: null,
+  cancelledAt: null,
+  invoiceId: null,
+  invoiceNumber: null,
+  createdOn: CURRENT_DATE,
+  createdAt: FIXTURE_TIMESTAMP,
+  updatedAt: FIXTURE_TIMESTAMP,
+};
+
+export const getCustomerFields = ({ id, name, phone, dealerId, dealerName, dealerCode }) => ({
+  customerId: id,
+  customerName: name,
+  customerPhone: phone,
+  dealerId,
+  dealerName,
+  dealerCode,
+});
+
+export const identifyLines = (lines, orderId) =>
+  lines.map((line, index) => ({ ...line, id: buildId(22, index), orderId }));
+
+const CONFIRMED = { status: 'confirmed', confirmedAt: FIXTURE_TIMESTAMP };
+
+export const ORDERS = [
+  { customer: PRIYA, status: 'pending' },
+  {
+    customer: TOM,
+    ...CONFIRMED,
+    lines: [BIKE_LINE, HELMET_LINE],
+    subtotal: '3000.00',
+    taxTotal: '540.00',
+    total: '3540.00',
+  },
+  {
+    customer: ZOE,
+    ...CONFIRMED,
+    ...INVOICE_FIELDS,
+    status: 'fulfilled',
+    fulfilledOn: CURRENT_DATE,
+    createdOn: '2027-03-23',
+    createdAt: '2027-03-23T09:00:00Z',
+  },
+  { customer: ZOE, ...CONFIRMED, type: 'booking', bookingDate: '2027-03-22' },
+  { customer: TOM, status: 'pending', type: 'booking', bookingDate: CURRENT_DATE },
+  { customer: PRIYA, status: 'pending', type: 'booking', bookingDate: '2027-03-30' },
+].map(({ customer, lines = [HELMET_LINE], ...order }, index) => ({
+  ...ORDER_DEFAULTS,
+  ...getCustomerFields(customer),
+  ...order,
+  id: buildId(21, index),
+  number: `ORD-00${1285 - index}`,
+  lines: identifyLines(lines, buildId(21, index)),
+  allowedTransitions: ALLOWED_TRANSITIONS[order.status],
+}));
