@@ -1,6 +1,8 @@
 import testLogin from '../../testLogin.json';
-import { createNotAdminProblem, Problem, Reply } from '../responses';
-import { buildId, CURRENT_DATE, FIXTURE_TIMESTAMP } from '../tables';
+import { createFieldProblem, createNotAdminProblem, Problem, Reply } from '../responses';
+import { buildId, CURRENT_DATE, FIXTURE_TIMESTAMP, requireFields } from '../tables';
+
+export const RESET_CODE = 'p3fh-8wzc-m6ta';
 
 /** All share the test login's password. The last account is not an administrator. */
 export const FAKE_LOGINS = {
@@ -45,20 +47,49 @@ export function authenticateAdmin(tables, authorization) {
   return admin;
 }
 
+const getPassword = (tables, email) =>
+  tables.passwordChanges.findLast((change) => change.email === email)?.password ??
+  testLogin.password;
+
+function storePassword(tables, email, body) {
+  requireFields(body, ['newPassword']);
+  tables.passwordChanges.push({ email, password: body.newPassword });
+  return new Reply(204);
+}
+
 export const authResource = {
   createTables: () => ({
     admins: [FAKE_LOGINS.admin, FAKE_LOGINS.otherAdmin].map(buildProfile),
     sessions: [],
+    passwordChanges: [],
   }),
   routes: {
     'POST /auth/login': ({ tables, body: { email, password } }) => {
       const isKnown = Object.values(FAKE_LOGINS).some((login) => login.email === email);
-      if (isKnown && password === testLogin.password) return issueTokens(tables, email);
+      if (isKnown && password === getPassword(tables, email)) return issueTokens(tables, email);
       throw new Problem(401, 'invalid_credentials', 'Wrong email or password.');
     },
     'POST /auth/refresh': ({ tables, body }) =>
       issueTokens(tables, findSession(tables, 'refreshToken', body.refreshToken).email),
     'POST /auth/logout': () => new Reply(204),
+    'POST /auth/forgot': ({ body }) => {
+      requireFields(body, ['email']);
+      return new Reply(202);
+    },
+    'POST /auth/reset': ({ tables, body }) => {
+      if (body.code === RESET_CODE) return storePassword(tables, body.email, body);
+      throw createFieldProblem('code', 'This code is wrong or has expired.');
+    },
     'GET /me': ({ admin }) => admin,
+    'PUT /me': ({ admin, body }) => {
+      requireFields(body, ['name']);
+      return Object.assign(admin, { name: body.name });
+    },
+    'POST /me/password': ({ tables, admin: { email }, body }) => {
+      if (body.currentPassword !== getPassword(tables, email)) {
+        throw createFieldProblem('currentPassword', 'This is not your current password.');
+      }
+      return storePassword(tables, email, body);
+    },
   },
 };
