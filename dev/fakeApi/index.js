@@ -4,6 +4,16 @@ import { createFakeServer } from './createFakeServer';
 import { createFakeSockets } from './createFakeSockets';
 import { createConflictProblem, createNotAdminProblem, Problem, Reply } from './responses';
 
+const DEFAULT_SWITCHES = {
+  /** 403 refuses every protected request; 409 and 422 refuse writes. */
+  forcedStatus: null,
+  delayMs: 0,
+  /** The next write is applied, but its response never arrives. */
+  dropsNextResponse: false,
+  isUnreachable: false,
+  isOffline: false,
+};
+
 const FORCED_PROBLEMS = {
   403: createNotAdminProblem,
   409: createConflictProblem,
@@ -35,14 +45,19 @@ function readRequest({ method, url, params = {}, data, headers }) {
 export function createFakeApi({ isEmpty, onReply } = {}) {
   const { tables, handleRequest } = createFakeServer({ isEmpty });
   const requests = [];
-  const switches = {
-    /** 403 refuses every protected request; 409 and 422 refuse writes. */
-    forcedStatus: null,
-    delayMs: 0,
-    /** The next write is applied, but its response never arrives. */
-    dropsNextResponse: false,
-    isUnreachable: false,
-  };
+  const switches = { ...DEFAULT_SWITCHES };
+  const connectivityListeners = new Set();
+
+  /** Sets `changes`, and every other switch to its default. */
+  function setSwitches(changes) {
+    Object.assign(switches, DEFAULT_SWITCHES, changes);
+    connectivityListeners.forEach((listener) => listener(!switches.isOffline));
+  }
+
+  function subscribeToConnectivity(listener) {
+    connectivityListeners.add(listener);
+    return () => connectivityListeners.delete(listener);
+  }
 
   function answerRequest(request, isWrite) {
     const { forcedStatus } = switches;
@@ -79,5 +94,13 @@ export function createFakeApi({ isEmpty, onReply } = {}) {
     throw new AxiosError('Request failed', AxiosError.ERR_BAD_RESPONSE, config, null, response);
   }
 
-  return { adapter, tables, switches, requests, ...createFakeSockets() };
+  return {
+    adapter,
+    tables,
+    switches,
+    setSwitches,
+    subscribeToConnectivity,
+    requests,
+    ...createFakeSockets(),
+  };
 }

@@ -21,6 +21,15 @@ async function pickCsvFile() {
   return { name, size, formDataPart: file };
 }
 
+function subscribeToConnectivity(listener) {
+  const controller = new AbortController();
+  const reportConnectivity = () => listener(navigator.onLine);
+  window.addEventListener('online', reportConnectivity, { signal: controller.signal });
+  window.addEventListener('offline', reportConnectivity, { signal: controller.signal });
+  reportConnectivity();
+  return () => controller.abort();
+}
+
 /** Browser equivalents of `deviceServices` in src/device. */
 export const browserStandIns = {
   DatePicker: BrowserDatePicker,
@@ -30,4 +39,5 @@ export const browserStandIns = {
   pickCsvFile,
   shareCsvFile: downloadCsvFile,
   shareText: setStringAsync,
+  subscribeToConnectivity,
 };

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Platform } from 'react-native';
 
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { subscribeToConnectivity } from './connectivity';
 import { deleteExportedFiles, shareCsvFile } from './exportedFiles';
 import { IosDatePicker } from './IosDatePicker';
 import { pickCsvFile } from './pickCsvFile';
@@ -31,4 +32,5 @@ export const deviceServices = {
   pickCsvFile,
   shareCsvFile,
   shareText,
+  subscribeToConnectivity,
 };

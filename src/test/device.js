@@ -1,7 +1,10 @@
 /** Simulates the phone around the app. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 import { AppState, TextInput } from 'react-native';
+
+import { subscribeToConnectivity } from '../device/connectivity';
 
 const listeners = { connectivity: new Set(), appState: new Set() };
 
@@ -35,4 +38,14 @@ export const createDeviceServices = () => ({
   pickCsvFile: jest.fn(),
   shareCsvFile: jest.fn(),
   shareText: jest.fn(),
+  subscribeToConnectivity,
 });
+
+export const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+/** Moves the wall clock without running timers, as time in the background does. */
+export const suspendTimersFor = (milliseconds) => jest.setSystemTime(Date.now() + milliseconds);
+
+export async function readStorage() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
