@@ -104,8 +104,19 @@ export const sizes = {
   logo: 64,
   logoPattern: 320,
   bar: 8,
+  chartBar: 18,
+  tableDigit: 9.4,
+  tableFigureColumn: 68,
+  tableNameColumn: 96,
+  salesChart: 156,
+  chartLine: 2,
+  chartDot: 4,
+  figureTile: 80,
+  figureTileWidth: 136,
+  shortcut: 84,
   textArea: 132,
   fieldColumn: 132,
+  stepper: 176,
   tableColumn: 52,
   sheetHandle: 40,
   drawer: 316,
@@ -120,7 +131,7 @@ export const sizes = {
 
 export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24, xl: 32, xxl: 44 };
 
-export const opacities = { dimmed: 0.5, pattern: 0.08 };
+export const opacities = { chartArea: 0.22, dimmed: 0.5, pattern: 0.08 };
 
 export const shadows = {
   card: '0 1px 2px rgba(17, 24, 39, 0.06)',
