@@ -16,7 +16,7 @@ import { useWrite } from './useWrite';
  * @param {import('../api/requests').ApiRequest} [options.reloadRequest] Reads `record` again.
  * @param {Record<string, string>} [options.fieldNames] See useFormFields.
  * @param {string | ((result: object) => string)} [options.successMessage]
- * @param {(result: object) => void} options.onSuccess
+ * @param {(result: object, intent?: string) => void} options.onSuccess
  * @param {(recordId: string | null) => void} options.onAlreadySaved
  */
 export function useApiForm(options) {
@@ -39,7 +39,7 @@ export function useApiForm(options) {
     form.clearRejection();
     write(buildRequest(form.getValues(), intent), {
       successMessage,
-      onSuccess: finishSave(options.onSuccess),
+      onSuccess: finishSave((result) => options.onSuccess(result, intent)),
       onAlreadySaved: finishSave(options.onAlreadySaved),
       onRejected: form.showRejection,
       onRetry: () => submit(intent),

@@ -13,7 +13,8 @@ import { PickerSheet } from './PickerSheet';
  * @param {(record: object) => object} props.describeRecord Returns the props of its RecordRow.
  * @param {string[]} [props.selectedIds]
  * @param {boolean} [props.isMultiple] Stays open after a choice, until Done.
- * @param {(searchText: string) => object} [props.getCreateAction] Returns a Button's props.
+ * @param {(searchText: string, records?: object[]) => object} [props.getCreateAction] Returns a
+ *   Button's props.
  */
 export function SearchablePicker({
   buildRequest,
@@ -46,7 +47,7 @@ export function SearchablePicker({
       options={options}
       searchText={searchText}
       onSearchTextChange={setSearchText}
-      createAction={getCreateAction?.(searchText.trim())}
+      createAction={getCreateAction?.(searchText.trim(), items)}
       onEndReached={() => loadNextPage(query)}
       onClose={onClose}
       {...sheetProps}
