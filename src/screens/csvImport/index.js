@@ -1,1 +1,3 @@
-export const csvImportModule = {};
+import { ImportScreen } from './ImportScreen';
+
+export const csvImportModule = { stackScreens: { Import: ImportScreen } };
