@@ -21,6 +21,8 @@ from spokeline.models.orders import Order
 InvoiceStatus = Literal["draft", "issued", "partially_paid", "paid", "void"]
 PaymentMethod = Literal["cash", "bank_transfer", "cheque", "other"]
 
+_IS_UNPAID = text("status IN ('issued', 'partially_paid')")
+
 
 class Invoice(HasId, HasTimestamps, Base):
     """A draft has no number. An imported opening invoice has only `external_number`."""
@@ -37,16 +39,24 @@ class Invoice(HasId, HasTimestamps, Base):
         define_search_index("invoices"),
         Index(None, "issue_date", "id"),
         Index(None, "due_date", "id"),
-        Index(None, "dealer_id", "issue_date", "id"),
+        Index(None, "dealer_id", "issue_date", "id", postgresql_include=["status", "amount"]),
         Index(
-            "ix_invoices_not_paid", "issue_date", "id", postgresql_where=text("status <> 'paid'")
+            None, "status", "issue_date", "id", postgresql_where=text("status IN ('draft', 'void')")
         ),
         Index(
-            "ix_invoices_unpaid",
-            "due_date",
+            "ix_invoices_unpaid_by_issue_date",
+            "issue_date",
             "id",
-            postgresql_include=["dealer_id", "amount", "paid_amount"],
-            postgresql_where=text("status IN ('issued', 'partially_paid')"),
+            postgresql_include=["dealer_id", "due_date", "amount", "paid_amount"],
+            postgresql_where=_IS_UNPAID,
+        ),
+        Index("ix_invoices_unpaid_by_due_date", "due_date", "id", postgresql_where=_IS_UNPAID),
+        Index(
+            "ix_invoices_unpaid_by_dealer",
+            "dealer_id",
+            "due_date",
+            postgresql_include=["issue_date", "amount", "paid_amount"],
+            postgresql_where=_IS_UNPAID,
         ),
         {"info": {"topic": "invoices"}},
     )
@@ -90,11 +100,12 @@ class Payment(HasId, Base):
         define_choice_constraint("method", PaymentMethod),
         define_search_index("payments"),
         Index(None, "paid_on", "id"),
-        Index(None, "dealer_id", "paid_on", "id"),
+        Index(None, "dealer_id", "paid_on", "id", postgresql_include=["amount"]),
+        Index(None, "invoice_id", postgresql_include=["paid_on", "amount"]),
         {"info": {"topic": "payments"}},
     )
 
-    invoice_id: Mapped[UUID] = mapped_column(ForeignKey(Invoice.id), index=True)
+    invoice_id: Mapped[UUID] = mapped_column(ForeignKey(Invoice.id))
     # A copy of the invoice's number or external number, so that one index serves the search.
     invoice_number: Mapped[str]
     dealer_id: Mapped[UUID] = mapped_column(ForeignKey(Dealer.id))

@@ -44,9 +44,13 @@ class InventoryItem(HasId, HasTimestamps, Base):
     product_id: Mapped[UUID] = mapped_column(ForeignKey(Product.id), index=True)
     qty_on_hand: Mapped[int]
     reorder_level: Mapped[int]
+    # The `created_at` of the newest movement.
+    moved_at: Mapped[datetime | None]
 
 
 class StockMovement(HasId, Base):
+    """The item's quantity was `qty_after - delta` from `previous_moved_at` until `created_at`."""
+
     __tablename__ = "stock_movements"
     __table_args__ = (
         CheckConstraint("delta <> 0", name="delta"),
@@ -56,6 +60,10 @@ class StockMovement(HasId, Base):
     )
 
     inventory_item_id: Mapped[UUID] = mapped_column(ForeignKey(InventoryItem.id))
+    # Copies from the item before this movement, so that one index serves a past valuation.
+    dealer_id: Mapped[UUID]
+    product_id: Mapped[UUID]
+    previous_moved_at: Mapped[datetime | None]
     delta: Mapped[int]
     qty_after: Mapped[int]
     reason: Mapped[MovementReason] = mapped_column(Text)

@@ -31,12 +31,20 @@ class Order(HasId, HasTimestamps, Base):
         Index(None, "dealer_id", "created_at", "id"),
         Index(None, "customer_id", "created_at", "id"),
         Index(None, "booking_date", "id", postgresql_where=text("booking_date IS NOT NULL")),
-        Index(None, "fulfilled_on", "id", postgresql_where=text("fulfilled_on IS NOT NULL")),
         Index(
-            "ix_orders_sales",
+            None,
             "fulfilled_on",
+            "id",
             postgresql_include=["dealer_id", "subtotal", "total"],
-            postgresql_where=text("status = 'fulfilled'"),
+            postgresql_where=text("fulfilled_on IS NOT NULL"),
+        ),
+        Index(
+            None,
+            "dealer_id",
+            "fulfilled_on",
+            "id",
+            postgresql_include=["subtotal", "total"],
+            postgresql_where=text("fulfilled_on IS NOT NULL"),
         ),
         {"info": {"topic": "orders"}},
     )

@@ -16,7 +16,10 @@ Index(
 Index(
     "ix_stock_movements_valuation",
     StockMovement.created_at,
-    postgresql_include=["inventory_item_id", "delta"],
+    StockMovement.previous_moved_at,
+    StockMovement.dealer_id,
+    postgresql_include=["product_id", "qty_after", "delta"],
+    postgresql_where=text("previous_moved_at IS NOT NULL"),
 )
 Index(
     "ix_invoices_receivables",

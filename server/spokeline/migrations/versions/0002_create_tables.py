@@ -49,10 +49,41 @@ def upgrade() -> None:
     )
     op.create_index("uq_brands_name", "brands", [sa.literal_column("lower(name)")], unique=True)
     op.create_table(
+        "dealer_balances",
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("unpaid_balance", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.PrimaryKeyConstraint("dealer_id", name=op.f("pk_dealer_balances")),
+    )
+    op.create_table(
+        "dealer_month_sales",
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("subtotal", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("sales_total", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.PrimaryKeyConstraint("month", "dealer_id", name=op.f("pk_dealer_month_sales")),
+    )
+    op.create_table(
+        "due_date_balances",
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("invoice_count", sa.Integer(), nullable=False),
+        sa.Column("unpaid_balance", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.PrimaryKeyConstraint("due_date", name=op.f("pk_due_date_balances")),
+    )
+    op.create_table(
         "number_counters",
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("last_value", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("name", name=op.f("pk_number_counters")),
+    )
+    op.create_table(
+        "product_month_sales",
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.BigInteger(), nullable=False),
+        sa.Column("subtotal", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("sales_total", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.PrimaryKeyConstraint("month", "product_id", name=op.f("pk_product_month_sales")),
     )
     op.create_table(
         "admins",
@@ -282,6 +313,7 @@ def upgrade() -> None:
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("qty_on_hand", sa.Integer(), nullable=False),
         sa.Column("reorder_level", sa.Integer(), nullable=False),
+        sa.Column("moved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -439,10 +471,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_orders_dealer_id_fulfilled_on_id"),
+        "orders",
+        ["dealer_id", "fulfilled_on", "id"],
+        unique=False,
+        postgresql_include=["subtotal", "total"],
+        postgresql_where=sa.text("fulfilled_on IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_orders_fulfilled_on_id"),
         "orders",
         ["fulfilled_on", "id"],
         unique=False,
+        postgresql_include=["dealer_id", "subtotal", "total"],
         postgresql_where=sa.text("fulfilled_on IS NOT NULL"),
     )
     op.create_index(
@@ -451,14 +492,6 @@ def upgrade() -> None:
         ["type", "status", "booking_date"],
         unique=False,
         postgresql_where=sa.text("status IN ('pending', 'confirmed')"),
-    )
-    op.create_index(
-        "ix_orders_sales",
-        "orders",
-        ["fulfilled_on"],
-        unique=False,
-        postgresql_include=["dealer_id", "subtotal", "total"],
-        postgresql_where=sa.text("status = 'fulfilled'"),
     )
     op.create_index(
         "ix_orders_search_text_trigram",
@@ -523,17 +556,11 @@ def upgrade() -> None:
         "invoices",
         ["dealer_id", "issue_date", "id"],
         unique=False,
+        postgresql_include=["status", "amount"],
     )
     op.create_index(op.f("ix_invoices_due_date_id"), "invoices", ["due_date", "id"], unique=False)
     op.create_index(
         op.f("ix_invoices_issue_date_id"), "invoices", ["issue_date", "id"], unique=False
-    )
-    op.create_index(
-        "ix_invoices_not_paid",
-        "invoices",
-        ["issue_date", "id"],
-        unique=False,
-        postgresql_where=sa.text("status <> 'paid'"),
     )
     op.create_index(
         "ix_invoices_receivables",
@@ -551,11 +578,33 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
-        "ix_invoices_unpaid",
+        op.f("ix_invoices_status_issue_date_id"),
+        "invoices",
+        ["status", "issue_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('draft', 'void')"),
+    )
+    op.create_index(
+        "ix_invoices_unpaid_by_dealer",
+        "invoices",
+        ["dealer_id", "due_date"],
+        unique=False,
+        postgresql_include=["issue_date", "amount", "paid_amount"],
+        postgresql_where=sa.text("status IN ('issued', 'partially_paid')"),
+    )
+    op.create_index(
+        "ix_invoices_unpaid_by_due_date",
         "invoices",
         ["due_date", "id"],
         unique=False,
-        postgresql_include=["dealer_id", "amount", "paid_amount"],
+        postgresql_where=sa.text("status IN ('issued', 'partially_paid')"),
+    )
+    op.create_index(
+        "ix_invoices_unpaid_by_issue_date",
+        "invoices",
+        ["issue_date", "id"],
+        unique=False,
+        postgresql_include=["dealer_id", "due_date", "amount", "paid_amount"],
         postgresql_where=sa.text("status IN ('issued', 'partially_paid')"),
     )
     op.create_table(
@@ -592,6 +641,9 @@ def upgrade() -> None:
         "stock_movements",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("inventory_item_id", sa.Uuid(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_moved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("delta", sa.Integer(), nullable=False),
         sa.Column("qty_after", sa.Integer(), nullable=False),
         sa.Column("reason", sa.Text(), nullable=False),
@@ -635,9 +687,10 @@ def upgrade() -> None:
     op.create_index(
         "ix_stock_movements_valuation",
         "stock_movements",
-        ["created_at"],
+        ["created_at", "previous_moved_at", "dealer_id"],
         unique=False,
-        postgresql_include=["inventory_item_id", "delta"],
+        postgresql_include=["product_id", "qty_after", "delta"],
+        postgresql_where=sa.text("previous_moved_at IS NOT NULL"),
     )
     op.create_table(
         "invoice_lines",
@@ -705,8 +758,15 @@ def upgrade() -> None:
         "payments",
         ["dealer_id", "paid_on", "id"],
         unique=False,
+        postgresql_include=["amount"],
     )
-    op.create_index(op.f("ix_payments_invoice_id"), "payments", ["invoice_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_invoice_id"),
+        "payments",
+        ["invoice_id"],
+        unique=False,
+        postgresql_include=["paid_on", "amount"],
+    )
     op.create_index(op.f("ix_payments_paid_on_id"), "payments", ["paid_on", "id"], unique=False)
     op.create_index(op.f("ix_payments_receipt_id"), "payments", ["receipt_id"], unique=False)
     op.create_index(
