@@ -17,5 +17,5 @@ export function SessionProvider({ apiUrl, apiAdapter, children }) {
 /** Returns the state and the actions of sessionStore.js. */
 export const useSession = () => use(SessionContext);
 
-/** Returns `{ currency, timeZone, currentDate }`. */
+/** Returns `{ currency, timeZone, currentDate, paymentTermDays }`. */
 export const useBusiness = () => useSession().admin.business;

@@ -18,7 +18,7 @@ const buildProfile = ({ name, email }, index) => ({
   email,
   active: true,
   createdAt: FIXTURE_TIMESTAMP,
-  business: { currency: 'USD', timeZone: 'UTC', currentDate: CURRENT_DATE },
+  business: { currency: 'USD', timeZone: 'UTC', currentDate: CURRENT_DATE, paymentTermDays: 30 },
 });
 
 let tokenCount = 0;

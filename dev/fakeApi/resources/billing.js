@@ -29,22 +29,22 @@ function buildInvoiceValues(tables, { lines, ...body }) {
 
 /** The fake gives the whole amount to one invoice: the first that the request may cover. */
 function allocatePayment(tables, dealerId, body) {
-  requireFields(body, ['amount']);
   const invoice = body.invoiceIds?.length
     ? findRecord(tables.invoices, body.invoiceIds[0])
     : tables.invoices.find((candidate) => candidate.dealerId === dealerId);
-  const remainingBalance = (invoice.balance - body.amount).toFixed(2);
+  const amount = Number(body.amount ?? invoice.balance).toFixed(2);
+  const remainingBalance = (invoice.balance - amount).toFixed(2);
   if (remainingBalance < 0) {
     const message = `This is more than the balance of ${invoice.balance}.`;
     throw createFieldProblem('amount', message, 'overpayment');
   }
   const invoiceNumber = invoice.number ?? invoice.externalNumber;
   const { id: invoiceId, dueDate, balance } = invoice;
-  const amount = Number(body.amount).toFixed(2);
   return { invoiceId, invoiceNumber, dueDate, balance, amount, remainingBalance };
 }
 
 function insertPayment(tables, dealerId, body) {
+  requireFields(body, ['amount']);
   const { remainingBalance, ...allocation } = allocatePayment(tables, dealerId, body);
   const invoice = findRecord(tables.invoices, allocation.invoiceId);
   updateRecord(tables.invoices, invoice.id, {

@@ -24,6 +24,7 @@ async def get_profile(transaction: Transaction) -> ProfileResponse:
         currency=transaction.settings.business_currency,
         time_zone=transaction.time_zone.key,
         current_date=transaction.today,
+        payment_term_days=transaction.settings.payment_term_days,
     )
     return convert_row(ProfileResponse, admin, business=business)
 

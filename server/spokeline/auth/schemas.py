@@ -55,6 +55,7 @@ class Business(Schema):
     currency: str
     time_zone: str
     current_date: date
+    payment_term_days: int
 
 
 class ProfileResponse(Schema):

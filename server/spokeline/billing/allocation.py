@@ -90,6 +90,8 @@ async def preview_allocation(
     transaction: Transaction, dealer_id: UUID, request: AllocationRequest
 ) -> AllocationPreview:
     invoices = await fetch_payable_invoices(transaction, dealer_id, request, lock=False)
+    balance = sum((invoice.balance for invoice in invoices), ZERO)
+    payment_amount = request.amount or balance
     allocations = [
         AllocationResponse(
             invoice_id=invoice.id,
@@ -99,9 +101,8 @@ async def preview_allocation(
             amount=amount,
             remaining_balance=invoice.balance - amount,
         )
-        for invoice, amount in allocate_amount(invoices, request.amount)
+        for invoice, amount in allocate_amount(invoices, payment_amount)
     ]
-    balance = sum((invoice.balance for invoice in invoices), ZERO)
     return AllocationPreview(
-        allocations=allocations, balance=balance, remaining_balance=balance - request.amount
+        allocations=allocations, balance=balance, remaining_balance=balance - payment_amount
     )

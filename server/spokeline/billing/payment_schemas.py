@@ -20,7 +20,7 @@ class PaymentCreate(Schema):
 
 
 class AllocationRequest(Schema):
-    amount: PositiveAmount
+    amount: PositiveAmount | None = Field(default=None, description="If null: the whole balance.")
     paid_on: Day
     invoice_ids: Annotated[list[UUID], Field(max_length=MAX_SELECTED_INVOICE_COUNT)] | None = Field(
         default=None, description="If empty: all unpaid invoices that were issued by `paidOn`."

@@ -19,6 +19,7 @@ async def test_current_date_follows_the_business_time_zone(client, clock):
         "currency": "USD",
         "timeZone": "America/Regina",
         "currentDate": "2027-03-31",
+        "paymentTermDays": 30,
     }
 
 

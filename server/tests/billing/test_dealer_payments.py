@@ -45,6 +45,19 @@ async def test_preview_returns_the_allocation_and_writes_nothing(client, dealer,
     assert await list_items(client, "/payments") == []
 
 
+async def test_preview_without_an_amount_allocates_the_whole_balance(client, dealer, invoices):
+    path = f"/dealers/{dealer['id']}/payments/preview"
+    body = {"paidOn": "2027-03-20", "invoiceIds": [invoices[0]["id"], invoices[2]["id"]]}
+    preview = read_json(await client.post(path, json=body))
+    assert (preview["balance"], preview["remainingBalance"]) == ("200.00", "0.00")
+
+
+async def test_payment_without_an_amount_is_a_field_error(client, dealer, invoices):
+    body = {"paidOn": "2027-03-20", "method": "cash"}
+    response = await client.post(f"/dealers/{dealer['id']}/payments", json=body)
+    assert list(get_field_errors(response)) == ["amount"]
+
+
 async def test_selected_invoices_are_the_only_ones_paid(client, dealer, invoices):
     response = await post_dealer_payment(client, dealer, "100", invoiceIds=[invoices[2]["id"]])
     assert get_parts(read_json(response, 201)["payments"]) == [("INV-000003", "100.00")]
