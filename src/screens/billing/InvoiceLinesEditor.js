@@ -1,0 +1,45 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useFieldArray, useWatch } from 'react-hook-form';
+
+import { previewInvoice } from '../../api/billing';
+import { Button } from '../../components/Button';
+import { TotalsRows } from '../../components/records/TotalsRows';
+import { RowCard } from '../../components/RowCard';
+import { useIsOnline } from '../../context/ConnectivityContext';
+import { useDebouncedQuery } from '../../hooks/useApiQuery';
+import { buildPreviewLine, createLine } from './invoiceFormValues';
+import { InvoiceLineFields } from './InvoiceLineFields';
+
+export function InvoiceLinesEditor({ form }) {
+  const isOnline = useIsOnline();
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
+  const lines = useWatch({ control: form.control, name: 'lines' });
+  const preview = useDebouncedQuery(
+    lines.every(({ qty }) => qty) && previewInvoice(lines.map(buildPreviewLine)),
+  );
+  // Offline, the previous totals would stay beside changed lines indefinitely.
+  const totals = isOnline || preview.isCurrent ? preview.data : undefined;
+
+  return (
+    <>
+      {fields.map(({ id }, index) => (
+        <InvoiceLineFields
+          key={id}
+          form={form}
+          index={index}
+          lineTotal={totals?.lineTotals[index]}
+          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+        />
+      ))}
+      <Button
+        label="Add line"
+        icon={Plus}
+        variant="tinted"
+        onPress={() => append(createLine(lines.at(-1).taxRatePct), { shouldFocus: false })}
+      />
+      <RowCard>
+        <TotalsRows {...totals} />
+      </RowCard>
+    </>
+  );
+}

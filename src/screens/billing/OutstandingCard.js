@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { Figure } from '../../components/Figure';
+import { Touchable } from '../../components/Touchable';
+import { radii, spacing } from '../../constants/theme';
+import { useNumberFormat } from '../../hooks/useNumberFormat';
+import { joinDetails } from '../../utils/text';
+import { AgeingBar } from './AgeingBar';
+
+/** `summary` is undefined while the list loads. */
+export function OutstandingCard({ summary, dealer, onOpenPayments }) {
+  const navigation = useNavigation();
+  const { formatMoney } = useNumberFormat();
+
+  return (
+    <Card>
+      <Touchable
+        role="link"
+        accessibilityHint="Opens the outstanding receivables report"
+        onPress={() => navigation.push('Report', { type: 'outstanding-receivables', dealer })}
+        style={styles.summary}
+      >
+        <Figure
+          label={joinDetails('Outstanding', dealer?.name)}
+          value={summary ? formatMoney(summary.outstandingTotal) : '—'}
+          variant="headline"
+        />
+        <AgeingBar summary={summary} />
+      </Touchable>
+      <ButtonRow>
+        <Button
+          label="Record payment"
+          variant="tinted"
+          isCompact
+          needsConnection
+          onPress={() => navigation.push('DealerPayment', { dealer })}
+        />
+        <Button label="Payments" variant="secondary" isCompact onPress={onOpenPayments} />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm, margin: -spacing.xs, padding: spacing.xs, borderRadius: radii.small },
+});

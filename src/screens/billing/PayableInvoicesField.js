@@ -1,0 +1,56 @@
+import { AppText } from '../../components/AppText';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { NextPageStatus } from '../../components/list/NextPageStatus';
+import { QueryFallback } from '../../components/QueryFallback';
+import { RowCard } from '../../components/RowCard';
+import { Section } from '../../components/Section';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { usePagedQuery } from '../../hooks/useApiQuery';
+import { useField } from '../../hooks/useFormFields';
+import { listSortedInvoices, UNPAID_INVOICES_VIEW } from './invoiceViews';
+import { PayableInvoiceRow } from './PayableInvoiceRow';
+
+/** The `invoiceIds` field: the dealer's unpaid invoices, each with its part of `allocations`. */
+export function PayableInvoicesField({ form, dealer, allocations }) {
+  const { value: invoiceIds, error, viewRef, setValue } = useField(form, 'invoiceIds');
+  const { query, items } = usePagedQuery(listSortedInvoices({ ...UNPAID_INVOICES_VIEW, dealer }));
+  const hasSelection = invoiceIds.length > 0;
+
+  function describeSelection() {
+    if (items?.length === 0) return `${dealer.name} has no unpaid invoices.`;
+    return hasSelection
+      ? 'Only the ticked invoices are paid, the oldest first.'
+      : 'The oldest are paid first. Tick some to choose.';
+  }
+
+  function renderInvoice(invoice) {
+    const isChecked = invoiceIds.includes(invoice.id);
+    const otherIds = invoiceIds.filter((id) => id !== invoice.id);
+    return (
+      <PayableInvoiceRow
+        key={invoice.id}
+        invoice={invoice}
+        allocation={allocations?.find(({ invoiceId }) => invoiceId === invoice.id)}
+        isChecked={isChecked}
+        onPress={() => setValue(isChecked ? otherIds : [...otherIds, invoice.id])}
+      />
+    );
+  }
+
+  return (
+    <Section
+      title="Invoices"
+      action={hasSelection && { label: 'Untick all', onPress: () => setValue([]) }}
+    >
+      <FieldFrame ref={viewRef} error={error}>
+        <AppText variant="secondary">{describeSelection()}</AppText>
+      </FieldFrame>
+      {items ? (
+        <RowCard>{items.map(renderInvoice)}</RowCard>
+      ) : (
+        <QueryFallback query={query} skeleton={<SkeletonRows rowCount={3} />} isCompact />
+      )}
+      <NextPageStatus query={query} />
+    </Section>
+  );
+}
