@@ -7,7 +7,7 @@ const [NORTHGATE, HARBOUR] = DEALERS.map(({ id, code, name }) => ({
   dealerCode: code,
   dealerName: name,
 }));
-const E_BIKE = { productId: buildId(5, 0), sku: 'EB-400', productName: 'City E-Bike 400' };
+const E_BIKE = { productId: buildId(5, 0), sku: 'EBK-400', productName: 'City E-Bike 400' };
 
 const buildSales = (subtotal, taxTotal, salesTotal) => ({ subtotal, taxTotal, salesTotal });
 

@@ -1,0 +1,73 @@
+import Share from 'lucide-react-native/icons/share';
+
+import { Button } from '../../components/Button';
+import { Select } from '../../components/form/Select';
+import { PagedList } from '../../components/list/PagedList';
+import { Screen } from '../../components/screen/Screen';
+import { Toolbar } from '../../components/screen/Toolbar';
+import { StateMessage } from '../../components/StateMessage';
+import { MODULES } from '../../constants/modules';
+import { useCsvExport } from '../../hooks/useCsvExport';
+import { PeriodChips } from './PeriodChips';
+import { REPORT_OPTIONS } from './reportDefinitions';
+import { ReportRow } from './ReportRow';
+import { ReportSummaryCard } from './ReportSummaryCard';
+import { ReportTableHeader } from './ReportTableHeader';
+import { useReport } from './useReport';
+import { useTableColumns } from './useTableColumns';
+
+export function ReportScreen({ route }) {
+  const report = useReport(route.params);
+  const columns = useTableColumns(report);
+  const { exportCsv, isExporting } = useCsvExport();
+  const { definition, dealer, list } = report;
+
+  const exportButton = (
+    <Button
+      label="Export CSV"
+      icon={Share}
+      needsConnection
+      isLoading={isExporting}
+      isDisabled={list.items?.length === 0}
+      onPress={() => exportCsv(report.request)}
+    />
+  );
+  const emptyState = (
+    <StateMessage
+      icon={MODULES.Reports.icon}
+      title={definition.emptyTitle}
+      message="Try other dates or another report."
+      action={
+        dealer && {
+          label: 'Show all dealers',
+          variant: 'tinted',
+          onPress: () => report.setDealer(null),
+        }
+      }
+      isCompact
+    />
+  );
+
+  return (
+    <Screen title="Reports" query={list.query} footer={exportButton}>
+      <Toolbar>
+        <Select
+          label="Report"
+          options={REPORT_OPTIONS}
+          value={report.type}
+          onChange={report.setType}
+        />
+        <PeriodChips period={report.period} onChange={report.setPeriod} />
+      </Toolbar>
+      <PagedList
+        list={list}
+        header={<ReportSummaryCard report={report} />}
+        tableHeader={<ReportTableHeader report={report} columns={columns} />}
+        row={ReportRow}
+        rowProps={{ definition, columns, dealer }}
+        getItemKey={(row) => definition.getRecord(row).id}
+        emptyState={emptyState}
+      />
+    </Screen>
+  );
+}
