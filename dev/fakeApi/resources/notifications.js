@@ -47,7 +47,7 @@ const NOTIFICATIONS = [
     scheduledAt: FIXTURE_TIMESTAMP,
     failureReason: 'This region has no active dealers.',
   },
-].map((notification, index) => ({ ...DEFAULTS, id: buildId(20, index), ...notification }));
+].map((notification, index) => ({ ...DEFAULTS, id: buildId(90, index), ...notification }));
 
 function findRecipients({ dealers }, { audience, region, dealerIds }) {
   if (audience === 'selected') return dealers.filter(({ id }) => dealerIds.includes(id));
