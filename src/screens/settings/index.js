@@ -1,1 +1,3 @@
-export const settingsModule = {};
+import { SettingsScreen } from './SettingsScreen';
+
+export const settingsModule = { drawerScreens: { Settings: SettingsScreen } };
