@@ -1,27 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { PasswordField } from '../../components/form/PasswordField';
 import { TextField } from '../../components/form/TextField';
-import { Notice } from '../../components/Notice';
 import { NOT_ADMIN_MESSAGE } from '../../constants/messages';
 import { IDLE_TIMEOUT_MINUTES } from '../../constants/session';
-import { useIsOnline } from '../../context/ConnectivityContext';
 import { useSession } from '../../context/SessionContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useFormFields } from '../../hooks/useFormFields';
-import { showRequestErrorToast } from '../../utils/toasts';
 import { AuthLayout } from './AuthLayout';
+import { AuthNotice } from './AuthNotice';
+import { useAuthSubmit } from './useAuthSubmit';
 
-const OFFLINE_NOTICE = {
-  tone: 'grey',
-  icon: WifiOff,
-  message: 'You’re offline. Connect to sign in.',
+const PASSWORD_RESET_NOTICE = {
+  tone: 'green',
+  icon: CircleCheck,
+  message: 'Your password has been reset. Sign in with the new one.',
 };
 
 const NOTICES_BY_END_REASON = {
@@ -38,29 +36,13 @@ const NOTICES_BY_END_REASON = {
   forbidden: { message: NOT_ADMIN_MESSAGE },
 };
 
-export function SignInScreen({ navigation }) {
+export function SignInScreen({ navigation, route }) {
+  const resetEmail = route.params?.resetEmail;
   const { admin, endReason, signIn } = useSession();
-  const isOnline = useIsOnline();
-  const form = useFormFields({ email: admin?.email ?? '', password: '' });
-  const [isSigningIn, setIsSigningIn] = useState(false);
+  const form = useFormFields({ email: resetEmail ?? admin?.email ?? '', password: '' });
+  const submitProps = useAuthSubmit(form, signIn);
   // Otherwise the button would reach the hidden screens of a timed-out session.
   useBackButton(BackHandler.exitApp, useIsFocused());
-
-  async function submitCredentials() {
-    if (isSigningIn || !isOnline) return;
-    form.clearRejection();
-    setIsSigningIn(true);
-    try {
-      await signIn(form.getValues());
-    } catch (error) {
-      if (error.isRetryable) showRequestErrorToast(error, submitCredentials);
-      else form.showRejection(error);
-      setIsSigningIn(false);
-    }
-  }
-
-  const rejectionNotice = form.rejection?.message && { message: form.rejection.message };
-  const notice = isOnline ? rejectionNotice || NOTICES_BY_END_REASON[endReason] : OFFLINE_NOTICE;
 
   return (
     <AuthLayout title="Sign in">
@@ -70,16 +52,15 @@ export function SignInScreen({ navigation }) {
         name="password"
         label="Password"
         enterKeyHint="go"
-        onSubmitEditing={submitCredentials}
+        onSubmitEditing={submitProps.onPress}
       />
-      {notice && <Notice {...notice} />}
+      <AuthNotice
+        form={form}
+        offlineAdvice="Connect to sign in."
+        fallback={resetEmail ? PASSWORD_RESET_NOTICE : NOTICES_BY_END_REASON[endReason]}
+      />
       <Column gap="xs">
-        <Button
-          label="Sign in"
-          isLoading={isSigningIn}
-          isDisabled={!isOnline}
-          onPress={submitCredentials}
-        />
+        <Button label="Sign in" {...submitProps} />
         <Button
           label="Forgot password?"
           variant="text"
