@@ -22,7 +22,7 @@ import { SheetHeader } from './sheet/SheetHeader';
  * Chooses a preset or a custom range up to today, and closes itself. `period` and the argument of
  * `onSelect` are `{ from, to }`. `maxDayCount` limits the length of a custom range.
  */
-export function PeriodSheet({ period, maxDayCount, onSelect, onClose }) {
+export function PeriodSheet({ period, maxDayCount, headerAction, onSelect, onClose }) {
   const { currentDate } = useBusiness();
   const form = useFormFields({ from: period.from, to: period.to });
   const { from, to } = useWatch({ control: form.control });
@@ -44,7 +44,7 @@ export function PeriodSheet({ period, maxDayCount, onSelect, onClose }) {
   return (
     <Sheet label="Period" onClose={onClose}>
       <SheetBody>
-        <SheetHeader title="Period" />
+        <SheetHeader title="Period" action={headerAction} />
         <Row isWrapping role="radiogroup" style={styles.presets}>
           {listPeriodPresets(currentDate).map((preset) => (
             <Chip

@@ -10,19 +10,22 @@ import { useDebouncedValue } from './useDebouncedValue';
 const NO_REQUEST = { method: 'GET', url: '', topics: [] };
 
 /** A covered screen keeps its data but does not refetch until it is on screen again. */
-function useQueryOptions(request) {
+function useQueryOptions(request, isVisible = true) {
   const { api, isSignedIn } = useSession();
   const isFocused = useIsFocused();
   return {
     ...buildQueryOptions(api, request || NO_REQUEST),
     enabled: Boolean(request),
-    subscribed: isFocused && isSignedIn,
+    subscribed: isFocused && isVisible && isSignedIn,
   };
 }
 
-/** Reads `request` through the cache. A falsy `request` sends nothing. */
-export function useApiQuery(request) {
-  return useQuery(useQueryOptions(request));
+/**
+ * Reads `request` through the cache. A falsy `request` sends nothing. While `isVisible` is false,
+ * the cached data is returned and not refetched.
+ */
+export function useApiQuery(request, { isVisible } = {}) {
+  return useQuery(useQueryOptions(request, isVisible));
 }
 
 /**

@@ -6,7 +6,8 @@ import { usePagedQuery } from './useApiQuery';
 import { useDebouncedValue } from './useDebouncedValue';
 
 /**
- * The search text, filters and pages of a list screen. The route's params are the initial filters.
+ * The search text, filters and pages of a list screen. The route's params are the initial filters,
+ * and `q` among them the initial search text.
  *
  * @param {(filters: object) => import('../api/requests').ApiRequest} buildRequest
  * @param {object} defaultFilters Every filter, with the value that does not narrow the list.
@@ -15,7 +16,7 @@ import { useDebouncedValue } from './useDebouncedValue';
 export function useFilteredList(buildRequest, defaultFilters, defaultView = {}) {
   const { params } = useRoute();
   const [filters, setFilters] = useState({ ...defaultFilters, ...defaultView, ...params });
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useState(params?.q ?? '');
   const q = useDebouncedValue(searchText.trim());
   const request = buildRequest({ ...filters, q });
   const activeFilterCount = Object.keys(defaultFilters).filter(

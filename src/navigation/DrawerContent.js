@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getDashboard } from '../api/dashboard';
 import { AppText } from '../components/AppText';
 import { Column } from '../components/Column';
 import { LogoTile } from '../components/LogoTile';
@@ -11,14 +12,25 @@ import { MODULES } from '../constants/modules';
 import { sizes, spacing } from '../constants/theme';
 import { useSession } from '../context/SessionContext';
 import { createThemedStyles } from '../context/ThemeContext';
+import { useApiQuery } from '../hooks/useApiQuery';
+import { useNumberFormat } from '../hooks/useNumberFormat';
 import { joinDetails } from '../utils/text';
 import { DrawerItem } from './DrawerItem';
+
+const getModuleCounts = (dashboard) => ({
+  Inventory: dashboard.lowStockCount,
+  Orders: dashboard.openOrderCount + dashboard.pendingBookingCount,
+  Billing: dashboard.overdueInvoiceCount,
+});
 
 export function DrawerContent({ state, navigation }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { admin, signOut } = useSession();
   const isOpen = useDrawerStatus() === 'open';
+  const { formatNumber } = useNumberFormat();
+  const { data: dashboard } = useApiQuery(getDashboard(), { isVisible: isOpen });
+  const counts = dashboard ? getModuleCounts(dashboard) : {};
   const safePadding = { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.lg };
 
   function openModule(name) {
@@ -44,6 +56,7 @@ export function DrawerContent({ state, navigation }) {
           <DrawerItem
             key={name}
             {...MODULES[name]}
+            count={counts[name] ? formatNumber(counts[name]) : undefined}
             isSelected={index === state.index}
             onPress={() => openModule(name)}
           />

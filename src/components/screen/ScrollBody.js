@@ -12,6 +12,7 @@ export function ScrollBody({ children }) {
   return (
     <ScrollView
       refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
     >

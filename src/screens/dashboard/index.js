@@ -1,1 +1,3 @@
-export const dashboardModule = {};
+import { DashboardScreen } from './DashboardScreen';
+
+export const dashboardModule = { drawerScreens: { Dashboard: DashboardScreen } };

@@ -1,1 +1,3 @@
-export const searchModule = {};
+import { SearchScreen } from './SearchScreen';
+
+export const searchModule = { stackScreens: { Search: SearchScreen } };

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { ACTIVITY_KINDS } from '../../constants/activityKinds';
+import { sizes, spacing } from '../../constants/theme';
+import { useNumberFormat } from '../../hooks/useNumberFormat';
+import { formatElapsedTime, formatTimestamp } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../AppText';
+import { Column } from '../Column';
+import { Row } from '../Row';
+import { Tile } from '../Tile';
+import { Touchable } from '../Touchable';
+import { describeFieldChange } from './describeFieldChange';
+import { getRecordRoute } from './recordRoutes';
+
+/** `isCompact` leaves out the administrator and the old and new values. */
+export function ActivityRow({ item: activity, hidesDealer, isCompact }) {
+  const navigation = useNavigation();
+  const numberFormat = useNumberFormat();
+  const { kind, summary, amount, recordType, recordId, createdAt } = activity;
+  const { icon, tone } = ACTIVITY_KINDS[kind];
+  const isRecordOpen = hidesDealer && recordType === 'dealer';
+  const route = !isRecordOpen && getRecordRoute(recordType, recordId);
+  const Container = route ? Touchable : View;
+  const dealerName = !hidesDealer && activity.dealerName;
+  const details = isCompact
+    ? joinDetails(dealerName, formatElapsedTime(createdAt))
+    : joinDetails(dealerName, activity.adminName ?? 'System', formatTimestamp(createdAt));
+
+  function renderChange(change) {
+    const { label, oldText, newText } = describeFieldChange(change, numberFormat);
+    return (
+      <AppText key={change.field} variant="secondary">
+        {label}: {oldText} → <AppText variant="label">{newText}</AppText>
+      </AppText>
+    );
+  }
+
+  return (
+    <Container onPress={route ? () => navigation.push(...route) : undefined} style={styles.row}>
+      <Tile icon={icon} tone={tone} size="smallAvatar" isRound />
+      <Column isFlexible>
+        <Row style={styles.heading}>
+          <AppText variant="title" numberOfLines={isCompact ? 2 : undefined} style={styles.summary}>
+            {summary}
+          </AppText>
+          {amount !== null && (
+            <AppText variant="title" isNumeric>
+              {numberFormat.formatMoney(amount)}
+            </AppText>
+          )}
+        </Row>
+        {!isCompact && activity.fieldChanges.map(renderChange)}
+        <AppText variant={isCompact ? 'secondary' : 'caption'}>{details}</AppText>
+      </Column>
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  heading: { alignItems: 'flex-start' },
+  summary: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Figure } from '../../components/Figure';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Touchable } from '../../components/Touchable';
+import { radii, sizes, spacing } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+
+/** `background` is a key of the theme's colours. */
+export function FigureTile({ label, value, icon, background, onPress }) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={`${label}: ${value}`}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: colors[background] }]}
+    >
+      <Row gap="xs" style={styles.heading}>
+        <AppText variant="note" color="onBrand" style={styles.label}>
+          {label}
+        </AppText>
+        <Icon source={icon} size="sm" color="onBrand" />
+      </Row>
+      <Figure value={value} color="onBrand" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: sizes.figureTileWidth,
+    minHeight: sizes.figureTile,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    padding: spacing.md + spacing.xxs,
+    borderRadius: radii.card,
+  },
+  heading: { alignItems: 'flex-start' },
+  label: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { KeyValueRow } from '../../components/KeyValueRow';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row } from '../../components/Row';
+import { TextLink } from '../../components/TextLink';
+import { useNumberFormat } from '../../hooks/useNumberFormat';
+import { UNPAID_STATUSES } from '../../utils/invoices';
+
+export function CreditCard({ dealer, onOpenStatement }) {
+  const navigation = useNavigation();
+  const { formatMoney } = useNumberFormat();
+  const { unpaidBalance, creditLimit, overCreditLimit } = dealer;
+  const openUnpaidInvoices = () =>
+    navigation.push('InvoiceList', { dealer, status: UNPAID_STATUSES });
+
+  return (
+    <Card>
+      <Row isSpread>
+        <AppText variant="section" role="heading">
+          Credit
+        </AppText>
+        <TextLink label="Statement" onPress={onOpenStatement} />
+      </Row>
+      <KeyValueRow
+        label="Unpaid balance"
+        value={formatMoney(unpaidBalance)}
+        isNumeric
+        onPress={Number(unpaidBalance) > 0 ? openUnpaidInvoices : undefined}
+      />
+      <KeyValueRow
+        label="Credit limit"
+        value={Number(creditLimit) > 0 ? formatMoney(creditLimit) : 'No credit'}
+        isNumeric
+      />
+      <ProgressBar
+        fraction={unpaidBalance / creditLimit}
+        color={overCreditLimit ? 'chartAmber' : 'chartSlate'}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+
+import { getDealerStatement } from '../../api/dealers';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { PagedList } from '../../components/list/PagedList';
+import { PeriodChip } from '../../components/PeriodChip';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/screen/Screen';
+import { Toolbar } from '../../components/screen/Toolbar';
+import { StateMessage } from '../../components/StateMessage';
+import { useBusiness } from '../../context/SessionContext';
+import { usePagedQuery } from '../../hooks/useApiQuery';
+import { useCsvExport } from '../../hooks/useCsvExport';
+import { getCurrentMonth } from '../../utils/periods';
+import { StatementRow } from './StatementRow';
+import { StatementSummaryCard } from './StatementSummaryCard';
+
+const EMPTY_STATE = {
+  icon: FileText,
+  title: 'Nothing in this period',
+  message: 'No invoice or payment is dated in it. Choose another period above.',
+};
+
+export function DealerStatementScreen({ route }) {
+  const { dealer } = route.params;
+  const { currentDate } = useBusiness();
+  const { exportCsv, isExporting } = useCsvExport();
+  const [period, setPeriod] = useState(() => getCurrentMonth(currentDate));
+  const request = getDealerStatement(dealer.id, period);
+  const list = usePagedQuery(request);
+
+  const exportButton = (
+    <Button
+      label="Export CSV"
+      icon={Share}
+      needsConnection
+      isLoading={isExporting}
+      onPress={() => exportCsv(request)}
+    />
+  );
+
+  return (
+    <Screen title="Statement" query={list.query} footer={exportButton}>
+      <Toolbar>
+        <Row>
+          <Column isFlexible>
+            <AppText variant="section" numberOfLines={2}>
+              {dealer.name}
+            </AppText>
+          </Column>
+          <PeriodChip period={period} onChange={setPeriod} />
+        </Row>
+      </Toolbar>
+      <PagedList
+        list={list}
+        header={list.firstPage && <StatementSummaryCard statement={list.firstPage} />}
+        row={StatementRow}
+        emptyState={<StateMessage {...EMPTY_STATE} isCompact />}
+      />
+    </Screen>
+  );
+}
