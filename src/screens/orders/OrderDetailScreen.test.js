@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+
+import { ORDERS } from '../../../dev/fakeApi/resources/orderFixtures';
+import { pickDate, pressButton } from '../../test/actions';
+import { renderApp } from '../../test/renderApp';
+
+const [PENDING_ORDER, CONFIRMED_ORDER] = ORDERS;
+
+async function openOrder({ id, number }) {
+  const app = await renderApp({ module: 'Orders & Bookings' });
+  await pressButton(new RegExp(number));
+  await screen.findByText('Subtotal');
+  const listTransitions = () =>
+    app.listRequests('POST', `/orders/${id}/transition`).map(({ body }) => body);
+  return { ...app, listTransitions };
+}
+
+test('confirming sends updatedAt and replaces Edit with Fulfil', async () => {
+  const { listTransitions } = await openOrder(PENDING_ORDER);
+
+  await pressButton('Confirm order');
+
+  expect(await screen.findByRole('button', { name: 'Fulfil order' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Edit order' })).toBeNull();
+  expect(listTransitions()).toEqual([{ status: 'confirmed', updatedAt: PENDING_ORDER.updatedAt }]);
+});
+
+test('declining the cancellation dialog sends nothing', async () => {
+  const { listTransitions } = await openOrder(PENDING_ORDER);
+
+  await pressButton('Cancel order');
+  await pressButton('Keep order');
+
+  expect(listTransitions()).toEqual([]);
+});
+
+test('fulfilling on a past day sends that day and links the invoice', async () => {
+  const { listTransitions } = await openOrder(CONFIRMED_ORDER);
+  await pressButton('Fulfil order');
+  await pickDate('Fulfilled on', '2027-03-20');
+
+  await pressButton('Fulfil and invoice');
+
+  expect(await screen.findByRole('button', { name: /INV-000912/ })).toBeOnTheScreen();
+  expect(listTransitions()).toEqual([
+    { status: 'fulfilled', fulfilledOn: '2027-03-20', updatedAt: CONFIRMED_ORDER.updatedAt },
+  ]);
+});
+
+test('a stock shortage names the product and opens its stock', async () => {
+  const { tables } = await openOrder(CONFIRMED_ORDER);
+  await pressButton('Fulfil order');
+  tables.orders[1].lines[1].qtyOnHand = 1;
+
+  await pressButton('Fulfil and invoice');
+  await screen.findByText('Aero Helmet M — Insufficient stock: 1 available');
+  await pressButton('Restock Aero Helmet M');
+
+  expect(await screen.findByText('Stock of Aero Helmet M')).toBeOnTheScreen();
+});

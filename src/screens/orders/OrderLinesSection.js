@@ -1,0 +1,33 @@
+import { LineRow } from '../../components/records/LineRow';
+import { TotalsRows } from '../../components/records/TotalsRows';
+import { RowCard } from '../../components/RowCard';
+import { Section } from '../../components/Section';
+import { OPEN_ORDER_STATUSES } from '../../constants/orders';
+import { useNumberFormat } from '../../hooks/useNumberFormat';
+import { StockLabel } from './StockLabel';
+import { StockShortageNotice } from './StockShortageNotice';
+
+export function OrderLinesSection({ order }) {
+  const { formatCount } = useNumberFormat();
+  const isOpen = OPEN_ORDER_STATUSES.includes(order.status);
+  const isShort = (line) => isOpen && line.qty > line.qtyOnHand;
+
+  return (
+    <Section title={formatCount(order.lines.length, 'item')}>
+      {order.lines.filter(isShort).map((line) => (
+        <StockShortageNotice key={line.productId} order={order} line={line} />
+      ))}
+      <RowCard>
+        {order.lines.map((line) => (
+          <LineRow
+            key={line.productId}
+            {...line}
+            title={line.productName}
+            trailing={<StockLabel qtyOnHand={line.qtyOnHand} isShort={isShort(line)} />}
+          />
+        ))}
+        <TotalsRows {...order} />
+      </RowCard>
+    </Section>
+  );
+}

@@ -1,0 +1,1 @@
+export const ORDER_TYPE_LABELS = { order: 'Order', booking: 'Booking' };
