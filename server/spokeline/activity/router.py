@@ -1,13 +1,13 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Query
 
 from spokeline.activity import queries
 from spokeline.activity.schemas import ActivityListParameters, ActivityResponse
-from spokeline.core.database import RequestTransaction, force_custom_plans
+from spokeline.core.database import RequestTransaction
 from spokeline.core.pagination import Page
 
-router = APIRouter(tags=["activity"], dependencies=[Depends(force_custom_plans)])
+router = APIRouter(tags=["activity"])
 
 
 @router.get("/activity")

@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import Row, delete, select
 
 from spokeline.activity.service import Activity, describe_change, diff_fields, record_activities
+from spokeline.billing.invoice_writes import insert_invoices, update_invoices
 from spokeline.billing.numbering import allocate_invoice_number
 from spokeline.billing.schemas import InvoiceCreate, InvoiceUpdate
 from spokeline.billing.service import check_invoice_dates, derive_status
@@ -16,7 +17,7 @@ from spokeline.core.database import Transaction
 from spokeline.core.errors import RuleError
 from spokeline.core.ids import generate_id
 from spokeline.core.money import ZERO, Totals, calculate_totals
-from spokeline.core.writes import RowValues, check_updated_at, insert_rows, lock_row, update_rows
+from spokeline.core.writes import RowValues, check_updated_at, insert_rows, lock_row
 from spokeline.dealers.service import lock_referenced_dealer
 from spokeline.models.billing import Invoice, InvoiceLine
 from spokeline.models.dealers import Dealer
@@ -72,7 +73,7 @@ async def create_invoice(transaction: Transaction, invoice: InvoiceCreate) -> UU
     if invoice.status == "issued":
         row |= await _build_issued_values(transaction, invoice, totals.total)
         summary = f"Invoice {row['number']} issued"
-    await insert_rows(transaction, Invoice, [row])
+    await insert_invoices(transaction, [row])
     await _insert_lines(transaction, invoice_id, invoice, totals)
     activity = Activity(
         "record_created", summary, "invoice", invoice_id, invoice.dealer_id, totals.total
@@ -100,8 +101,8 @@ async def update_invoice(transaction: Transaction, invoice_id: UUID, edit: Invoi
     if old_lines != (new_lines := _describe_lines(edit.lines)):
         changes.append(describe_change("lines", old_lines, new_lines))
     await _insert_lines(transaction, invoice_id, edit, totals)
-    row = values | {"id": invoice_id, "dealer_id": dealer.id, "subtotal": totals.subtotal}
-    await update_rows(transaction, Invoice, [row])
+    row = values | {"dealer_id": dealer.id, "subtotal": totals.subtotal}
+    await update_invoices(transaction, [(stored, row)])
     if changes:
         summary = "Draft invoice updated"
         activity = Activity(
@@ -115,7 +116,7 @@ async def update_invoice(transaction: Transaction, invoice_id: UUID, edit: Invoi
 async def _change_status(
     transaction: Transaction, invoice: Row[Any], values: RowValues, summary: str
 ) -> None:
-    await update_rows(transaction, Invoice, [values | {"id": invoice.id}])
+    await update_invoices(transaction, [(invoice, values)])
     changes = diff_fields(invoice, values)
     activity = Activity(
         "status_changed", summary, "invoice", invoice.id, invoice.dealer_id, invoice.amount, changes

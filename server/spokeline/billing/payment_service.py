@@ -13,6 +13,7 @@ from spokeline.billing.allocation import (
     check_payment_date,
     fetch_payable_invoices,
 )
+from spokeline.billing.invoice_writes import update_invoices
 from spokeline.billing.payment_schemas import DealerPaymentCreate, PaymentCreate
 from spokeline.billing.service import derive_status
 from spokeline.core.database import Transaction
@@ -24,7 +25,6 @@ from spokeline.core.writes import (
     lock_row,
     lock_rows,
     match_ids,
-    update_rows,
 )
 from spokeline.models.activity import ActivityKind
 from spokeline.models.billing import Invoice, Payment
@@ -45,7 +45,7 @@ async def _insert_receipt(
 ) -> UUID:
     """Insert a payment for each allocation and its other columns, and return their receipt id."""
     receipt_id = generate_id()
-    payments, invoices = [], []
+    payments, invoice_edits = [], []
     for (invoice, amount), values in parts:
         payments.append(
             values
@@ -61,9 +61,9 @@ async def _insert_receipt(
         )
         paid_amount = invoice.paid_amount + amount
         status = derive_status(invoice.amount, paid_amount)
-        invoices.append({"id": invoice.id, "paid_amount": paid_amount, "status": status})
+        invoice_edits.append((invoice, {"paid_amount": paid_amount, "status": status}))
     await insert_rows(transaction, Payment, payments)
-    await update_rows(transaction, Invoice, invoices)
+    await update_invoices(transaction, invoice_edits)
     activities = [_describe_allocation(allocation) for allocation, _ in parts]
     await record_activities(transaction, activities)
     return receipt_id

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import Select, bindparam, case, func, select, text
+from sqlalchemy import Select, bindparam, case, func, select
 
 from spokeline.billing.filters import apply_billing_filters
 from spokeline.billing.payment_queries import list_invoice_payments
@@ -19,7 +19,14 @@ from spokeline.billing.schemas import (
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction, convert_row, convert_rows
 from spokeline.core.pagination import SortOrder, fetch_page_rows
-from spokeline.metrics.balances import INVOICE_BALANCE, IS_UNPAID, build_ageing_columns, is_overdue
+from spokeline.metrics.balances import (
+    INVOICE_BALANCE,
+    IS_UNPAID,
+    build_ageing_columns,
+    is_overdue,
+    is_past_due,
+    select_balances_by_due_date,
+)
 from spokeline.models.billing import Invoice, InvoiceLine
 from spokeline.models.dealers import Dealer
 from spokeline.models.orders import Order, OrderLine
@@ -77,14 +84,8 @@ async def _filter_invoices(
     statement = await apply_billing_filters(
         transaction, _select_invoices(transaction.today), Invoice, Invoice.issue_date, parameters
     )
-    statuses = set(parameters.status)
-    if statuses == {"issued", "partially_paid"}:
-        statement = statement.where(IS_UNPAID)
-    elif statuses:
-        statement = statement.where(Invoice.status.in_(statuses))
-        if "paid" not in statuses:
-            # A literal, because a prepared statement's parameters cannot match a partial index.
-            statement = statement.where(Invoice.status != text("'paid'"))
+    if parameters.status:
+        statement = statement.where(Invoice.status.in_(parameters.status))
     if parameters.overdue is not None:
         overdue = is_overdue(transaction.today)
         statement = statement.where(overdue if parameters.overdue else ~overdue)
@@ -97,13 +98,13 @@ def _get_sort_order(sort: str) -> SortOrder:
 
 
 async def _summarize_invoices(transaction: Transaction, dealer_id: UUID | None) -> InvoiceSummary:
+    due_date, invoice_count, balance = select_balances_by_due_date(dealer_id).c
+    overdue_count = func.sum(invoice_count).filter(is_past_due(due_date, transaction.today))
     statement = select(
-        func.coalesce(func.sum(INVOICE_BALANCE), 0).label("outstanding_total"),
-        func.count().filter(is_overdue(transaction.today)).label("overdue_count"),
-        *build_ageing_columns(INVOICE_BALANCE, Invoice.due_date, transaction.today),
-    ).where(IS_UNPAID)
-    if dealer_id:
-        statement = statement.where(Invoice.dealer_id == dealer_id)
+        func.coalesce(func.sum(balance), 0).label("outstanding_total"),
+        func.coalesce(overdue_count, 0).label("overdue_count"),
+        *build_ageing_columns(balance, due_date, transaction.today),
+    )
     row = await transaction.fetch_row(statement)
     overdue_over_30 = row.overdue_31_to_60 + row.overdue_61_to_90 + row.overdue_over_90
     return convert_row(InvoiceSummary, row, overdue_over_30=overdue_over_30)

@@ -9,14 +9,15 @@ from uuid import UUID
 from sqlalchemy import Row
 
 from spokeline.activity.service import Activity, record_activities
+from spokeline.billing.invoice_writes import insert_invoices
 from spokeline.billing.numbering import allocate_invoice_number
 from spokeline.billing.schemas import OpeningInvoiceCreate
 from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.money import ZERO
-from spokeline.core.writes import RowValues, insert_rows
-from spokeline.models.billing import Invoice, InvoiceStatus
+from spokeline.core.writes import RowValues
+from spokeline.models.billing import InvoiceStatus
 
 
 def derive_status(amount: Decimal, paid_amount: Decimal) -> InvoiceStatus:
@@ -53,7 +54,7 @@ async def issue_order_invoice(transaction: Transaction, order: Row[Any], issue_d
         "paid_amount": ZERO,
         "status": derive_status(order.total, ZERO),
     }
-    await insert_rows(transaction, Invoice, [row])
+    await insert_invoices(transaction, [row])
     summary = f"Invoice {number} issued for order {order.number}"
     activity = Activity(
         "record_created", summary, "invoice", invoice_id, order.dealer_id, order.total
@@ -87,6 +88,6 @@ async def create_opening_invoices(
                 "record_created", summary, "invoice", invoice_id, invoice.dealer_id, invoice.amount
             )
         )
-    await insert_rows(transaction, Invoice, rows)
+    await insert_invoices(transaction, rows)
     await record_activities(transaction, activities)
     return [row["id"] for row in rows]

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Query
 from fastapi.responses import StreamingResponse
 
 from spokeline.catalog import queries, service
@@ -17,7 +17,7 @@ from spokeline.catalog.schemas import (
     ProductUpdate,
 )
 from spokeline.core.csv_export import CSV_RESPONSES
-from spokeline.core.database import RequestTransaction, force_custom_plans
+from spokeline.core.database import RequestTransaction
 from spokeline.core.labels import LabelList, list_labels
 from spokeline.core.pagination import Page
 from spokeline.idempotency.service import Idempotency, execute_idempotent_write
@@ -60,12 +60,7 @@ async def update_brand(
     return await execute_idempotent_write(transaction, idempotency, body, BrandResponse, write)
 
 
-@router.get(
-    "/products",
-    response_model=ProductPage,
-    responses=CSV_RESPONSES,
-    dependencies=[Depends(force_custom_plans)],
-)
+@router.get("/products", response_model=ProductPage, responses=CSV_RESPONSES)
 async def list_products(
     transaction: RequestTransaction, parameters: Annotated[ProductListParameters, Query()]
 ) -> ProductPage | StreamingResponse:

@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Query
 from fastapi.responses import StreamingResponse
 
 from spokeline.core.csv_export import CSV_RESPONSES
-from spokeline.core.database import RequestTransaction, force_custom_plans
+from spokeline.core.database import RequestTransaction
 from spokeline.core.pagination import Page
 from spokeline.customers import queries, service
 from spokeline.customers.schemas import (
@@ -19,12 +19,7 @@ from spokeline.idempotency.service import Idempotency, execute_idempotent_write
 router = APIRouter(tags=["customers"])
 
 
-@router.get(
-    "/customers",
-    response_model=Page[CustomerResponse],
-    responses=CSV_RESPONSES,
-    dependencies=[Depends(force_custom_plans)],
-)
+@router.get("/customers", response_model=Page[CustomerResponse], responses=CSV_RESPONSES)
 async def list_customers(
     transaction: RequestTransaction, parameters: Annotated[CustomerListParameters, Query()]
 ) -> Page[CustomerResponse] | StreamingResponse:

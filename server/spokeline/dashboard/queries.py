@@ -5,7 +5,7 @@ from decimal import Decimal
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import Select, Subquery, func, literal_column, select, text, true
+from sqlalchemy import Select, Subquery, func, select, text, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from spokeline.activity.queries import NEWEST_FIRST, SELECT_ACTIVITIES
@@ -14,19 +14,17 @@ from spokeline.core.database import Transaction, convert_row, convert_rows
 from spokeline.core.money import ZERO, round_money
 from spokeline.dashboard.schemas import DailySales, DashboardResponse, DashboardSales, TopDealer
 from spokeline.metrics.balances import (
-    INVOICE_BALANCE,
     is_over_credit_limit,
-    is_overdue,
+    is_past_due,
+    select_balances_by_due_date,
     select_unpaid_balances,
 )
 from spokeline.metrics.sales import (
     calculate_attainment_pct,
+    select_month_to_date_sales,
     select_sales_by_day,
-    select_sales_by_dealer,
 )
 from spokeline.metrics.stock import NEEDS_RESTOCK
-from spokeline.models.billing import Invoice
-from spokeline.models.catalog import Product
 from spokeline.models.dealers import Dealer
 from spokeline.models.inventory import InventoryItem
 from spokeline.models.orders import Order
@@ -51,20 +49,20 @@ def _select_order_counts(today: date) -> Subquery:
             func.count().filter(is_due).label("due_booking_count"),
             func.count().filter(is_due, is_pending).label("unconfirmed_due_booking_count"),
         )
-        # Literals, because a prepared statement's parameters cannot match a partial index.
-        .where(Order.status.in_([literal_column("'pending'"), literal_column("'confirmed'")]))
+        .where(Order.status.in_(["pending", "confirmed"]))
         .subquery()
     )
 
 
 def _select_overdue_figures(today: date) -> Subquery:
+    due_date, invoice_count, balance = select_balances_by_due_date().c
     return (
         select(
-            func.count().label("overdue_invoice_count"),
-            func.coalesce(func.sum(INVOICE_BALANCE), 0).label("overdue_invoice_total"),
-            (today - func.min(Invoice.due_date)).label("oldest_overdue_days"),
+            func.coalesce(func.sum(invoice_count), 0).label("overdue_invoice_count"),
+            func.coalesce(func.sum(balance), 0).label("overdue_invoice_total"),
+            (today - func.min(due_date)).label("oldest_overdue_days"),
         )
-        .where(is_overdue(today))
+        .where(is_past_due(due_date, today))
         .subquery()
     )
 
@@ -95,13 +93,7 @@ def _select_figures(today: date) -> Select[Any]:
     orders = _select_order_counts(today)
     overdue = _select_overdue_figures(today)
     credit = _select_credit_figures()
-    low_stock_count = (
-        select(func.count())
-        .select_from(InventoryItem)
-        .join(Product, Product.id == InventoryItem.product_id)
-        .join(Dealer, Dealer.id == InventoryItem.dealer_id)
-        .where(NEEDS_RESTOCK)
-    )
+    low_stock_count = select(func.count()).select_from(InventoryItem).where(NEEDS_RESTOCK)
     return select(orders, overdue, credit, low_stock_count.label("low_stock_count")).select_from(
         orders.join(overdue, true()).join(credit, true())
     )
@@ -109,7 +101,7 @@ def _select_figures(today: date) -> Select[Any]:
 
 @lru_cache(maxsize=1)
 def _select_top_dealers(today: date) -> Select[Any]:
-    sales = select_sales_by_dealer(today.replace(day=1), today)
+    sales = select_month_to_date_sales(today)
     attainment_pct = calculate_attainment_pct(sales.c.sales_total, Dealer.sales_target_monthly)
     return (
         select(

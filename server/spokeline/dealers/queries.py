@@ -1,4 +1,5 @@
 from datetime import date
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -12,7 +13,7 @@ from spokeline.core.pagination import SortOrder, fetch_page_rows
 from spokeline.core.text_search import match_search_text
 from spokeline.dealers.schemas import DealerCounts, DealerListParameters, DealerPage, DealerResponse
 from spokeline.metrics.balances import is_over_credit_limit, select_unpaid_balances
-from spokeline.metrics.sales import select_sales_by_dealer
+from spokeline.metrics.sales import select_month_to_date_sales
 from spokeline.models.accounts import Account
 from spokeline.models.dealers import Dealer
 
@@ -31,8 +32,9 @@ _EXPORT_COLUMNS = (
 )
 
 
+@lru_cache(maxsize=1)
 def _select_dealers(today: date) -> Select[Any]:
-    sales = select_sales_by_dealer(today.replace(day=1), today)
+    sales = select_month_to_date_sales(today)
     balances = select_unpaid_balances()
     unpaid_balance = func.coalesce(balances.c.unpaid_balance, 0)
     return (

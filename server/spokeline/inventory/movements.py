@@ -12,7 +12,7 @@ from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.schemas import MAX_QUANTITY
-from spokeline.core.writes import insert_rows, update_rows
+from spokeline.core.writes import RowValues, insert_rows, update_rows
 from spokeline.models.inventory import InventoryItem, MovementReason, StockMovement
 
 
@@ -52,17 +52,24 @@ def _describe_movement(movement: Movement, qty_after: int) -> Activity:
 
 async def apply_stock_movements(transaction: Transaction, movements: Sequence[Movement]) -> None:
     """Apply all `movements` or raise FieldError. A sale's activity is its order's fulfilment."""
-    quantities: dict[UUID, int] = {}
+    item_rows: dict[UUID, RowValues] = {}
     rows, activities = [], []
     for movement in movements:
-        item_id = movement.item.id
-        qty_before = quantities.get(item_id, movement.item.qty_on_hand)
-        check_stock_limits(qty_before, movement.delta)
-        quantities[item_id] = qty_after = qty_before + movement.delta
+        item = movement.item
+        stored = item_rows.get(item.id, item._mapping)
+        check_stock_limits(stored["qty_on_hand"], movement.delta)
+        qty_after = stored["qty_on_hand"] + movement.delta
+        # `now` was read before the item's lock was awaited, and an item's times must not decrease.
+        moved_at = max(transaction.now, stored["moved_at"] or transaction.now)
+        item_rows[item.id] = {"id": item.id, "qty_on_hand": qty_after, "moved_at": moved_at}
         rows.append(
             {
                 "id": generate_id(),
-                "inventory_item_id": item_id,
+                "inventory_item_id": item.id,
+                "dealer_id": item.dealer_id,
+                "product_id": item.product_id,
+                "previous_moved_at": stored["moved_at"],
+                "created_at": moved_at,
                 "delta": movement.delta,
                 "qty_after": qty_after,
                 "reason": movement.reason,
@@ -74,7 +81,6 @@ async def apply_stock_movements(transaction: Transaction, movements: Sequence[Mo
         )
         if movement.reason != "sale":
             activities.append(_describe_movement(movement, qty_after))
-    item_rows = [{"id": item_id, "qty_on_hand": qty} for item_id, qty in quantities.items()]
-    await update_rows(transaction, InventoryItem, item_rows)
+    await update_rows(transaction, InventoryItem, list(item_rows.values()))
     await insert_rows(transaction, StockMovement, rows)
     await record_activities(transaction, activities)

@@ -63,7 +63,7 @@ _SELECT_MOVEMENTS = (
     .outerjoin(Dealer, Dealer.id == StockMovement.counterpart_dealer_id)
     .outerjoin(Admin, Admin.id == StockMovement.admin_id)
 )
-# Ids are generated under the item's lock; created_at is read before the lock is awaited.
+# Ids are generated under the item's lock, and movements can share a created_at.
 _MOVEMENT_ORDER = SortOrder([StockMovement.id], descending=True)
 
 

@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Query
 from fastapi.responses import StreamingResponse
 
 from spokeline.core.csv_export import CSV_RESPONSES
-from spokeline.core.database import RequestTransaction, force_custom_plans
+from spokeline.core.database import RequestTransaction
 from spokeline.core.pagination import Page, PageParameters
 from spokeline.idempotency.service import Idempotency, execute_idempotent_write
 from spokeline.inventory import queries, service
@@ -22,12 +22,7 @@ from spokeline.inventory.schemas import (
 router = APIRouter(tags=["inventory"])
 
 
-@router.get(
-    "/inventory",
-    response_model=InventoryPage,
-    responses=CSV_RESPONSES,
-    dependencies=[Depends(force_custom_plans)],
-)
+@router.get("/inventory", response_model=InventoryPage, responses=CSV_RESPONSES)
 async def list_inventory_items(
     transaction: RequestTransaction, parameters: Annotated[InventoryListParameters, Query()]
 ) -> InventoryPage | StreamingResponse:

@@ -1,61 +1,140 @@
 """Sales are the totals of fulfilled orders, on their `fulfilled_on` date."""
 
-from datetime import date
+from collections.abc import Sequence
+from datetime import date, timedelta
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Numeric, SQLColumnExpression, Subquery, func, select, text
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Numeric,
+    Row,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    cast,
+    func,
+    select,
+    union_all,
+)
 
+from spokeline.core.database import Transaction
 from spokeline.models.orders import Order, OrderLine
+from spokeline.models.rollups import DealerMonthSales, ProductMonthSales
 
-# A literal, because a prepared statement's parameter cannot match a partial index.
-IS_SALE = Order.status == text("'fulfilled'")
+_ONE_DAY = timedelta(days=1)
+
+# Each pair has the same columns. Only a fulfilled order and its lines have `fulfilled_on`.
+_SELECT_DEALER_MONTHS = select(
+    DealerMonthSales.dealer_id,
+    DealerMonthSales.order_count,
+    DealerMonthSales.subtotal,
+    DealerMonthSales.sales_total,
+)
+_SUM_ORDERS = select(
+    Order.dealer_id, func.count(), func.sum(Order.subtotal), func.sum(Order.total)
+).group_by(Order.dealer_id)
+
+_SELECT_PRODUCT_MONTHS = select(
+    ProductMonthSales.product_id,
+    ProductMonthSales.qty,
+    ProductMonthSales.subtotal,
+    ProductMonthSales.sales_total,
+)
+_SUM_LINES = select(
+    OrderLine.product_id,
+    func.sum(OrderLine.qty).label("qty"),
+    func.sum(OrderLine.qty * OrderLine.unit_price).label("subtotal"),
+    func.sum(OrderLine.line_total).label("sales_total"),
+).group_by(OrderLine.product_id)
 
 
-def _is_sale_between(from_date: date, to_date: date) -> ColumnElement[bool]:
-    return IS_SALE & Order.fulfilled_on.between(from_date, to_date)
+def record_sale(
+    transaction: Transaction, order: Row[Any], lines: Sequence[Row[Any]], fulfilled_on: date
+) -> None:
+    month = fulfilled_on.replace(day=1)
+    transaction.rollup_changes.add_row(
+        DealerMonthSales,
+        month=month,
+        dealer_id=order.dealer_id,
+        order_count=1,
+        subtotal=order.subtotal,
+        sales_total=order.total,
+    )
+    for line in lines:
+        transaction.rollup_changes.add_row(
+            ProductMonthSales,
+            month=month,
+            product_id=line.product_id,
+            qty=line.qty,
+            subtotal=line.qty * line.unit_price,
+            sales_total=line.line_total,
+        )
+
+
+def _sum_period(
+    monthly_sales: Select[Any],
+    month: SQLColumnExpression[date],
+    daily_sales: Select[Any],
+    day: SQLColumnExpression[date | None],
+    from_date: date,
+    to_date: date,
+) -> Subquery:
+    """Sum `monthly_sales` over the period's whole months, and `daily_sales` over its other days."""
+    end_date = to_date + _ONE_DAY
+    first_month = ((from_date - _ONE_DAY).replace(day=1) + timedelta(days=31)).replace(day=1)
+    months_start = min(first_month, end_date)
+    months_end = max(end_date.replace(day=1), months_start)
+    terms = union_all(
+        monthly_sales.where(month >= months_start, month < months_end),
+        daily_sales.where(day >= from_date, day < months_start),
+        daily_sales.where(day >= months_end, day < end_date),
+    ).subquery()
+    key, count, *amounts = terms.c
+    return (
+        select(
+            key,
+            cast(func.sum(count), BigInteger).label(count.name),
+            *(func.sum(amount).label(amount.name) for amount in amounts),
+        )
+        .group_by(key)
+        .subquery()
+    )
 
 
 def select_sales_by_day(from_date: date, to_date: date) -> Subquery:
     """Return `fulfilled_on, sales_total` for each day with sales."""
     return (
         select(Order.fulfilled_on, func.sum(Order.total).label("sales_total"))
-        .where(_is_sale_between(from_date, to_date))
+        .where(Order.fulfilled_on.between(from_date, to_date))
         .group_by(Order.fulfilled_on)
         .subquery("daily_sales")
     )
 
 
+def select_month_to_date_sales(today: date) -> Subquery:
+    """Return the columns of `select_sales_by_dealer`. No sale is dated after `today`."""
+    return _SELECT_DEALER_MONTHS.where(DealerMonthSales.month == today.replace(day=1)).subquery()
+
+
 def select_sales_by_dealer(from_date: date, to_date: date) -> Subquery:
     """Return `dealer_id, order_count, subtotal, sales_total` for each dealer with sales."""
-    return (
-        select(
-            Order.dealer_id,
-            func.count().label("order_count"),
-            func.sum(Order.subtotal).label("subtotal"),
-            func.sum(Order.total).label("sales_total"),
-        )
-        .where(_is_sale_between(from_date, to_date))
-        .group_by(Order.dealer_id)
-        .subquery("dealer_sales")
-    )
+    month, day = DealerMonthSales.month, Order.fulfilled_on
+    return _sum_period(_SELECT_DEALER_MONTHS, month, _SUM_ORDERS, day, from_date, to_date)
 
 
 def select_sales_by_product(from_date: date, to_date: date, dealer_id: UUID | None) -> Subquery:
     """Return `product_id, qty, subtotal, sales_total` for each product with sales."""
-    statement = select(
-        OrderLine.product_id,
-        func.sum(OrderLine.qty).label("qty"),
-        func.sum(OrderLine.qty * OrderLine.unit_price).label("subtotal"),
-        func.sum(OrderLine.line_total).label("sales_total"),
-    ).group_by(OrderLine.product_id)
     if dealer_id:
-        statement = statement.join(Order, Order.id == OrderLine.order_id).where(
-            Order.dealer_id == dealer_id, _is_sale_between(from_date, to_date)
+        return (
+            _SUM_LINES.join(Order, Order.id == OrderLine.order_id)
+            .where(Order.dealer_id == dealer_id, Order.fulfilled_on.between(from_date, to_date))
+            .subquery()
         )
-    else:
-        statement = statement.where(OrderLine.fulfilled_on.between(from_date, to_date))
-    return statement.subquery("product_sales")
+    month, day = ProductMonthSales.month, OrderLine.fulfilled_on
+    return _sum_period(_SELECT_PRODUCT_MONTHS, month, _SUM_LINES, day, from_date, to_date)
 
 
 def calculate_avg_order_value(

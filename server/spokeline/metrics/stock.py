@@ -8,8 +8,15 @@ from spokeline.models.inventory import InventoryItem
 
 IS_LOW_STOCK = InventoryItem.qty_on_hand <= InventoryItem.reorder_level
 
-# The dashboard's count and the low-stock filter. The statement must join Product and Dealer.
-NEEDS_RESTOCK = IS_LOW_STOCK & Product.active & (Dealer.status == "active")
+# The dashboard's count and the low-stock filter. The excluded sets are small, so hashing them is
+# cheaper than joining every product and dealer.
+NEEDS_RESTOCK = (
+    IS_LOW_STOCK
+    & InventoryItem.product_id.not_in(select(Product.id).where(~Product.active).correlate(None))
+    & InventoryItem.dealer_id.not_in(
+        select(Dealer.id).where(Dealer.status == "suspended").correlate(None)
+    )
+)
 
 
 def select_qty_on_hand(dealer_id: UUID | SQLColumnExpression[UUID]) -> Label[int]:

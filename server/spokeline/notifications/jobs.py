@@ -1,4 +1,4 @@
-from sqlalchemy import bindparam, select, text
+from sqlalchemy import bindparam, select
 
 from spokeline.core.database import Actor, Database
 from spokeline.models.accounts import Admin
@@ -8,10 +8,7 @@ from spokeline.notifications.service import send_scheduled_notification
 _LOCK_NEXT_DUE_NOTIFICATION = (
     select(Notification, Admin.name.label("sent_by_name"))
     .join(Admin, Admin.id == Notification.sent_by)
-    # A literal, because a prepared statement's parameter cannot match a partial index.
-    .where(
-        Notification.status == text("'scheduled'"), Notification.scheduled_at <= bindparam("now")
-    )
+    .where(Notification.status == "scheduled", Notification.scheduled_at <= bindparam("now"))
     .order_by(Notification.scheduled_at)
     .limit(1)
     .with_for_update(of=Notification, key_share=True, skip_locked=True)

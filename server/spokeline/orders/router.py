@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Query
 from fastapi.responses import StreamingResponse
 
 from spokeline.core.csv_export import CSV_RESPONSES
-from spokeline.core.database import RequestTransaction, force_custom_plans
+from spokeline.core.database import RequestTransaction
 from spokeline.core.pagination import Page
 from spokeline.idempotency.service import Idempotency, execute_idempotent_write
 from spokeline.orders import pricing, queries, service, transitions
@@ -23,12 +23,7 @@ from spokeline.orders.schemas import (
 router = APIRouter(tags=["orders"])
 
 
-@router.get(
-    "/orders",
-    response_model=Page[OrderSummary],
-    responses=CSV_RESPONSES,
-    dependencies=[Depends(force_custom_plans)],
-)
+@router.get("/orders", response_model=Page[OrderSummary], responses=CSV_RESPONSES)
 async def list_orders(
     transaction: RequestTransaction, parameters: Annotated[OrderListParameters, Query()]
 ) -> Page[OrderSummary] | StreamingResponse:

@@ -21,6 +21,7 @@ from spokeline.core.writes import (
 )
 from spokeline.inventory.movements import Movement, apply_stock_movements, describe_shortage
 from spokeline.inventory.service import SELECT_STORED_INVENTORY_ITEMS
+from spokeline.metrics.sales import record_sale
 from spokeline.models.inventory import InventoryItem
 from spokeline.models.orders import Order, OrderLine, OrderStatus
 from spokeline.orders.pricing import SELECT_STORED_LINES
@@ -85,6 +86,7 @@ async def _sell_lines(transaction: Transaction, order: Row[Any], fulfilled_on: d
     await update_rows(
         transaction, OrderLine, [{"id": line.id, "fulfilled_on": fulfilled_on} for line in lines]
     )
+    record_sale(transaction, order, lines, fulfilled_on)
 
 
 async def transition_order(

@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Query
 from fastapi.responses import StreamingResponse
 
 from spokeline.core.csv_export import CSV_RESPONSES
-from spokeline.core.database import RequestTransaction, force_custom_plans
+from spokeline.core.database import RequestTransaction
 from spokeline.reports import receivables, sales, statements, valuation
 from spokeline.reports.periods import PeriodParameters, resolve_period, resolve_report_period
 from spokeline.reports.schemas import (
@@ -21,7 +21,7 @@ from spokeline.reports.schemas import (
 )
 from spokeline.reports.tables import render_report
 
-router = APIRouter(tags=["reports"], dependencies=[Depends(force_custom_plans)])
+router = APIRouter(tags=["reports"])
 
 ReportQuery = Annotated[ReportParameters, Query()]
 
@@ -54,7 +54,9 @@ async def get_valuation_report(
 ) -> DealerValuationReport | ProductValuationReport | StreamingResponse:
     """As of `to`. Rows are dealers, or with `dealerId` that dealer's products."""
     period = resolve_report_period(parameters, transaction.today)
-    table = await valuation.build_valuation_table(transaction, period.to_date, parameters.dealer_id)
+    table = valuation.build_valuation_table(
+        period.to_date, transaction.time_zone, parameters.dealer_id
+    )
     if parameters.dealer_id:
         return await render_report(transaction, table, period, parameters, ProductValuationReport)
     return await render_report(transaction, table, period, parameters, DealerValuationReport)

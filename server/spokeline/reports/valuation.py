@@ -2,45 +2,40 @@
 
 from datetime import date, datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import BigInteger, Subquery, cast, func, select, union_all
 
 from spokeline.core.clock import get_day_end
-from spokeline.core.database import Transaction
 from spokeline.models.catalog import Product
 from spokeline.models.dealers import Dealer
 from spokeline.models.inventory import InventoryItem, StockMovement
 from spokeline.reports.tables import DEALER_COLUMNS, PRODUCT_COLUMNS, ReportTable
 
-_SELECT_MOVEMENT_SPAN = select(
-    func.min(StockMovement.created_at), func.max(StockMovement.created_at)
-)
 
+def _select_quantities(end_time: datetime) -> Subquery:
+    """Return `dealer_id, product_id, qty` at `end_time`, in at most one row for each item.
 
-async def _select_quantity_terms(transaction: Transaction, end_time: datetime) -> Subquery:
-    """Return `dealer_id, product_id, qty` rows whose sums are the quantities at `end_time`.
-
-    `qty_on_hand` is the sum of all movements, so the quantity is both the sum of the earlier
-    movements and `qty_on_hand` less the later ones. The shorter side of the history is read.
+    An item that has not moved since has its current quantity. Any other has the quantity from
+    before its first later movement.
     """
-    items = select(InventoryItem.dealer_id, InventoryItem.product_id)
-    movements = items.join(StockMovement, StockMovement.inventory_item_id == InventoryItem.id)
-    first_time, last_time = await transaction.fetch_row(_SELECT_MOVEMENT_SPAN)
-    if first_time and end_time - first_time < last_time - end_time:
-        earlier_movements = movements.where(StockMovement.created_at < end_time)
-        return earlier_movements.add_columns(StockMovement.delta.label("qty")).subquery()
+    item, movement = InventoryItem, StockMovement
+    qty_before = movement.qty_after - movement.delta
     return union_all(
-        items.add_columns(InventoryItem.qty_on_hand.label("qty")),
-        movements.add_columns(-StockMovement.delta).where(StockMovement.created_at >= end_time),
+        select(item.dealer_id, item.product_id, item.qty_on_hand.label("qty")).where(
+            item.moved_at < end_time
+        ),
+        select(movement.dealer_id, movement.product_id, qty_before).where(
+            movement.previous_moved_at < end_time, movement.created_at >= end_time
+        ),
     ).subquery()
 
 
-async def build_valuation_table(
-    transaction: Transaction, as_of_date: date, dealer_id: UUID | None
+def build_valuation_table(
+    as_of_date: date, time_zone: ZoneInfo, dealer_id: UUID | None
 ) -> ReportTable:
     """Return a row for each dealer with stock, or for each product in stock at `dealer_id`."""
-    end_time = get_day_end(as_of_date, transaction.time_zone)
-    terms = await _select_quantity_terms(transaction, end_time)
+    terms = _select_quantities(get_day_end(as_of_date, time_zone))
     qty = cast(func.sum(terms.c.qty), BigInteger).label("qty")
     stock_value = func.sum(Product.unit_price * terms.c.qty).label("stock_value")
     priced_terms = terms.join(Product, Product.id == terms.c.product_id)

@@ -1,12 +1,12 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Query
 
-from spokeline.core.database import RequestTransaction, force_custom_plans
+from spokeline.core.database import RequestTransaction
 from spokeline.search import queries
 from spokeline.search.schemas import SearchParameters, SearchResults
 
-router = APIRouter(tags=["search"], dependencies=[Depends(force_custom_plans)])
+router = APIRouter(tags=["search"])
 
 
 @router.get("/search")

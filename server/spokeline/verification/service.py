@@ -4,6 +4,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from spokeline.verification.checks import CHECKS
+from spokeline.verification.rollup_checks import ROLLUP_CHECKS
 
 MAX_DIFFERENCES_PER_CHECK = 100
 
@@ -14,7 +15,7 @@ async def find_differences(connection: AsyncConnection) -> list[str]:
     Each check is one statement and so reads one snapshot: concurrent writes cause no difference.
     """
     differences: list[str] = []
-    for check in CHECKS:
+    for check in CHECKS + ROLLUP_CHECKS:
         # Materialized, so that the plan suits the usual case, in which every row is read.
         statement = text(f"WITH found AS MATERIALIZED ({check}) SELECT * FROM found LIMIT :limit")
         differences += await connection.scalars(statement, {"limit": MAX_DIFFERENCES_PER_CHECK})

@@ -39,6 +39,13 @@ EXPECTED_MESSAGES = {
     f"UPDATE invoices SET number = NULL {UNPAID_INVOICE}": "numbers: 2 is followed by 4",
     "UPDATE number_counters SET last_value = 5": "numbers: 4 is followed by 6",
     "DELETE FROM notification_recipients": "recipient_count is 1, it has 0 recipients",
+    "UPDATE dealer_month_sales SET order_count = 2": "dealer_month_sales: the row is",
+    "UPDATE product_month_sales SET month = '2027-01-01'": "product_month_sales: the row is NULL",
+    "UPDATE dealer_balances SET unpaid_balance = 1": "dealer_balances: the row is",
+    "DELETE FROM due_date_balances": "due_date_balances: the row is NULL",
+    "UPDATE stock_movements SET previous_moved_at = NULL": "previous_moved_at contradicts item",
+    "UPDATE stock_movements SET dealer_id = product_id": "previous_moved_at contradicts item",
+    "UPDATE inventory_items SET moved_at = NULL": "moved_at is NULL, its newest movement has",
 }
 
 
