@@ -5,11 +5,11 @@ from collections.abc import Iterator
 from itertools import chain, islice
 from typing import Any
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement
 
 from spokeline.activity.service import Activity, record_activities
 from spokeline.core.errors import ApiError, FieldError
-from spokeline.core.writes import BATCH_SIZE
+from spokeline.core.writes import BATCH_SIZE, lock_imports
 from spokeline.csv_import.importer import Importer
 from spokeline.csv_import.matching import fetch_matching_rows, match_keys_or_ids
 from spokeline.csv_import.plan import Plan
@@ -38,8 +38,7 @@ async def _plan_import(importer: Importer[Any], source: Source, *, lock: bool) -
     transaction = importer.transaction
     if lock:
         # A new record has no row to lock, so imports of one resource run one at a time.
-        lock_key = func.hashtext(f"import {importer.record_type}")
-        await transaction.execute(select(func.pg_advisory_xact_lock(lock_key)))
+        await lock_imports(transaction, importer.record_type)
     await importer.load_references(source, lock=lock)
     condition = await asyncio.to_thread(_match_source_rows, importer, source)
     select_ids = importer.select_ids.where(condition)
