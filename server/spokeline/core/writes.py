@@ -30,6 +30,7 @@ from sqlalchemy import (
     column,
     func,
     insert,
+    select,
     update,
 )
 from sqlalchemy.orm import DeclarativeBase
@@ -134,6 +135,15 @@ async def lock_row(
     if not rows:
         raise NotFoundError
     return rows[0]
+
+
+async def lock_imports(transaction: Transaction, record_type: str, *, shared: bool = False) -> None:
+    """Exclude other imports of `record_type` until the commit. This lock precedes all row locks.
+
+    An import locks rows and then inserts. A write that inserts and then locks takes it `shared`.
+    """
+    acquire_lock = func.pg_advisory_xact_lock_shared if shared else func.pg_advisory_xact_lock
+    await transaction.execute(select(acquire_lock(func.hashtext(f"import {record_type}"))))
 
 
 def merge_edit(stored: Row[Any], edit: BaseModel) -> RowValues:

@@ -13,6 +13,7 @@ from spokeline.core.ids import generate_id
 from spokeline.core.writes import (
     check_updated_at,
     insert_rows,
+    lock_imports,
     lock_row,
     lock_rows,
     match_ids,
@@ -125,6 +126,7 @@ async def _lock_transfer_items(
     item = await transaction.fetch_row(select(InventoryItem).where(InventoryItem.id == item_id))
     if counterpart_dealer_id == item.dealer_id:
         raise FieldError({"counterpartDealerId": "Choose a different dealer."})
+    await lock_imports(transaction, "inventory_item", shared=True)
     await lock_referenced_dealer(transaction, counterpart_dealer_id, field="counterpartDealerId")
     # The insert can wait for another transaction, so it precedes the item locks.
     await transaction.execute(

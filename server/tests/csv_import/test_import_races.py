@@ -6,12 +6,13 @@ from spokeline.models.dealers import Dealer
 from spokeline.models.inventory import InventoryItem
 from spokeline.verification.service import find_differences
 from tests.support.factories import (
+    create_dealer,
     create_inventory_item,
     create_order,
     create_product,
     transition_order,
 )
-from tests.support.imports import format_csv, get_counts, import_file, preview_file
+from tests.support.imports import format_csv, get_counts, import_file, post_import, preview_file
 from tests.support.races import run_concurrently
 from tests.support.responses import get_csv_rows, list_values
 
@@ -77,3 +78,23 @@ async def test_dry_run_does_not_wait_for_locked_rows(client, database, stock_cou
         preview = await preview_file(client, "inventory", stock_count_file)
 
     assert get_counts(preview) == (0, 2, 0, 0)
+
+
+async def test_transfer_to_an_item_that_an_import_creates_does_not_deadlock(
+    client, database, dealer
+):
+    product, other_dealer = await create_product(client), await create_dealer(client)
+    item = await create_inventory_item(client, dealer, product)
+    content = "dealerCode,sku,qtyOnHand,reorderLevel\n" + "".join(
+        f"{owner['code']},{product['sku']},10,0\n" for owner in (dealer, other_dealer)
+    )
+    transfer = {"delta": -3, "reason": "transfer", "counterpartDealerId": other_dealer["id"]}
+
+    responses = await run_concurrently(
+        database,
+        post_import(client, "inventory", content),
+        client.post(f"/inventory/{item['id']}/adjust", json=transfer),
+    )
+
+    assert [response.status_code for response in responses] == [200, 200]
+    assert sorted(await list_values(client, "/inventory", "qtyOnHand")) == [7, 13]
