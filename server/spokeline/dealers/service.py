@@ -101,7 +101,8 @@ async def update_dealer(transaction: Transaction, dealer_id: UUID, edit: DealerU
 
 
 async def issue_temporary_password(transaction: Transaction, dealer_id: UUID) -> str:
-    dealer = await transaction.fetch_row(select(Dealer.auth_uid).where(Dealer.id == dealer_id))
+    # An edit locks the dealer before its account and sessions, so this must too.
+    dealer = await lock_row(transaction, Dealer, select(Dealer.auth_uid), dealer_id)
     password = generate_readable_secret()
     await set_password(transaction, dealer.auth_uid, password)
     return password
