@@ -1,11 +1,11 @@
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, func, select
 
 from spokeline.core.database import SchemaT, Transaction, convert_rows
 from spokeline.core.text_search import match_search_text
 from spokeline.customers.queries import match_customer_search
-from spokeline.metrics.balances import INVOICE_BALANCE
+from spokeline.metrics.balances import INVOICE_BALANCE, IS_UNPAID
 from spokeline.models.billing import Invoice
 from spokeline.models.catalog import Brand, Product
 from spokeline.models.customers import Customer
@@ -83,7 +83,7 @@ def _select_orders(query: str) -> Select[Any]:
 def _select_invoices(query: str) -> Select[Any]:
     return (
         select(Invoice.id, Invoice.number, Invoice.external_number, Invoice.status, Invoice.amount)
-        .add_columns(INVOICE_BALANCE.label("balance"), _DEALER_NAME)
+        .add_columns(case((IS_UNPAID, INVOICE_BALANCE), else_=0).label("balance"), _DEALER_NAME)
         .join(Dealer, Dealer.id == Invoice.dealer_id)
         .where(match_search_text(Invoice.search_text, query))
         .order_by(Invoice.number)

@@ -1,8 +1,10 @@
 import pytest
 
+from tests.support.billing import post_void
 from tests.support.factories import (
     create_customer,
     create_dealer,
+    create_invoice,
     create_order,
     create_product,
     create_sale,
@@ -53,3 +55,10 @@ async def test_group_holds_five_matches_with_exact_code_and_prefix_first(client)
     await create_dealer(client, name="Zed", code="NORTH")
     expected_names = ["Zed", "Northgate", "Old North A", "Old North B", "Old North C"]
     assert await search_values(client, "north", "dealers", "name") == expected_names
+
+
+async def test_void_invoice_has_no_balance(client, dealer):
+    invoice = await create_invoice(client, dealer, "500.00")
+    await post_void(client, invoice)
+
+    assert await search_values(client, invoice["number"], "invoices", "balance") == ["0.00"]
