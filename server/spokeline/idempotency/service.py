@@ -68,7 +68,8 @@ async def execute_idempotent_write(
     if not request.key:
         return await write()
 
-    body_json = body.model_dump_json() if body else ""
+    # In an edit, an omitted field keeps its value, so it differs from its default.
+    body_json = body.model_dump_json(exclude_unset=True) if body else ""
     request_hash = hashlib.sha256(f"{request.path}\n{body_json}".encode()).hexdigest()
     identity = {"owner_id": transaction.admin_id, "request_key": request.key}
     claim = {

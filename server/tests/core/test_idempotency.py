@@ -2,7 +2,7 @@ from sqlalchemy import select
 
 from spokeline.models.idempotency import IdempotencyRecord
 from tests.support.clients import create_admin_client
-from tests.support.factories import build_dealer_body
+from tests.support.factories import build_dealer_body, create_dealer
 from tests.support.responses import list_items, read_json
 
 KEY_HEADER = {"Idempotency-Key": "key-1"}
@@ -47,3 +47,14 @@ async def test_stored_response_holds_no_temporary_password(client, database):
     async with database.begin() as transaction:
         record = await transaction.fetch_row(select(IdempotencyRecord))
     assert dealer["temporaryPassword"] not in record.response_json
+
+
+async def test_key_with_an_omitted_field_and_then_its_default_is_reused(client):
+    dealer = await create_dealer(client, status="suspended")
+    path = f"/dealers/{dealer['id']}"
+    body = {name: value for name, value in dealer.items() if name != "status"}
+    read_json(await client.put(path, json=body, headers=KEY_HEADER))
+
+    response = await client.put(path, json=body | {"status": "active"}, headers=KEY_HEADER)
+
+    assert read_json(response, 422)["code"] == "idempotency_key_reused"
