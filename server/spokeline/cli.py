@@ -29,6 +29,9 @@ GRACEFUL_SHUTDOWN_SECONDS = 30
 # Longer than the idle timeout of common proxies, so that the proxy closes first.
 KEEP_ALIVE_SECONDS = 130
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+# uvicorn replaces a worker that is silent for this long, even one that is still importing. Its
+# default of 5 seconds restarts workers forever on a busy host.
+WORKER_HEALTHCHECK_SECONDS = 60
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 ResultT = TypeVar("ResultT")
@@ -194,5 +197,6 @@ def serve_api(
         server_header=False,
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )

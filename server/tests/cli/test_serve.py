@@ -125,3 +125,14 @@ async def test_reset_by_smtp_logs_json_with_request_ids_and_no_secret(variables,
     assert (entries[request_id]["path"], entries[request_id]["status"]) == ("/me", 200)
     for secret in (code, NEW_PASSWORD, tokens["accessToken"], tokens["refreshToken"]):
         assert secret not in log_text
+
+
+async def test_workers_that_start_slowly_are_not_replaced(variables, log_file, tmp_path):
+    # Longer than uvicorn's default health check timeout of 5 seconds.
+    (tmp_path / "sitecustomize.py").write_text(
+        "import sys, time\nif '--multiprocessing-fork' in sys.orig_argv: time.sleep(7)\n"
+    )
+    variables["PYTHONPATH"] = str(tmp_path)
+
+    async with run_serve_command(variables, log_file, worker_count=2) as (_, client):
+        assert (await client.get("/health")).status_code == 200
