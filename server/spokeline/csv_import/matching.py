@@ -111,7 +111,6 @@ async def fetch_references(
     values: Collection[str],
     *columns: SQLColumnExpression[Any],
     lock: bool,
-    shared: bool = True,
 ) -> dict[str, Row[Any]]:
     """Return the id, `part` and `columns` of the rows that `values` name, by normalized value."""
     id_column = model.__table__.c.id
@@ -121,6 +120,6 @@ async def fetch_references(
         select(id_column, part.column, *columns),
         select(id_column).where(match_keys([part], ([value] for value in values))),
         lock=lock,
-        shared=shared,
+        shared=True,
     )
     return {part.normalize_value(row[1]): row for row in rows}

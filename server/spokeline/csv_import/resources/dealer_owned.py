@@ -15,17 +15,10 @@ DEALER_CODE_KEY = KeyPart("dealer_code", Dealer.code)
 
 
 class DealerOwnedImporter(Importer[SchemaT]):
-    shares_dealer_locks = True
-
     async def load_references(self, source: Source, *, lock: bool) -> None:
         codes = source.collect_values("dealer_code")
         self._dealers = await fetch_references(
-            self.transaction,
-            Dealer,
-            DEALER_CODE_KEY,
-            codes,
-            lock=lock,
-            shared=self.shares_dealer_locks,
+            self.transaction, Dealer, DEALER_CODE_KEY, codes, lock=lock
         )
 
     def resolve_references(self, values: RowValues, errors: dict[str, str]) -> None:

@@ -53,9 +53,6 @@ class InventoryImporter(DealerOwnedImporter[InventoryItemCreate]):
     )
     key_parts = (DEALER_CODE_KEY, _SKU_KEY)
     key_label = "dealer and SKU"
-    # A transfer inserts its counterpart's item before it locks items, the reverse of an import.
-    # It share-locks that dealer first, so an exclusive lock prevents the deadlock.
-    shares_dealer_locks = False
     select_ids = select(InventoryItem.id).join(Dealer).join(Product)
     select_stored = SELECT_STORED_INVENTORY_ITEMS.add_columns(
         Dealer.code.label("dealer_code"), Product.sku
