@@ -1,6 +1,7 @@
 """The base schema and the input types that every feature shares, each with its limit."""
 
 import re
+from contextlib import suppress
 from datetime import UTC, date, datetime
 from typing import Annotated, Any
 
@@ -55,10 +56,11 @@ def _normalize_email(value: str) -> str:
     match = _PLAIN_EMAIL_PATTERN.fullmatch(value)
     if match and not (domain := match[2].lower()).endswith(_RESERVED_DOMAIN_SUFFIXES):
         return f"{match[1]}@{domain}"
-    try:
-        return validate_email(value, check_deliverability=False).normalized
-    except EmailNotValidError:
-        raise ValueError("Enter an email address such as name@example.com.") from None
+    # In a mail header, "=?" starts an encoded word, which can decode to other addresses.
+    if "=?" not in value:
+        with suppress(EmailNotValidError):
+            return validate_email(value, check_deliverability=False).normalized
+    raise ValueError("Enter an email address such as name@example.com.")
 
 
 def _check_phone(value: str) -> str:
