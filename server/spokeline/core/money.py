@@ -3,16 +3,18 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
-from typing import Annotated, Protocol
+from typing import Annotated, Any, Protocol
 
-from pydantic import AfterValidator, Field, PlainSerializer, WithJsonSchema
+from pydantic import AfterValidator, BeforeValidator, Field, PlainSerializer, WithJsonSchema
 
 from spokeline.core.errors import FieldError
 
 CENT = Decimal("0.01")
 ZERO = Decimal("0.00")
 MAX_AMOUNT = Decimal("9999999999.99")
+MAX_PERCENTAGE = Decimal(100)
 MAX_LINE_COUNT = 500
+MAX_NUMBER_LENGTH = 40
 
 
 def round_money(amount: Decimal) -> Decimal:
@@ -30,19 +32,57 @@ def _check_two_places(amount: Decimal) -> Decimal:
     return abs(rounded_amount)
 
 
+def _check_length(value: Any) -> Any:
+    if isinstance(value, str) and len(value) > MAX_NUMBER_LENGTH:
+        raise ValueError(f"Use at most {MAX_NUMBER_LENGTH} characters.")
+    return value
+
+
+def _describe_input(maximum: Decimal) -> WithJsonSchema:
+    """JSON Schema's own `maximum` does not apply to a string."""
+    return WithJsonSchema(
+        {
+            "type": "string",
+            "pattern": r"^\d+(\.\d{1,2})?$",
+            "maxLength": MAX_NUMBER_LENGTH,
+            "x-maximum": str(maximum),
+        }
+    )
+
+
 _SERIALIZER = PlainSerializer(format_money, return_type=str, when_used="json")
 _JSON_SCHEMA = WithJsonSchema({"type": "string", "pattern": r"^-?\d+(\.\d{1,2})?$"})
 _TWO_PLACES = AfterValidator(_check_two_places)
+_LENGTH = BeforeValidator(_check_length)
 
 # Output: an amount or a percentage, as a string with two decimals.
 Money = Annotated[Decimal, _SERIALIZER, _JSON_SCHEMA]
 
 # Input.
-Amount = Annotated[Decimal, Field(ge=0, le=MAX_AMOUNT), _TWO_PLACES, _SERIALIZER, _JSON_SCHEMA]
-PositiveAmount = Annotated[
-    Decimal, Field(gt=0, le=MAX_AMOUNT), _TWO_PLACES, _SERIALIZER, _JSON_SCHEMA
+Amount = Annotated[
+    Decimal,
+    Field(ge=0, le=MAX_AMOUNT),
+    _TWO_PLACES,
+    _LENGTH,
+    _SERIALIZER,
+    _describe_input(MAX_AMOUNT),
 ]
-Percentage = Annotated[Decimal, Field(ge=0, le=100), _TWO_PLACES, _SERIALIZER, _JSON_SCHEMA]
+PositiveAmount = Annotated[
+    Decimal,
+    Field(gt=0, le=MAX_AMOUNT),
+    _TWO_PLACES,
+    _LENGTH,
+    _SERIALIZER,
+    _describe_input(MAX_AMOUNT),
+]
+Percentage = Annotated[
+    Decimal,
+    Field(ge=0, le=MAX_PERCENTAGE),
+    _TWO_PLACES,
+    _LENGTH,
+    _SERIALIZER,
+    _describe_input(MAX_PERCENTAGE),
+]
 
 
 class PricedLine(Protocol):
