@@ -5,8 +5,11 @@ import { Platform } from 'react-native';
 
 import { parseDay } from '../utils/dates';
 
+/** Does not await the handler, which may be waiting for a dialog or a delayed response. */
 export const fireAndSettle = (element, eventName, ...args) =>
-  act(async () => fireEvent(element, eventName, ...args));
+  act(async () => {
+    fireEvent(element, eventName, ...args);
+  });
 
 /** Presses the last match, which is the topmost: a dialog or sheet renders after its screen. */
 export async function pressControl(role, name) {
