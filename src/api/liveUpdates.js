@@ -3,28 +3,39 @@ const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 const UNAUTHORIZED_CLOSE_CODES = [4401, 4403];
 
-/** Marks the reads of changed topics as stale: at once, then at most once in each interval. */
+/** Marks each read of a changed topic as stale: at once, then at most once in each interval. */
 export function createTopicInvalidator(queryClient) {
-  let pendingTopics = new Set();
-  let timer = null;
+  /** By query hash, for the reads that were invalidated within the last interval. */
+  const cooldowns = new Map();
 
-  function flushTopics() {
-    const topics = pendingTopics;
-    pendingTopics = new Set();
-    timer = topics.size > 0 ? setTimeout(flushTopics, MIN_REFETCH_INTERVAL_MS) : null;
-    queryClient.invalidateQueries({
-      // A record cached from a write's result has no topics until a screen reads it.
-      predicate: ({ meta }) =>
-        meta ? meta.topics.some((topic) => topics.has(topic)) : topics.size > 0,
-    });
+  function invalidateQuery(query) {
+    const { queryHash, queryKey } = query;
+    if (!query.isActive()) {
+      query.invalidate();
+    } else if (cooldowns.has(queryHash)) {
+      cooldowns.get(queryHash).hasChanged = true;
+    } else {
+      // On a slow connection, restarting a running fetch on each change would never let it finish.
+      const isFetching = query.state.fetchStatus === 'fetching';
+      const timer = setTimeout(() => endCooldown(query), MIN_REFETCH_INTERVAL_MS);
+      cooldowns.set(queryHash, { timer, hasChanged: isFetching });
+      if (!isFetching) queryClient.invalidateQueries({ queryKey, exact: true });
+    }
+  }
+
+  function endCooldown(query) {
+    const { hasChanged } = cooldowns.get(query.queryHash);
+    cooldowns.delete(query.queryHash);
+    if (hasChanged) invalidateQuery(query);
   }
 
   return {
     addTopics(topics) {
-      topics.forEach((topic) => pendingTopics.add(topic));
-      if (timer === null) flushTopics();
+      // A record cached from a write's result has no topics until a screen reads it.
+      const predicate = ({ meta }) => topics.some((topic) => meta?.topics.includes(topic) ?? true);
+      queryClient.getQueryCache().findAll({ predicate }).forEach(invalidateQuery);
     },
-    stop: () => clearTimeout(timer),
+    stop: () => cooldowns.forEach(({ timer }) => clearTimeout(timer)),
   };
 }
 
