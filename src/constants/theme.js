@@ -115,7 +115,7 @@ export const sizes = {
   figureTileWidth: 136,
   shortcut: 84,
   textArea: 132,
-  fieldColumn: 132,
+  fieldColumn: 150,
   stepper: 176,
   tableColumn: 52,
   sheetHandle: 40,
