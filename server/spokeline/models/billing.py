@@ -40,14 +40,14 @@ class Invoice(HasId, HasTimestamps, Base):
         Index(None, "issue_date", "id"),
         Index(None, "due_date", "id"),
         Index(None, "dealer_id", "issue_date", "id", postgresql_include=["status", "amount"]),
-        Index(
-            None, "status", "issue_date", "id", postgresql_where=text("status IN ('draft', 'void')")
-        ),
+        Index(None, "status", "issue_date", "id"),
+        # due_date is a key, so that the overdue filter skips entries without reading their rows.
         Index(
             "ix_invoices_unpaid_by_issue_date",
             "issue_date",
             "id",
-            postgresql_include=["dealer_id", "due_date", "amount", "paid_amount"],
+            "due_date",
+            postgresql_include=["dealer_id", "amount", "paid_amount"],
             postgresql_where=_IS_UNPAID,
         ),
         Index("ix_invoices_unpaid_by_due_date", "due_date", "id", postgresql_where=_IS_UNPAID),

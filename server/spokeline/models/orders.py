@@ -15,6 +15,8 @@ from spokeline.models.dealers import Dealer
 OrderType = Literal["order", "booking"]
 OrderStatus = Literal["pending", "confirmed", "fulfilled", "cancelled"]
 
+_IS_OPEN = text("status IN ('pending', 'confirmed')")
+
 
 class Order(HasId, HasTimestamps, Base):
     __tablename__ = "orders"
@@ -30,6 +32,14 @@ class Order(HasId, HasTimestamps, Base):
         Index(None, "type", "created_at", "id"),
         Index(None, "dealer_id", "created_at", "id"),
         Index(None, "customer_id", "created_at", "id"),
+        Index("ix_orders_open_by_created_at", "created_at", "id", postgresql_where=_IS_OPEN),
+        Index(
+            "ix_orders_open_by_booking_date",
+            "booking_date",
+            "id",
+            postgresql_include=["type", "status"],
+            postgresql_where=_IS_OPEN,
+        ),
         Index(None, "booking_date", "id", postgresql_where=text("booking_date IS NOT NULL")),
         Index(
             None,

@@ -4,15 +4,7 @@ from sqlalchemy import Index, text
 
 from spokeline.models.billing import Invoice
 from spokeline.models.inventory import StockMovement
-from spokeline.models.orders import Order
 
-Index(
-    "ix_orders_open",
-    Order.type,
-    Order.status,
-    Order.booking_date,
-    postgresql_where=text("status IN ('pending', 'confirmed')"),
-)
 Index(
     "ix_stock_movements_valuation",
     StockMovement.created_at,

@@ -487,9 +487,17 @@ def upgrade() -> None:
         postgresql_where=sa.text("fulfilled_on IS NOT NULL"),
     )
     op.create_index(
-        "ix_orders_open",
+        "ix_orders_open_by_booking_date",
         "orders",
-        ["type", "status", "booking_date"],
+        ["booking_date", "id"],
+        unique=False,
+        postgresql_include=["type", "status"],
+        postgresql_where=sa.text("status IN ('pending', 'confirmed')"),
+    )
+    op.create_index(
+        "ix_orders_open_by_created_at",
+        "orders",
+        ["created_at", "id"],
         unique=False,
         postgresql_where=sa.text("status IN ('pending', 'confirmed')"),
     )
@@ -582,7 +590,6 @@ def upgrade() -> None:
         "invoices",
         ["status", "issue_date", "id"],
         unique=False,
-        postgresql_where=sa.text("status IN ('draft', 'void')"),
     )
     op.create_index(
         "ix_invoices_unpaid_by_dealer",
@@ -602,9 +609,9 @@ def upgrade() -> None:
     op.create_index(
         "ix_invoices_unpaid_by_issue_date",
         "invoices",
-        ["issue_date", "id"],
+        ["issue_date", "id", "due_date"],
         unique=False,
-        postgresql_include=["dealer_id", "due_date", "amount", "paid_amount"],
+        postgresql_include=["dealer_id", "amount", "paid_amount"],
         postgresql_where=sa.text("status IN ('issued', 'partially_paid')"),
     )
     op.create_table(
