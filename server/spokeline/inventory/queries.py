@@ -1,8 +1,7 @@
-from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import Select, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction, convert_row, convert_rows
@@ -40,6 +39,8 @@ _SELECT_ITEMS = (
     .join(Product, Product.id == InventoryItem.product_id)
     .join(Dealer, Dealer.id == InventoryItem.dealer_id)
 )
+_SELECT_ITEM = _SELECT_ITEMS.where(InventoryItem.id == bindparam("item_id"))
+_COUNT_ITEMS = select(func.count()).select_from(InventoryItem)
 # The products' index supplies the first key, and each product's items are sorted incrementally.
 _ITEM_ORDER = SortOrder([Product.search_text, Dealer.search_text, InventoryItem.id])
 _EXPORT_COLUMNS = (
@@ -67,36 +68,36 @@ _SELECT_MOVEMENTS = (
 _MOVEMENT_ORDER = SortOrder([StockMovement.id], descending=True)
 
 
-def _filter_items(parameters: InventoryListParameters) -> Select[Any]:
-    statement = _SELECT_ITEMS
+def _match_items(parameters: InventoryListParameters) -> list[ColumnElement[bool]]:
+    """Return conditions on InventoryItem alone, so that a count needs no join."""
+    conditions: list[ColumnElement[bool]] = []
     if parameters.q:
-        statement = statement.where(match_search_text(Product.search_text, parameters.q))
+        products = select(Product.id).where(match_search_text(Product.search_text, parameters.q))
+        conditions.append(InventoryItem.product_id.in_(products.correlate(None)))
     if parameters.dealer_id:
-        statement = statement.where(InventoryItem.dealer_id == parameters.dealer_id)
+        conditions.append(InventoryItem.dealer_id == parameters.dealer_id)
     if parameters.product_id:
-        statement = statement.where(InventoryItem.product_id == parameters.product_id)
+        conditions.append(InventoryItem.product_id == parameters.product_id)
     if parameters.low_stock is not None:
-        statement = statement.where(NEEDS_RESTOCK if parameters.low_stock else ~IS_LOW_STOCK)
-    return statement
+        conditions.append(NEEDS_RESTOCK if parameters.low_stock else ~IS_LOW_STOCK)
+    return conditions
 
 
 async def _count_low_stock(transaction: Transaction, parameters: InventoryListParameters) -> int:
-    statement = _filter_items(parameters.model_copy(update={"low_stock": True}))
-    row = await transaction.fetch_row(
-        statement.with_only_columns(func.count(), maintain_column_froms=True)
-    )
+    conditions = _match_items(parameters.model_copy(update={"low_stock": True}))
+    row = await transaction.fetch_row(_COUNT_ITEMS.where(*conditions))
     return int(row[0])
 
 
 async def get_inventory_item(transaction: Transaction, item_id: UUID) -> InventoryItemResponse:
-    statement = _SELECT_ITEMS.where(InventoryItem.id == item_id)
-    return convert_row(InventoryItemResponse, await transaction.fetch_row(statement))
+    row = await transaction.fetch_row(_SELECT_ITEM, {"item_id": item_id})
+    return convert_row(InventoryItemResponse, row)
 
 
 async def list_inventory_items(
     transaction: Transaction, parameters: InventoryListParameters
 ) -> InventoryPage:
-    statement = _filter_items(parameters)
+    statement = _SELECT_ITEMS.where(*_match_items(parameters))
     if parameters.cursor:
         # The keyset condition spans three tables, so no index serves it without this bound.
         product_key, _, _ = decode_cursor(parameters.cursor, (str, str, UUID))
@@ -113,7 +114,7 @@ async def list_inventory_items(
 def export_inventory_items(
     transaction: Transaction, parameters: InventoryListParameters
 ) -> StreamingResponse:
-    statement = _ITEM_ORDER.sort_statement(_filter_items(parameters))
+    statement = _ITEM_ORDER.sort_statement(_SELECT_ITEMS.where(*_match_items(parameters)))
     return export_statement(transaction, "inventory", statement, _EXPORT_COLUMNS)
 
 
