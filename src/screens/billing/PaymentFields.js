@@ -27,8 +27,8 @@ export function PaymentFields({ form, balance, earliestDate }) {
   return (
     <>
       <AmountField form={form} name="amount" label="Amount" hint={balanceLink} />
+      <SelectField form={form} name="method" label="Method" options={PAYMENT_METHODS} />
       <FieldRow>
-        <SelectField form={form} name="method" label="Method" options={PAYMENT_METHODS} />
         <DateField
           form={form}
           name="paidOn"
@@ -37,15 +37,15 @@ export function PaymentFields({ form, balance, earliestDate }) {
           minimum={earliestDate}
           maximum={currentDate}
         />
+        <TextField
+          form={form}
+          name="reference"
+          label="Reference"
+          hint="Optional"
+          kind="code"
+          enterKeyHint="done"
+        />
       </FieldRow>
-      <TextField
-        form={form}
-        name="reference"
-        label="Reference"
-        hint="Optional"
-        kind="code"
-        enterKeyHint="done"
-      />
     </>
   );
 }
