@@ -4,6 +4,7 @@ from types import SimpleNamespace
 
 from tests.support import factories
 from tests.support.notifications import create_notification
+from tests.support.responses import get_json
 
 
 async def create_sample_records(client):
@@ -23,7 +24,7 @@ async def create_sample_records(client):
         brand=await factories.create_brand(client),
         product=product,
         unstocked_product=await factories.create_product(client, brandId=product["brandId"]),
-        item=item,
+        item=await get_json(client, f"/inventory/{item['id']}"),
         customer=customer,
         pending_order=await create_order(),
         confirmed_order=await factories.transition_order(client, await create_order(), "confirmed"),
