@@ -1,0 +1,1 @@
+"""The fault run: `npm run faults`. docs/reliability.md describes its method."""
