@@ -4,7 +4,6 @@ import { AppText } from '../../components/AppText';
 import { RecordRow } from '../../components/RecordRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
-import { joinDetails } from '../../utils/text';
 import { describeAudience, formatSendTime } from './descriptions';
 
 export function NotificationRow({ item: notification }) {
@@ -15,10 +14,7 @@ export function NotificationRow({ item: notification }) {
   return (
     <RecordRow
       title={title}
-      subtitle={joinDetails(
-        formatSendTime(notification),
-        describeAudience(notification, formatCount),
-      )}
+      subtitle={`${describeAudience(notification, formatCount)}\n${formatSendTime(notification)}`}
       lineCount={2}
       trailing={
         <>

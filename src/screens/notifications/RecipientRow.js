@@ -4,7 +4,6 @@ import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { RecordRow } from '../../components/RecordRow';
 import { formatTimestamp } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
 
 export function RecipientRow({ item: { dealerId, dealerName, dealerCode, readAt } }) {
   const navigation = useNavigation();
@@ -13,7 +12,7 @@ export function RecipientRow({ item: { dealerId, dealerName, dealerCode, readAt 
     <RecordRow
       leading={<Avatar name={dealerName} />}
       title={dealerName}
-      subtitle={joinDetails(dealerCode, readAt && formatTimestamp(readAt))}
+      subtitle={readAt ? formatTimestamp(readAt) : dealerCode}
       trailing={readAt ? <Badge label="Read" tone="green" /> : <Badge label="Unread" tone="grey" />}
       onPress={() => navigation.push('DealerDetail', { dealerId })}
     />

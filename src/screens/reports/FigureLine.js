@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { TableLine } from './TableLine';
 
@@ -10,6 +10,7 @@ const MISSING_FIGURE = '—';
 /** A name beside the `columns` of `figures`, which is a row or the totals. */
 export function FigureLine({ title, subtitle, columns, figures, variant = 'body', testID }) {
   const formatters = useNumberFormat();
+  const { fontScale } = useWindowDimensions();
   const name = (
     <>
       <AppText variant={variant} numberOfLines={2}>
@@ -37,7 +38,12 @@ export function FigureLine({ title, subtitle, columns, figures, variant = 'body'
   }
 
   return (
-    <TableLine testID={testID} name={name} style={styles.line}>
+    <TableLine
+      testID={testID}
+      name={name}
+      nameWidth={sizes.tableNameColumn * fontScale}
+      style={styles.line}
+    >
       {columns.map(renderFigure)}
     </TableLine>
   );

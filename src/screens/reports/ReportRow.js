@@ -10,7 +10,7 @@ export function ReportRow({ item, definition, columns, dealer }) {
   const { formatPercentage } = useNumberFormat();
   const record = definition.getRecord(item);
   const attainment =
-    item.attainmentPct && `${formatPercentage(Math.round(item.attainmentPct))} of target`;
+    item.attainmentPct && `${formatPercentage(Math.floor(item.attainmentPct))} of target`;
 
   return (
     <Touchable onPress={() => navigation.push(...definition.getRoute(record, dealer))}>

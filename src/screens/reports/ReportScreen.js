@@ -1,10 +1,12 @@
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Select } from '../../components/form/Select';
 import { PagedList } from '../../components/list/PagedList';
 import { Screen } from '../../components/screen/Screen';
 import { Toolbar } from '../../components/screen/Toolbar';
+import { DealerPicker } from '../../components/sheet/DealerPicker';
 import { StateMessage } from '../../components/StateMessage';
 import { MODULES } from '../../constants/modules';
 import { useCsvExport } from '../../hooks/useCsvExport';
@@ -20,7 +22,15 @@ export function ReportScreen({ route }) {
   const report = useReport(route.params);
   const columns = useTableColumns(report);
   const { exportCsv, isExporting } = useCsvExport();
+  // The list's header remounts when a report loads, which would close a picker inside it.
+  const [isChoosingDealer, setIsChoosingDealer] = useState(false);
   const { definition, dealer, list } = report;
+
+  function selectDealer(selectedDealer) {
+    setIsChoosingDealer(false);
+    report.setDealer(selectedDealer);
+  }
+  const clearAction = dealer && { label: 'Clear', onPress: () => selectDealer(null) };
 
   const exportButton = (
     <Button
@@ -37,13 +47,7 @@ export function ReportScreen({ route }) {
       icon={MODULES.Reports.icon}
       title={definition.emptyTitle}
       message="Try other dates or another report."
-      action={
-        dealer && {
-          label: 'Show all dealers',
-          variant: 'tinted',
-          onPress: () => report.setDealer(null),
-        }
-      }
+      action={dealer && { ...clearAction, label: 'Show all dealers', variant: 'tinted' }}
       isCompact
     />
   );
@@ -61,13 +65,23 @@ export function ReportScreen({ route }) {
       </Toolbar>
       <PagedList
         list={list}
-        header={<ReportSummaryCard report={report} />}
+        header={
+          <ReportSummaryCard report={report} onChooseDealer={() => setIsChoosingDealer(true)} />
+        }
         tableHeader={<ReportTableHeader report={report} columns={columns} />}
         row={ReportRow}
         rowProps={{ definition, columns, dealer }}
         getItemKey={(row) => definition.getRecord(row).id}
         emptyState={emptyState}
       />
+      {isChoosingDealer && (
+        <DealerPicker
+          selectedIds={[dealer?.id]}
+          headerAction={clearAction}
+          onSelect={selectDealer}
+          onClose={() => setIsChoosingDealer(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { Column } from '../../components/Column';
 import { Figure } from '../../components/Figure';
-import { DealerFilterChip } from '../../components/list/DealerFilterChip';
 import { Row } from '../../components/Row';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { sizes, spacing } from '../../constants/theme';
@@ -23,9 +23,9 @@ const skeleton = (
   </Column>
 );
 
-export function ReportSummaryCard({ report }) {
+export function ReportSummaryCard({ report, onChooseDealer }) {
   const { formatMoney } = useNumberFormat();
-  const { definition, period, summary, list } = report;
+  const { definition, period, dealer, summary, list } = report;
   const dates = definition.isSnapshot
     ? `As of ${formatDay(period.to)}`
     : formatDayRange(period.from, period.to);
@@ -35,7 +35,12 @@ export function ReportSummaryCard({ report }) {
       <View>
         <Row isSpread isWrapping style={styles.caption}>
           <AppText variant="secondary">{dates}</AppText>
-          <DealerFilterChip dealer={report.dealer} onChange={report.setDealer} />
+          <Chip
+            label={dealer?.name ?? 'All dealers'}
+            isSelected={Boolean(dealer)}
+            hasMenu
+            onPress={onChooseDealer}
+          />
         </Row>
         {summary && (
           <Figure

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { ChipRow } from '../../components/ChipRow';
 import { Divider } from '../../components/Divider';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { FigureLine } from './FigureLine';
@@ -35,9 +35,8 @@ export function ReportTableHeader({ report, columns }) {
         name={<SortButton field="name" label={definition.nameLabel} {...sortProps} />}
         style={styles.headings}
       >
-        {columns.map((column) => (
-          <SortButton key={column.field} {...column} {...sortProps} />
-        ))}
+        <SortButton {...detailColumn} width={sizes.touchTarget} {...sortProps} />
+        <SortButton {...columns.at(-1)} {...sortProps} />
       </TableLine>
       <Divider />
       <FigureLine

@@ -1,23 +1,26 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Row } from '../../components/Row';
-import { sizes, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 
-/** The layout of every table row. The figures wrap under `name` when they leave it too little room. */
-export function TableLine({ name, style, children, ...props }) {
-  const { fontScale } = useWindowDimensions();
+/** The layout of every table row. The figures wrap if `name` would be narrower than `nameWidth`. */
+export function TableLine({ name, nameWidth = 'auto', style, children, ...props }) {
   return (
-    <Row isWrapping style={[styles.line, style]} {...props}>
-      <View style={[styles.name, { flexBasis: sizes.tableNameColumn * fontScale }]}>{name}</View>
-      <Row isWrapping style={styles.figures}>
-        {children}
-      </Row>
-    </Row>
+    <View style={[styles.line, styles.row, style]} {...props}>
+      <View style={[styles.name, { flexBasis: nameWidth }]}>{name}</View>
+      <View style={[styles.line, styles.figures]}>{children}</View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { justifyContent: 'flex-end', rowGap: 0, paddingHorizontal: spacing.lg },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  row: { paddingHorizontal: spacing.lg },
   name: { flexGrow: 1, minWidth: 0 },
-  figures: { flexShrink: 1, justifyContent: 'flex-end', rowGap: 0 },
+  figures: { flexShrink: 1 },
 });

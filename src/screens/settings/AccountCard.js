@@ -36,7 +36,7 @@ export function AccountCard() {
         <RecordRow
           leading={<Tile icon={Timer} />}
           title="Session timeout"
-          subtitle={`After ${IDLE_TIMEOUT_MINUTES} minutes without activity, you sign in again.`}
+          subtitle={`You are signed out after ${IDLE_TIMEOUT_MINUTES} minutes without activity.`}
           lineCount={4}
         />
       </RowCard>

@@ -17,7 +17,7 @@ export function PasswordSheet({ onClose }) {
     <FormSheet
       form={form}
       title="Change password"
-      subtitle="You stay signed in here. Your sessions on other phones end."
+      subtitle="This ends your sessions on other phones."
       submitLabel="Save password"
       onClose={onClose}
     >

@@ -1,0 +1,56 @@
+const {
+  fillFields,
+  findButton,
+  findText,
+  openModule,
+  pickRecord,
+  pressButton,
+  pressChoice,
+} = require('../support/actions');
+const { expect, test } = require('../support/fixtures');
+
+test.beforeEach(async ({ page, signIn }) => {
+  await signIn();
+  await openModule(page, 'Notifications');
+  await expect(page.getByRole('menuitem', { name: 'Sign out' })).not.toBeInViewport();
+});
+
+test('notification list and details', async ({ page, saveScreenshot }) => {
+  await expect(findButton(page, / read$/)).toBeVisible();
+  await saveScreenshot('notifications');
+
+  await pressButton(page, / read$/);
+  await expect(findButton(page, /(Read|Unread)$/)).toBeVisible();
+  await saveScreenshot('notification-sent');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /Scheduled$/);
+  await expect(findButton(page, 'Cancel notification')).toBeVisible();
+  await saveScreenshot('notification-scheduled');
+});
+
+test('new notification', async ({ page, saveScreenshot }) => {
+  await pressButton(page, 'New notification');
+  await fillFields(page, {
+    Title: 'Spring price list',
+    Body: 'New prices apply from April 1. Orders placed before then keep today’s prices.',
+  });
+  await pressChoice(page, 'Region');
+  await pickRecord(page, 'Region', 'North');
+  await expect(findText(page, /will receive this/)).toBeVisible();
+  await saveScreenshot('notification-form');
+
+  await pressChoice(page, 'Choose');
+  await pickRecord(page, 'Dealers', 'Fell & Fork');
+  await saveScreenshot('notification-dealers');
+  await pressButton(page, 'Done');
+
+  await pressButton(page, 'Send to 1');
+  await findButton(page, 'Send now').click({ trial: true });
+  await saveScreenshot('notification-confirmation');
+  await pressButton(page, 'Not now');
+
+  await pressButton(page, 'Schedule');
+  await expect(findButton(page, 'Schedule notification')).toBeInViewport({ ratio: 1 });
+  await saveScreenshot('notification-schedule');
+});
