@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { RecordRow } from '../../components/RecordRow';
+import { iconSizes, spacing } from '../../constants/theme';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { formatTimestamp } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
@@ -46,7 +48,13 @@ export function StockMovementRow({ item: movement }) {
         </>
       }
       hasChevron={Boolean(linkedRoute)}
+      style={!linkedRoute && styles.unlinked}
       onPress={linkedRoute ? () => navigation.push(...linkedRoute) : undefined}
     />
   );
 }
+
+// The chevron's width is reserved, so that the quantities of all rows line up.
+const styles = StyleSheet.create({
+  unlinked: { paddingRight: spacing.lg + spacing.md + iconSizes.md },
+});

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { getProduct, saveProduct } from '../../api/catalog';
 import { AmountField } from '../../components/form/AmountField';
-import { FieldRow } from '../../components/form/FieldRow';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSection } from '../../components/form/FormSection';
 import { PickerField } from '../../components/form/PickerField';
@@ -77,10 +76,8 @@ export function ProductForm({ title, product, initialValues }) {
         <PickerField form={form} name="category" label="Category" picker={CategoryPicker} canAdd />
       </FormSection>
       <FormSection title="Selling">
-        <FieldRow>
-          <AmountField form={form} name="unitPrice" label="Unit price" hint="Before tax" />
-          <AmountField form={form} name="taxRatePct" label="Tax rate" unit="%" />
-        </FieldRow>
+        <AmountField form={form} name="unitPrice" label="Unit price" hint="Before tax" />
+        <AmountField form={form} name="taxRatePct" label="Tax rate" unit="%" />
         <SwitchField
           form={form}
           name="active"

@@ -1,0 +1,61 @@
+const {
+  fillFields,
+  findButton,
+  findText,
+  openModule,
+  pressButton,
+  pressChoice,
+  selectOption,
+} = require('../support/actions');
+const { test } = require('../support/fixtures');
+
+const findFirstRow = (page) => page.getByRole('button', { name: /on hand, / }).first();
+
+test.beforeEach(async ({ page, signIn }) => {
+  await signIn();
+  await openModule(page, 'Inventory');
+  await findFirstRow(page).waitFor();
+});
+
+test('inventory table and filters', async ({ page, saveScreenshot }) => {
+  await saveScreenshot('inventory-list');
+
+  await pressButton(page, 'Filter');
+  await findButton(page, 'Show results').hover();
+  await saveScreenshot('inventory-filter');
+});
+
+test('stock adjustment', async ({ page, saveScreenshot }) => {
+  await findFirstRow(page).click();
+  await pressChoice(page, 'Remove');
+  await fillFields(page, { Quantity: '800' });
+  await pressButton(page, 'Remove 800');
+  await findText(page, /^Insufficient stock/).hover();
+  await saveScreenshot('inventory-adjustment-rejected');
+
+  await pressChoice(page, 'Add');
+  await selectOption(page, 'Reason', 'Transfer');
+  await findButton(page, /^From:/).hover();
+  await saveScreenshot('inventory-transfer');
+
+  await pressButton(page, /^Change reorder level/);
+  await findButton(page, 'Save reorder level').hover();
+  await saveScreenshot('inventory-reorder-level');
+});
+
+test('movement history', async ({ page, saveScreenshot }) => {
+  await findFirstRow(page).click();
+  await pressButton(page, 'History');
+  await findText(page, /^\d+ on hand$/).waitFor();
+  await saveScreenshot('inventory-item');
+});
+
+test('inventory form', async ({ page, saveScreenshot }) => {
+  await pressButton(page, 'Add stock');
+  await findButton(page, 'Save').waitFor();
+  await saveScreenshot('inventory-form');
+
+  await pressButton(page, /^Product:/);
+  await page.getByRole('dialog').getByRole('button', { name: /\$/ }).first().hover();
+  await saveScreenshot('inventory-product-picker');
+});

@@ -1,0 +1,38 @@
+const { findButton, findText, openModule, pressButton } = require('../support/actions');
+const { test } = require('../support/fixtures');
+
+test.beforeEach(async ({ page, signIn }) => {
+  await signIn();
+  await openModule(page, 'Products');
+  await findText(page, /^\d+ products$/).waitFor();
+});
+
+test('product list and filters', async ({ page, saveScreenshot }) => {
+  await saveScreenshot('products-list');
+
+  await pressButton(page, 'Filter');
+  await findButton(page, 'Show results').hover();
+  await saveScreenshot('products-filter');
+});
+
+test('product form', async ({ page, api, saveScreenshot }) => {
+  const [product] = (await api.get('/products')).items;
+  await findText(page, product.name).click();
+  await findButton(page, 'Save changes').waitFor();
+  await saveScreenshot('products-form');
+
+  await pressButton(page, /^Brand:/);
+  await page.getByRole('dialog').getByText(product.brandName).hover();
+  await saveScreenshot('products-brand-picker');
+});
+
+test('brands', async ({ page, saveScreenshot }) => {
+  await pressButton(page, 'Brands');
+  const brandRow = page.getByRole('button', { name: /\d+ products.*Active/ }).first();
+  await brandRow.waitFor();
+  await saveScreenshot('brands-list');
+
+  await brandRow.click();
+  await findButton(page, 'Save changes').hover();
+  await saveScreenshot('brands-sheet');
+});
