@@ -88,7 +88,7 @@ export function OrderListScreen({ navigation, route }) {
       title={MODULES.Orders.title}
       list={{ ...list, activeFilterCount: filterPhrases.length }}
       segments={segments}
-      searchPlaceholder="Search number or customer"
+      searchPlaceholder="Number or customer"
       filterFields={OrderFilterFields}
       chips={chips}
       header={dueNotice}

@@ -1,0 +1,82 @@
+const {
+  findButton,
+  findText,
+  openModule,
+  pressButton,
+  pressChoice,
+} = require('../support/actions');
+const { test } = require('../support/fixtures');
+
+const findFirstRow = (page, name) => page.getByRole('button', { name }).first();
+
+async function openFirstOrder(page, status) {
+  await pressChoice(page, status);
+  await findFirstRow(page, new RegExp(`ORD-.*${status}`)).click();
+  await findText(page, 'Subtotal').waitFor();
+}
+
+test.beforeEach(async ({ page, signIn }) => {
+  await signIn();
+  await openModule(page, 'Orders & Bookings');
+  await findFirstRow(page, /^\D+ORD-\d+ ·/).waitFor();
+});
+
+test('order and booking lists', async ({ page, saveScreenshot }) => {
+  await saveScreenshot('order-list');
+
+  await pressChoice(page, 'Bookings');
+  await findButton(page, 'Show due bookings').waitFor();
+  await findText(page, /^Booked for/).waitFor();
+  await saveScreenshot('booking-list');
+
+  await pressButton(page, 'Show due bookings');
+  await findText(page, /^(Late|Due today)/).waitFor();
+  await saveScreenshot('booking-list-due');
+
+  await pressButton(page, 'Filter');
+  await findButton(page, 'Show results').hover();
+  await saveScreenshot('order-filter');
+});
+
+test('order detail and its questions', async ({ page, saveScreenshot }) => {
+  await openFirstOrder(page, 'Fulfilled');
+  await saveScreenshot('order-detail-fulfilled');
+  await pressButton(page, 'Back');
+
+  await openFirstOrder(page, 'Cancelled');
+  await saveScreenshot('order-detail-cancelled');
+  await pressButton(page, 'Back');
+
+  await pressChoice(page, 'Bookings');
+  await openFirstOrder(page, 'Confirmed');
+  await saveScreenshot('order-detail');
+
+  await pressButton(page, 'Cancel booking');
+  await findButton(page, 'Keep booking').hover();
+  await saveScreenshot('order-cancel');
+  await pressButton(page, 'Keep booking');
+
+  await pressButton(page, 'Fulfil booking');
+  await findButton(page, 'Fulfil and invoice').hover();
+  await saveScreenshot('order-fulfil');
+});
+
+test('order form', async ({ page, saveScreenshot }) => {
+  await pressButton(page, 'New order');
+  await findButton(page, 'Create order').waitFor();
+  await saveScreenshot('order-form-new');
+  await pressButton(page, 'Close');
+
+  await openFirstOrder(page, 'Pending');
+  await pressButton(page, 'Edit order');
+  await findButton(page, /^Save changes ·/).waitFor();
+  await saveScreenshot('order-form-edit');
+
+  await pressButton(page, /^Customer:/);
+  await findButton(page, 'New customer').hover();
+  await saveScreenshot('order-customer-picker');
+
+  await pressButton(page, 'New customer');
+  await findButton(page, 'Create customer').hover();
+  await saveScreenshot('order-new-customer');
+});
