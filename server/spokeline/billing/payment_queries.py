@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import Select, bindparam, exists, func, select
+from sqlalchemy import Select, bindparam, func, select
 
 from spokeline.billing.filters import apply_billing_filters
 from spokeline.billing.payment_schemas import (
@@ -35,6 +35,10 @@ _NEWEST_FIRST = SortOrder([Payment.paid_on, Payment.id], descending=True)
 
 _related = Payment.__table__.alias("related_payments")
 _IN_SAME_RECEIPT = _related.c.receipt_id == Payment.receipt_id
+# A scalar subquery is always an index probe; the planner may hash all payments for an EXISTS.
+_REVERSAL_ID = (
+    select(_related.c.id).where(_related.c.reversed_payment_id == Payment.id).scalar_subquery()
+)
 
 _SELECT_PAYMENTS = (
     select(
@@ -42,7 +46,7 @@ _SELECT_PAYMENTS = (
         Dealer.code.label("dealer_code"),
         Dealer.name.label("dealer_name"),
         Admin.name.label("admin_name"),
-        exists().where(_related.c.reversed_payment_id == Payment.id).label("reversed"),
+        _REVERSAL_ID.is_not(None).label("reversed"),
         select(func.count(_related.c.id)).where(_IN_SAME_RECEIPT).label("receipt_part_count"),
         select(func.sum(_related.c.amount)).where(_IN_SAME_RECEIPT).label("receipt_amount"),
     )

@@ -11,7 +11,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Label, Row, Select, SQLColumnExpression, literal, tuple_
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, literal, select, tuple_
 
 from spokeline.core.database import Transaction, convert_rows
 from spokeline.core.errors import FieldError
@@ -77,22 +77,40 @@ def encode_cursor(values: Sequence[Any]) -> str:
     return base64.urlsafe_b64encode(to_json(values)).decode()
 
 
+def _select_page(
+    statement: Select[Any], order: SortOrder, parameters: PageParameters
+) -> Select[Any]:
+    """Select the page's rows and one more, which shows whether a next page exists."""
+    if parameters.cursor:
+        python_types = tuple(column.label(None).type.python_type for column in order.columns)
+        position = tuple_(*order.columns)
+        boundary = tuple_(*map(literal, decode_cursor(parameters.cursor, python_types)))
+        statement = statement.where(
+            position < boundary if order.descending else position > boundary
+        )
+    return order.sort_statement(statement).limit(parameters.limit + 1)
+
+
+def match_page_ids(
+    conditions: Sequence[ColumnElement[bool]], order: SortOrder, parameters: PageParameters
+) -> ColumnElement[bool]:
+    """Match only the requested page of the rows that meet `conditions`.
+
+    A search examines many more rows than it returns. Selecting only their ids lets it use an
+    index-only scan, and leaves the other columns and the joins to the page's rows.
+    """
+    id_column = order.columns[-1]
+    ids = select(id_column).where(*conditions).correlate(None)
+    return id_column.in_(_select_page(ids, order, parameters))
+
+
 async def fetch_page_rows(
     transaction: Transaction, statement: Select[Any], order: SortOrder, parameters: PageParameters
 ) -> tuple[Sequence[Row[Any]], str | None]:
     """Return one page of `statement`'s rows and the cursor of the next page."""
-    keys: list[Label[Any]] = [
-        column.label(f"sort_key_{index}") for index, column in enumerate(order.columns)
-    ]
-    if parameters.cursor:
-        values = decode_cursor(parameters.cursor, tuple(key.type.python_type for key in keys))
-        position = tuple_(*order.columns)
-        boundary = tuple_(*map(literal, values))
-        statement = statement.where(
-            position < boundary if order.descending else position > boundary
-        )
+    keys = [column.label(f"sort_key_{index}") for index, column in enumerate(order.columns)]
     rows = await transaction.fetch_rows(
-        order.sort_statement(statement).add_columns(*keys).limit(parameters.limit + 1)
+        _select_page(statement.add_columns(*keys), order, parameters)
     )
     if len(rows) <= parameters.limit:
         return rows, None

@@ -1,13 +1,12 @@
 import re
-from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, func, select
 
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction, convert_row
-from spokeline.core.pagination import Page, SortOrder, fetch_page
+from spokeline.core.pagination import Page, SortOrder, fetch_page, match_page_ids
 from spokeline.core.text_search import match_search_text
 from spokeline.customers.schemas import CustomerListParameters, CustomerResponse
 from spokeline.models.customers import Customer
@@ -52,13 +51,11 @@ def match_customer_name(query: str) -> ColumnElement[bool]:
     )
 
 
-def _filter_customers(parameters: CustomerListParameters) -> Select[Any]:
-    statement = _SELECT_CUSTOMERS
-    if parameters.q:
-        statement = statement.where(match_customer_search(parameters.q))
+def _match_customers(parameters: CustomerListParameters) -> list[ColumnElement[bool]]:
+    conditions = [match_customer_search(parameters.q)] if parameters.q else []
     if parameters.dealer_id:
-        statement = statement.where(Customer.dealer_id == parameters.dealer_id)
-    return statement
+        conditions.append(Customer.dealer_id == parameters.dealer_id)
+    return conditions
 
 
 async def get_customer(transaction: Transaction, customer_id: UUID) -> CustomerResponse:
@@ -69,12 +66,13 @@ async def get_customer(transaction: Transaction, customer_id: UUID) -> CustomerR
 async def list_customers(
     transaction: Transaction, parameters: CustomerListParameters
 ) -> Page[CustomerResponse]:
-    statement = _filter_customers(parameters)
+    is_on_page = match_page_ids(_match_customers(parameters), _SORT_ORDER, parameters)
+    statement = _SELECT_CUSTOMERS.where(is_on_page)
     return await fetch_page(transaction, statement, _SORT_ORDER, parameters, CustomerResponse)
 
 
 def export_customers(
     transaction: Transaction, parameters: CustomerListParameters
 ) -> StreamingResponse:
-    statement = _SORT_ORDER.sort_statement(_filter_customers(parameters))
+    statement = _SORT_ORDER.sort_statement(_SELECT_CUSTOMERS.where(*_match_customers(parameters)))
     return export_statement(transaction, "customers", statement, _EXPORT_COLUMNS)

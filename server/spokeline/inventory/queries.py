@@ -69,11 +69,11 @@ _MOVEMENT_ORDER = SortOrder([StockMovement.id], descending=True)
 
 
 def _match_items(parameters: InventoryListParameters) -> list[ColumnElement[bool]]:
-    """Return conditions on InventoryItem alone, so that a count needs no join."""
+    """Return conditions that include the joins they need, so that a count has no other."""
     conditions: list[ColumnElement[bool]] = []
     if parameters.q:
-        products = select(Product.id).where(match_search_text(Product.search_text, parameters.q))
-        conditions.append(InventoryItem.product_id.in_(products.correlate(None)))
+        conditions.append(Product.id == InventoryItem.product_id)
+        conditions.append(match_search_text(Product.search_text, parameters.q))
     if parameters.dealer_id:
         conditions.append(InventoryItem.dealer_id == parameters.dealer_id)
     if parameters.product_id:

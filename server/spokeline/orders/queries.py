@@ -1,5 +1,8 @@
+import string
+from functools import cache
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from fastapi.responses import StreamingResponse
 from sqlalchemy import ColumnElement, Date, Select, Text, bindparam, cast, false, func, select
@@ -8,8 +11,8 @@ from spokeline.core.clock import get_day_end, get_day_start
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction, convert_row, convert_rows
 from spokeline.core.errors import FieldError
-from spokeline.core.pagination import Page, SortOrder, fetch_page
-from spokeline.core.text_search import match_search_text
+from spokeline.core.pagination import Page, SortOrder, fetch_page, match_page_ids
+from spokeline.core.text_search import TRIGRAM_LENGTH, get_match_position, match_number_text
 from spokeline.core.writes import match_ids
 from spokeline.customers.queries import match_customer_name
 from spokeline.metrics.stock import select_qty_on_hand
@@ -26,7 +29,7 @@ from spokeline.orders.schemas import (
 )
 from spokeline.orders.transitions import ALLOWED_TRANSITIONS
 
-_TRIGRAM_LENGTH = 3
+_NUMBER_PREFIX = "ord-"
 _MAX_LISTED_CUSTOMER_IDS = 500
 _DATE_COLUMNS = {
     "createdAt": Order.created_at,
@@ -91,12 +94,14 @@ async def get_order(transaction: Transaction, order_id: UUID) -> OrderResponse:
 
 
 def _match_number(query: str) -> ColumnElement[bool]:
-    if len(query) >= _TRIGRAM_LENGTH:
-        return match_search_text(Order.search_text, query)
+    if query.isascii() and query.lower().rstrip(string.digits) not in _NUMBER_PREFIX:
+        return false()
+    if len(query) >= TRIGRAM_LENGTH:
+        return match_number_text(Order.search_text, query)
     # The index cannot serve a shorter query. It matches either no number or a great many, and
     # strpos makes the planner expect many and scan in sort order.
-    if query.isdigit() or query.lower() in "ord-0":
-        return func.strpos(Order.search_text, query.lower()) > 0
+    if query.isdigit() or query.lower() in f"{_NUMBER_PREFIX}0":
+        return get_match_position(Order.search_text, query) > 0
     return false()
 
 
@@ -112,7 +117,7 @@ async def _match_order_search(transaction: Transaction, query: str) -> ColumnEle
         select(Customer.id).where(matches_name).limit(_MAX_LISTED_CUSTOMER_IDS + 1)
     )
     if len(customers) > _MAX_LISTED_CUSTOMER_IDS:
-        return matches_number | matches_name
+        return (Customer.id == Order.customer_id) & (matches_number | matches_name)
     if not customers:
         return matches_number
     return matches_number | match_ids(Order.customer_id, [customer.id for customer in customers])
@@ -138,21 +143,27 @@ def _match_dates(
     return conditions
 
 
-async def _filter_orders(transaction: Transaction, parameters: OrderListParameters) -> Select[Any]:
-    local_time = func.timezone(cast(transaction.time_zone.key, Text), Order.created_at)
-    statement = _SELECT_ORDERS.add_columns(cast(local_time, Date).label("created_on"))
-    statement = statement.where(*_match_dates(transaction, parameters))
+async def _match_orders(
+    transaction: Transaction, parameters: OrderListParameters
+) -> list[ColumnElement[bool]]:
+    conditions = _match_dates(transaction, parameters)
     if parameters.q:
-        statement = statement.where(await _match_order_search(transaction, parameters.q))
+        conditions.append(await _match_order_search(transaction, parameters.q))
     if parameters.type:
-        statement = statement.where(Order.type == parameters.type)
+        conditions.append(Order.type == parameters.type)
     if parameters.status:
-        statement = statement.where(Order.status.in_(parameters.status))
+        conditions.append(Order.status.in_(parameters.status))
     if parameters.dealer_id:
-        statement = statement.where(Order.dealer_id == parameters.dealer_id)
+        conditions.append(Order.dealer_id == parameters.dealer_id)
     if parameters.customer_id:
-        statement = statement.where(Order.customer_id == parameters.customer_id)
-    return statement
+        conditions.append(Order.customer_id == parameters.customer_id)
+    return conditions
+
+
+@cache
+def _select_summaries(time_zone: ZoneInfo) -> Select[Any]:
+    local_time = func.timezone(cast(time_zone.key, Text), Order.created_at)
+    return _SELECT_ORDERS.add_columns(cast(local_time, Date).label("created_on"))
 
 
 def _get_sort_order(parameters: OrderListParameters) -> SortOrder:
@@ -164,14 +175,18 @@ def _get_sort_order(parameters: OrderListParameters) -> SortOrder:
 async def list_orders(
     transaction: Transaction, parameters: OrderListParameters
 ) -> Page[OrderSummary]:
-    statement = await _filter_orders(transaction, parameters)
+    conditions = await _match_orders(transaction, parameters)
     order = _get_sort_order(parameters)
+    if parameters.q:
+        conditions = [match_page_ids(conditions, order, parameters)]
+    statement = _select_summaries(transaction.time_zone).where(*conditions)
     return await fetch_page(transaction, statement, order, parameters, OrderSummary)
 
 
 async def export_orders(
     transaction: Transaction, parameters: OrderListParameters
 ) -> StreamingResponse:
-    statement = await _filter_orders(transaction, parameters)
+    conditions = await _match_orders(transaction, parameters)
+    statement = _select_summaries(transaction.time_zone).where(*conditions)
     statement = _get_sort_order(parameters).sort_statement(statement)
     return export_statement(transaction, "orders", statement, _EXPORT_COLUMNS)

@@ -1,9 +1,14 @@
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, func, select
+from sqlalchemy import Select, case, func, select
 
 from spokeline.core.database import SchemaT, Transaction, convert_rows
-from spokeline.core.text_search import match_search_text
+from spokeline.core.text_search import (
+    TRIGRAM_LENGTH,
+    get_match_position,
+    match_number_text,
+    match_search_text,
+)
 from spokeline.customers.queries import match_customer_search
 from spokeline.metrics.balances import INVOICE_BALANCE, IS_UNPAID
 from spokeline.models.billing import Invoice
@@ -21,13 +26,8 @@ from spokeline.search.schemas import (
 )
 
 GROUP_SIZE = 5
-_TRIGRAM_LENGTH = 3
 
 _DEALER_NAME = Dealer.name.label("dealer_name")
-
-
-def _get_match_position(column: SQLColumnExpression[str], query: str) -> ColumnElement[int]:
-    return func.strpos(column, func.normalize_search_text(query))
 
 
 def _select_dealers(query: str) -> Select[Any]:
@@ -36,7 +36,7 @@ def _select_dealers(query: str) -> Select[Any]:
         .where(match_search_text(Dealer.search_text, query))
         .order_by(
             Dealer.code != query.upper(),
-            _get_match_position(Dealer.search_text, query),
+            get_match_position(Dealer.search_text, query),
             Dealer.search_text,
         )
     )
@@ -50,7 +50,7 @@ def _select_products(query: str) -> Select[Any]:
         .where(match_search_text(Product.search_text, query))
         .order_by(
             func.lower(Product.sku) != func.lower(query),
-            _get_match_position(Product.search_text, query),
+            get_match_position(Product.search_text, query),
             Product.search_text,
         )
     )
@@ -75,7 +75,7 @@ def _select_orders(query: str) -> Select[Any]:
         .add_columns(Customer.name.label("customer_name"))
         .join(Dealer, Dealer.id == Order.dealer_id)
         .join(Customer, Customer.id == Order.customer_id)
-        .where(match_search_text(Order.search_text, query))
+        .where(match_number_text(Order.search_text, query))
         .order_by(Order.number)
     )
 
@@ -85,7 +85,7 @@ def _select_invoices(query: str) -> Select[Any]:
         select(Invoice.id, Invoice.number, Invoice.external_number, Invoice.status, Invoice.amount)
         .add_columns(case((IS_UNPAID, INVOICE_BALANCE), else_=0).label("balance"), _DEALER_NAME)
         .join(Dealer, Dealer.id == Invoice.dealer_id)
-        .where(match_search_text(Invoice.search_text, query))
+        .where(match_number_text(Invoice.search_text, query))
         .order_by(Invoice.number)
     )
 
@@ -100,7 +100,7 @@ async def search_records(transaction: Transaction, query: str) -> SearchResults:
         results.products = await fetch_matches(ProductMatch, _select_products(query))
         results.customers = await fetch_matches(CustomerMatch, _select_customers(query))
     # One or two letters identify no number, and without a trigram would scan both tables.
-    if len(query) >= _TRIGRAM_LENGTH or query.isdecimal():
+    if len(query) >= TRIGRAM_LENGTH or query.isdecimal():
         results.orders = await fetch_matches(OrderMatch, _select_orders(query))
         results.invoices = await fetch_matches(InvoiceMatch, _select_invoices(query))
     return results
