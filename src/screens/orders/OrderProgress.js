@@ -53,7 +53,7 @@ export function OrderProgress({ order }) {
             {step.label}
           </AppText>
           {step.time && (
-            <AppText variant="caption" align="center">
+            <AppText variant="caption" align="center" style={styles.time}>
               {step.time}
             </AppText>
           )}
@@ -66,6 +66,7 @@ export function OrderProgress({ order }) {
 const useStyles = createThemedStyles((colors) => ({
   steps: { flexDirection: 'row', marginHorizontal: -spacing.md },
   track: { marginBottom: spacing.xxs },
+  time: { paddingHorizontal: spacing.sm },
   connector: { flex: 1, height: sizes.focusBorder },
   completed: { backgroundColor: colors.chartGreen },
   incomplete: { backgroundColor: colors.divider },
