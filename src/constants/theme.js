@@ -114,6 +114,7 @@ export const sizes = {
   figureTile: 80,
   figureTileWidth: 136,
   shortcut: 84,
+  attainmentLabel: 96,
   textArea: 132,
   fieldColumn: 150,
   stepper: 176,

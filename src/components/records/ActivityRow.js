@@ -14,6 +14,8 @@ import { Touchable } from '../Touchable';
 import { describeFieldChange } from './describeFieldChange';
 import { getRecordRoute } from './recordRoutes';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** `isCompact` leaves out the administrator and the old and new values. */
 export function ActivityRow({ item: activity, hidesDealer, isCompact }) {
   const navigation = useNavigation();
@@ -24,9 +26,9 @@ export function ActivityRow({ item: activity, hidesDealer, isCompact }) {
   const route = !isRecordOpen && getRecordRoute(recordType, recordId);
   const Container = route ? Touchable : View;
   const dealerName = !hidesDealer && activity.dealerName;
-  const details = isCompact
-    ? joinDetails(dealerName, formatElapsedTime(createdAt))
-    : joinDetails(dealerName, activity.adminName ?? 'System', formatTimestamp(createdAt));
+  const time = isCompact ? formatElapsedTime(createdAt) : formatTimestamp(createdAt);
+  const name = isCompact ? dealerName : (activity.adminName ?? 'System');
+  const details = joinDetails(name, time.replaceAll(' ', NO_BREAK_SPACE));
 
   function renderChange(change) {
     const { label, oldText, newText } = describeFieldChange(change, numberFormat);
@@ -41,18 +43,21 @@ export function ActivityRow({ item: activity, hidesDealer, isCompact }) {
     <Container onPress={route ? () => navigation.push(...route) : undefined} style={styles.row}>
       <Tile icon={icon} tone={tone} size="smallAvatar" isRound />
       <Column isFlexible>
-        <Row style={styles.heading}>
-          <AppText variant="title" numberOfLines={isCompact ? 2 : undefined} style={styles.summary}>
-            {summary}
+        <AppText variant="title" numberOfLines={isCompact ? 2 : undefined}>
+          {summary}
+        </AppText>
+        {!isCompact && dealerName && <AppText variant="secondary">{dealerName}</AppText>}
+        {!isCompact && activity.fieldChanges.map(renderChange)}
+        <Row style={styles.footer}>
+          <AppText variant="secondary" style={styles.details}>
+            {details}
           </AppText>
           {amount !== null && (
-            <AppText variant="title" isNumeric>
+            <AppText variant="label" isNumeric>
               {numberFormat.formatMoney(amount)}
             </AppText>
           )}
         </Row>
-        {!isCompact && activity.fieldChanges.map(renderChange)}
-        <AppText variant={isCompact ? 'secondary' : 'caption'}>{details}</AppText>
       </Column>
     </Container>
   );
@@ -67,6 +72,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  heading: { alignItems: 'flex-start' },
-  summary: { flex: 1 },
+  footer: { alignItems: 'flex-start' },
+  details: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { formatShortDay } from '../../utils/dates';
 
 // The chart pads its own edges, so it extends into the card's padding.
-const OVERHANG = spacing.md;
+const OVERHANG = spacing.sm;
 const HORIZONTAL_INSET = 2 * (spacing.lg + spacing.lg - OVERHANG);
 
 const buildChartTheme = (colors) => ({

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   // Equal widths keep the bars of all rows on one scale.
-  attainment: { width: '36%' },
+  attainment: { minWidth: sizes.attainmentLabel },
 });

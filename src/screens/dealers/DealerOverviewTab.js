@@ -32,7 +32,7 @@ export function DealerOverviewTab({ dealer, header, actions, period, onPeriodCha
       <Column gap="md" style={styles.cards}>
         {!dealer.hasPassword && (
           <Notice
-            tone="blue"
+            tone="amber"
             icon={passwordIcon}
             message="This dealer was imported and has no password yet."
             action={resetPasswordAction}

@@ -1,0 +1,48 @@
+const { findButton, findText, openModule, pressButton } = require('../support/actions');
+const { expect, test } = require('../support/fixtures');
+
+test('sign-in', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await expect(findButton(page, 'Sign in')).toBeVisible();
+  await saveScreenshot('sign-in');
+});
+
+test('dashboard and drawer', async ({ page, signIn, saveScreenshot }) => {
+  await signIn();
+  await expect(findText(page, 'Sales this month')).toBeVisible();
+  await saveScreenshot('dashboard');
+
+  await findText(page, 'Needs attention').evaluate((heading) => heading.scrollIntoView());
+  await saveScreenshot('dashboard-attention');
+
+  await pressButton(page, 'Open menu');
+  await expect(page.getByRole('menuitem', { name: 'Sign out' })).toBeInViewport({ ratio: 1 });
+  await saveScreenshot('drawer');
+});
+
+test('activity', async ({ page, signIn, saveScreenshot }) => {
+  await signIn();
+  await openModule(page, 'Activity');
+  await expect(findText(page, / → /)).toBeVisible();
+  await expect(page.getByText('Sign out')).not.toBeInViewport();
+  await saveScreenshot('activity');
+
+  await pressButton(page, 'Any date');
+  await expect(findButton(page, 'Show this range')).toBeInViewport({ ratio: 1 });
+  await saveScreenshot('activity-period');
+});
+
+test('search', async ({ page, signIn, saveScreenshot }) => {
+  await signIn();
+  await pressButton(page, 'Search');
+  await expect(findText(page, 'Find anything')).toBeVisible();
+  await saveScreenshot('search-start');
+
+  await page.getByRole('searchbox').fill('trail');
+  await expect(findText(page, 'Products')).toBeVisible();
+  await saveScreenshot('search-results');
+
+  await page.getByRole('searchbox').fill('no such record');
+  await expect(findText(page, 'No matches')).toBeVisible();
+  await saveScreenshot('search-no-matches');
+});
