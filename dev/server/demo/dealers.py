@@ -2,19 +2,22 @@ from decimal import Decimal
 from functools import partial
 from typing import Any
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, select, update
 
 from demo.simulation import DemoDealer, Simulation
+from spokeline.auth.passwords import generate_readable_secret, hash_password
 from spokeline.core.database import Transaction
 from spokeline.core.writes import lock_row, lock_rows
 from spokeline.dealers import service
 from spokeline.dealers.schemas import DealerCreate
 from spokeline.metrics.balances import select_unpaid_balances
 from spokeline.metrics.sales import select_sales_by_dealer
+from spokeline.models.accounts import Account
 from spokeline.models.dealers import Dealer
 
 OVER_LIMIT_CODES = ("NRT01", "CST04")
 
+_CODE_WITHOUT_PASSWORD = "ATL06"
 _SUSPENSION_DAYS = {"MRL05": -74, "PIR06": -19}
 
 # Code, name, city and relative sales volume.
@@ -54,6 +57,15 @@ _DEALERS_BY_REGION = {
 }
 
 
+async def _set_passwords(transaction: Transaction) -> None:
+    """All share the hash of one discarded secret, because bcrypt would slow the seed."""
+    password_hash = await hash_password(generate_readable_secret())
+    account_ids = select(Dealer.auth_uid).where(Dealer.code != _CODE_WITHOUT_PASSWORD)
+    await transaction.execute(
+        update(Account).where(Account.id.in_(account_ids)).values(password_hash=password_hash)
+    )
+
+
 async def create_dealers(simulation: Simulation, transaction: Transaction) -> None:
     rows = [(region, *row) for region, rows in _DEALERS_BY_REGION.items() for row in rows]
     dealers = [
@@ -70,6 +82,7 @@ async def create_dealers(simulation: Simulation, transaction: Transaction) -> No
         for region, code, name, city, sales_weight in rows
     ]
     dealer_ids = await service.create_dealers(transaction, dealers)
+    await _set_passwords(transaction)
     for dealer_id, (_, code, _, city, sales_weight) in zip(dealer_ids, rows, strict=True):
         simulation.dealers[code] = DemoDealer(dealer_id, code, city, sales_weight)
 
