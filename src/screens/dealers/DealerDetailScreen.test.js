@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { DEALERS, TEMPORARY_PASSWORD } from '../../../dev/fakeApi/resources/dealers';
@@ -87,7 +87,7 @@ test('an imported dealer has a note until Reset password issues one', async () =
   expect(await screen.findByText(TEMPORARY_PASSWORD)).toBeOnTheScreen();
   await pressButton('Done');
 
-  expect(screen.queryByText(/has no password yet/)).toBeNull();
+  await waitFor(() => expect(screen.queryByText(/has no password yet/)).not.toBeOnTheScreen());
 });
 
 test('after an edit conflict, Reload merges both changes and the save succeeds', async () => {
