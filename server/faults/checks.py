@@ -25,15 +25,17 @@ async def check_burst(
     """Send BURST_SIZE requests at once, without retries. Every fifth one is a write."""
 
     async def send_request(index: int) -> str:
+        marker = uuid4().hex
         try:
             if index % 5:
                 response = await client.send_once("GET", _BURST_READ_PATHS[index % 5 - 1])
             else:
-                body = network.customers[0] | {"name": uuid4().hex}
+                body = network.customers[0] | {"name": marker}
                 response = await client.send_once("POST", "/customers", body)
                 if response.status == 201:
-                    ledger.record_write("new customer", body["name"])
+                    ledger.record_write("new customer", marker)
         except (aiohttp.ClientError, TimeoutError) as error:
+            ledger.unanswered_identifiers.add(marker)
             return type(error).__name__
         return str(response.status)
 

@@ -38,6 +38,8 @@ class Ledger:
     def __init__(self) -> None:
         self._identifiers: defaultdict[str, Counter[str]] = defaultdict(Counter)
         self.write_count = 0
+        # Writes that got no response and were not retried, so either outcome is correct.
+        self.unanswered_identifiers: set[str] = set()
         self.refusal_counts: Counter[str] = Counter()
 
     def record_write(self, kind: str, identifier: str) -> None:
@@ -52,6 +54,7 @@ class Ledger:
         missing_count = extra_count = 0
         for kind, query in _QUERIES.items():
             stored = Counter(identifier for (identifier,) in connection.execute(query))
+            stored -= Counter(self.unanswered_identifiers)
             missing_count += (self._identifiers[kind] - stored).total()
             extra_count += (stored - self._identifiers[kind]).total()
         return missing_count, extra_count
