@@ -4,6 +4,9 @@ import 'react-native-gesture-handler/jestSetup';
 // With a cold transform cache, the first render of a file compiles React Native's lazy imports.
 configure({ asyncUtilTimeout: 15_000 });
 
+// React captures a stack for every element that it creates, and Jest's depth of 100 makes that slow.
+Error.stackTraceLimit = 15;
+
 jest.mock('@gorhom/bottom-sheet', () => require('./dev/jestMocks/bottomSheet'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
