@@ -1,0 +1,83 @@
+const {
+  fillFields,
+  findButton,
+  findText,
+  openModule,
+  pickRecord,
+  pressButton,
+  pressChoice,
+} = require('../support/actions');
+const { test } = require('../support/fixtures');
+
+const findFirstRow = (page, name) => page.getByRole('button', { name }).first();
+
+/** Hovering waits until the sheet that holds the button has stopped moving. */
+const waitForSheet = (page, buttonName) => findButton(page, buttonName).hover();
+
+const dismissSheet = (page) => findButton(page, 'Dismiss').click({ position: { x: 8, y: 8 } });
+
+test.beforeEach(async ({ page, signIn }) => {
+  await signIn();
+  await openModule(page, 'Billing');
+  await findFirstRow(page, /INV-.* late/).waitFor();
+});
+
+test('invoice list and detail', async ({ page, saveScreenshot }) => {
+  await saveScreenshot('invoice-list');
+  await pressButton(page, 'Filter');
+  await waitForSheet(page, 'Show results');
+  await saveScreenshot('invoice-filter');
+  await dismissSheet(page);
+
+  await findFirstRow(page, /INV-.* late/).click();
+  await findText(page, 'Balance due').waitFor();
+  await saveScreenshot('invoice-detail');
+  await pressButton(page, 'Record payment');
+  await waitForSheet(page, 'Save payment');
+  await saveScreenshot('invoice-record-payment');
+});
+
+test('draft invoice and its questions', async ({ page, saveScreenshot }) => {
+  await pressChoice(page, 'Draft');
+  await findFirstRow(page, /Draft invoice ·/).click();
+  await findButton(page, 'Edit').waitFor();
+  await saveScreenshot('invoice-draft');
+
+  await pressButton(page, 'Issue invoice');
+  await findButton(page, 'Not now').hover();
+  await saveScreenshot('invoice-issue');
+  await pressButton(page, 'Not now');
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Void invoice');
+  await waitForSheet(page, 'Void invoice');
+  await saveScreenshot('invoice-void');
+  await dismissSheet(page);
+
+  await pressButton(page, 'Edit');
+  await findText(page, 'Line 1').waitFor();
+  await saveScreenshot('invoice-form');
+});
+
+test('payment list, detail and reversal', async ({ page, saveScreenshot }) => {
+  await pressButton(page, 'Payments');
+  const paymentRow = findFirstRow(page, /INV-\d+ · Bank transfer(?!.*Reversed)/);
+  await paymentRow.waitFor();
+  await saveScreenshot('payment-list');
+
+  await paymentRow.click();
+  await waitForSheet(page, 'Reverse payment');
+  await saveScreenshot('payment-detail');
+  await pressButton(page, 'Reverse payment');
+  await waitForSheet(page, 'Reverse payment');
+  await saveScreenshot('payment-reverse');
+});
+
+test('payment over several invoices', async ({ page, api, saveScreenshot }) => {
+  const [dealer] = (await api.get('/dealers', { sort: '-unpaidBalance' })).items;
+  await pressButton(page, 'Record payment');
+  await pickRecord(page, 'Dealer', dealer.name);
+  await fillFields(page, { Amount: '9000.00' });
+  await findText(page, /^Goes to/).waitFor();
+  await saveScreenshot('dealer-payment');
+});
