@@ -38,7 +38,8 @@ async def _match_search(
     if len(dealers) == 1 and len(query) >= TRIGRAM_LENGTH:
         statement = select(model.id).where(matches_text).limit(_TEXT_PROBE_LIMIT)
         if not await transaction.fetch_rows(statement):
-            return model.dealer_id == dealers[0].id
+            dealer_id: UUID = dealers[0].id
+            return model.dealer_id == dealer_id
     return matches_text | match_ids(model.dealer_id, [dealer.id for dealer in dealers])
 
 

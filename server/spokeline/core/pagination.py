@@ -11,7 +11,16 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, literal, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Label,
+    Row,
+    Select,
+    SQLColumnExpression,
+    literal,
+    select,
+    tuple_,
+)
 
 from spokeline.core.database import Transaction, convert_rows
 from spokeline.core.errors import FieldError
@@ -108,7 +117,9 @@ async def fetch_page_rows(
     transaction: Transaction, statement: Select[Any], order: SortOrder, parameters: PageParameters
 ) -> tuple[Sequence[Row[Any]], str | None]:
     """Return one page of `statement`'s rows and the cursor of the next page."""
-    keys = [column.label(f"sort_key_{index}") for index, column in enumerate(order.columns)]
+    keys: list[Label[Any]] = [
+        column.label(f"sort_key_{index}") for index, column in enumerate(order.columns)
+    ]
     rows = await transaction.fetch_rows(
         _select_page(statement.add_columns(*keys), order, parameters)
     )
