@@ -9,12 +9,14 @@ import { shiftDay } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { ORDER_TYPE_LABELS } from './orderTypes';
 import { StockShortageField } from './StockShortageField';
+import { useOpenStock } from './useOpenStock';
 
 const MAX_BACKDATED_DAYS = 31;
 
 export function FulfilOrderSheet({ order, onClose }) {
   const currentDate = useCurrentDate();
   const { formatMoney } = useNumberFormat();
+  const openStock = useOpenStock(order);
 
   const form = useApiForm({
     record: order,
@@ -32,6 +34,11 @@ export function FulfilOrderSheet({ order, onClose }) {
     onSuccess: onClose,
     onAlreadySaved: onClose,
   });
+
+  function closeAndOpenStock(line) {
+    onClose();
+    openStock(line);
+  }
 
   return (
     <FormSheet
@@ -57,9 +64,9 @@ export function FulfilOrderSheet({ order, onClose }) {
         <StockShortageField
           key={line.productId}
           form={form}
-          order={order}
+          line={line}
           index={index}
-          onOpenStock={onClose}
+          onOpenStock={closeAndOpenStock}
         />
       ))}
     </FormSheet>

@@ -6,16 +6,18 @@ import { OPEN_ORDER_STATUSES } from '../../constants/orders';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { StockLabel } from './StockLabel';
 import { StockShortageNotice } from './StockShortageNotice';
+import { useOpenStock } from './useOpenStock';
 
 export function OrderLinesSection({ order }) {
   const { formatCount } = useNumberFormat();
+  const openStock = useOpenStock(order);
   const isOpen = OPEN_ORDER_STATUSES.includes(order.status);
   const isShort = (line) => isOpen && line.qty > line.qtyOnHand;
 
   return (
     <Section title={formatCount(order.lines.length, 'item')}>
       {order.lines.filter(isShort).map((line) => (
-        <StockShortageNotice key={line.productId} order={order} line={line} />
+        <StockShortageNotice key={line.productId} line={line} onOpenStock={openStock} />
       ))}
       <RowCard>
         {order.lines.map((line) => (

@@ -3,14 +3,13 @@ import { useField } from '../../hooks/useFormFields';
 import { StockShortageNotice } from './StockShortageNotice';
 
 /** Shows the line at `index` if its stock is known to be short, or the server refused it. */
-export function StockShortageField({ form, order, index, onOpenStock }) {
+export function StockShortageField({ form, line, index, onOpenStock }) {
   const { error, viewRef } = useField(form, `lines.${index}.qty`);
-  const line = order.lines[index];
   if (!error && line.qty <= line.qtyOnHand) return null;
 
   return (
     <FieldFrame ref={viewRef}>
-      <StockShortageNotice order={order} line={line} error={error} onOpenStock={onOpenStock} />
+      <StockShortageNotice line={line} error={error} onOpenStock={onOpenStock} />
     </FieldFrame>
   );
 }
