@@ -1,3 +1,4 @@
+import { hashKey } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { useSession } from '../context/SessionContext';
@@ -46,13 +47,20 @@ export function useApiForm(options) {
     });
   }
 
-  // Reading dirtyFields subscribes to it, which keepDirtyValues requires.
-  const hasEdits = Object.keys(form.formState.dirtyFields).length > 0;
+  // A list of lines counts as one field: merging by index could move a quantity to another line.
+  function collectEdits() {
+    const { defaultValues } = form.formState;
+    const isEdited = ([name, value]) => hashKey([value]) !== hashKey([defaultValues[name]]);
+    return Object.fromEntries(Object.entries(form.getValues()).filter(isEdited));
+  }
 
   /** Shows the other administrator's changes in every field that this one has not edited. */
   async function reload() {
     try {
-      form.reset(getValues(await api.send(reloadRequest)), { keepDirtyValues: hasEdits });
+      const latestValues = getValues(await api.send(reloadRequest));
+      const mergedValues = { ...latestValues, ...collectEdits() };
+      form.reset(latestValues);
+      form.reset(mergedValues, { keepDefaultValues: true });
       form.clearRejection();
     } catch (error) {
       showRequestErrorToast(error, reload);

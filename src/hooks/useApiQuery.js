@@ -33,6 +33,7 @@ export function useApiQuery(request, { isVisible } = {}) {
  * until the next arrives; `isCurrent` tells whether `data` answers the present `request`.
  */
 export function useDebouncedQuery(request) {
+  const isOnline = useIsOnline();
   const requestJson = JSON.stringify(request || null);
   const debouncedJson = useDebouncedValue(requestJson);
   const { data, error, isPlaceholderData, refetch } = useQuery({
@@ -40,7 +41,9 @@ export function useDebouncedQuery(request) {
     placeholderData: keepPreviousData,
   });
   const isCurrent = requestJson === debouncedJson && data !== undefined && !isPlaceholderData;
-  return { data: request ? data : undefined, error, isCurrent, refetch };
+  // Offline, no next result arrives, so the last one would stay beside other input indefinitely.
+  const isShown = request && (isOnline || isCurrent);
+  return { data: isShown ? data : undefined, error, isCurrent, refetch };
 }
 
 const hashFilters = ([url, { q, ...filters }]) => hashKey([url, filters]);

@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
+import { NavigationContext, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -28,6 +28,7 @@ export function Sheet({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const { isSignedIn } = useSession();
   const isShown = useIsFocused() && isSignedIn;
   useBackButton(onClose, isShown);
@@ -63,7 +64,10 @@ export function Sheet({
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}
         >
-          <SheetContext value>{children}</SheetContext>
+          {/* The portal renders outside the screen, whose navigation the content needs. */}
+          <NavigationContext value={navigation}>
+            <SheetContext value>{children}</SheetContext>
+          </NavigationContext>
         </BottomSheet>
       </View>
     </Portal>

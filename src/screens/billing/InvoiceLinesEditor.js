@@ -5,20 +5,16 @@ import { previewInvoice } from '../../api/billing';
 import { Button } from '../../components/Button';
 import { TotalsRows } from '../../components/records/TotalsRows';
 import { RowCard } from '../../components/RowCard';
-import { useIsOnline } from '../../context/ConnectivityContext';
 import { useDebouncedQuery } from '../../hooks/useApiQuery';
 import { buildPreviewLine, createLine } from './invoiceFormValues';
 import { InvoiceLineFields } from './InvoiceLineFields';
 
 export function InvoiceLinesEditor({ form }) {
-  const isOnline = useIsOnline();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
   const lines = useWatch({ control: form.control, name: 'lines' });
-  const preview = useDebouncedQuery(
+  const { data: totals } = useDebouncedQuery(
     lines.every(({ qty }) => qty) && previewInvoice(lines.map(buildPreviewLine)),
   );
-  // Offline, the previous totals would stay beside changed lines indefinitely.
-  const totals = isOnline || preview.isCurrent ? preview.data : undefined;
 
   return (
     <>

@@ -18,7 +18,7 @@ export function useOrderForm(order, initialValues) {
   const showOrder = (orderId) =>
     order ? navigation.goBack() : navigation.replace('OrderDetail', { orderId });
 
-  const form = useApiForm({
+  return useApiForm({
     record: order,
     getValues: (record) => (record ? convertToValues(record) : buildNewValues(initialValues)),
     buildRequest: (values) => saveOrder(order?.id, buildOrderBody(values, currentDate)),
@@ -28,16 +28,4 @@ export function useOrderForm(order, initialValues) {
     onSuccess: ({ id }) => showOrder(id),
     onAlreadySaved: showOrder,
   });
-
-  // A reload merges edits by index, which could move a quantity to another product, so edited
-  // lines are kept as a whole.
-  async function reload() {
-    const { lines } = form.formState.defaultValues;
-    const editedLines = JSON.stringify(form.getValues('lines'));
-    await form.reload();
-    if (editedLines === JSON.stringify(lines)) return;
-    form.setValue('lines', JSON.parse(editedLines), { shouldDirty: true });
-  }
-
-  return { ...form, reload };
 }
