@@ -37,6 +37,8 @@ export const browserStandIns = {
   // A page cannot delete its downloads.
   deleteExportedFiles: async () => {},
   pickCsvFile,
+  // A page has no native dialogs to theme.
+  setAppearance: () => {},
   shareCsvFile: downloadCsvFile,
   shareText: setStringAsync,
   subscribeToConnectivity,

@@ -1,10 +1,12 @@
-import { StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '../constants/theme';
+import { radii, sizes, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Column } from './Column';
+import { Overlay } from './overlay/Overlay';
 
 export function ConfirmationDialog({
   title,
@@ -13,26 +15,34 @@ export function ConfirmationDialog({
   cancelLabel = 'Not now',
   onAnswer,
 }) {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // With large text, the content scrolls rather than pushing the buttons off the screen.
+  const maxHeight = height - insets.top - insets.bottom - 2 * sizes.touchTarget;
+
   return (
-    <Portal>
+    <Overlay>
       <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-        <Column gap="sm" role="alertdialog" aria-label={title} style={styles.content}>
-          <AppText variant="header" role="heading">
-            {title}
-          </AppText>
-          <AppText color="textSecondary" style={styles.message}>
-            {message}
-          </AppText>
-          <Button label={confirmLabel} onPress={() => onAnswer(true)} />
-          <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />
-        </Column>
+        <ScrollView alwaysBounceVertical={false} style={[styles.scrollView, { maxHeight }]}>
+          <Column gap="sm" role="alertdialog" aria-label={title} style={styles.content}>
+            <AppText variant="header" role="heading">
+              {title}
+            </AppText>
+            <AppText color="textSecondary" style={styles.message}>
+              {message}
+            </AppText>
+            <Button label={confirmLabel} onPress={() => onAnswer(true)} />
+            <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />
+          </Column>
+        </ScrollView>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: { borderRadius: radii.sheet },
-  content: { marginTop: 0, padding: spacing.xl },
+  scrollView: { marginTop: 0 },
+  content: { padding: spacing.xl },
   message: { marginBottom: spacing.md },
 });

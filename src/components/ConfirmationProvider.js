@@ -1,13 +1,16 @@
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { ConfirmationContext } from '../context/ConfirmationContext';
+import { useSession } from '../context/SessionContext';
 import { ConfirmationDialog } from './ConfirmationDialog';
+import { OverlayHost } from './overlay/OverlayHost';
 
 /** Hosts the sheets and dialogs of `children`, and provides `useConfirm` to both. */
 export function ConfirmationProvider({ children }) {
   const [pending, setPending] = useState(null);
+  // Sheets remount after a session timeout, so the dialog must too, or it would be beneath them.
+  const isDialogShown = useSession().isSignedIn && pending !== null;
 
   const confirm = useCallback((question) => {
     Keyboard.dismiss();
@@ -21,10 +24,10 @@ export function ConfirmationProvider({ children }) {
 
   return (
     <ConfirmationContext value={confirm}>
-      <Portal.Host>
+      <OverlayHost>
         {children}
-        {pending && <ConfirmationDialog {...pending.question} onAnswer={answerQuestion} />}
-      </Portal.Host>
+        {isDialogShown && <ConfirmationDialog {...pending.question} onAnswer={answerQuestion} />}
+      </OverlayHost>
     </ConfirmationContext>
   );
 }

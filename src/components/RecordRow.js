@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { sizes, spacing } from '../constants/theme';
+import { sizes, spacing, STACKED_ROW_FONT_SCALE } from '../constants/theme';
 import { AppText } from './AppText';
 import { Column } from './Column';
 import { Icon } from './Icon';
@@ -25,6 +25,18 @@ export function RecordRow({
   ...props
 }) {
   const Container = onPress ? Touchable : View;
+  const isStacked = useWindowDimensions().fontScale >= STACKED_ROW_FONT_SCALE;
+  const valueColumn = Boolean(value || trailing) && (
+    <Column align="flex-end">
+      {Boolean(value) && (
+        <AppText variant="title" isNumeric>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+    </Column>
+  );
+
   return (
     <Container onPress={onPress} style={[styles.row, style]} {...props}>
       {leading}
@@ -38,17 +50,9 @@ export function RecordRow({
           </AppText>
         )}
         {footnote}
+        {isStacked && valueColumn}
       </Column>
-      {Boolean(value || trailing) && (
-        <Column align="flex-end">
-          {Boolean(value) && (
-            <AppText variant="title" isNumeric>
-              {value}
-            </AppText>
-          )}
-          {trailing}
-        </Column>
-      )}
+      {!isStacked && valueColumn}
       {hasChevron && <Icon source={ChevronRight} color="textSecondary" />}
     </Container>
   );

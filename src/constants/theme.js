@@ -128,11 +128,12 @@ export const sizes = {
   floatingButton: 56,
   floatingClearance: 88,
   keyboardClearance: 120,
+  footerClearance: 72,
 };
 
 export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24, xl: 32, xxl: 44 };
 
-export const opacities = { chartArea: 0.22, dimmed: 0.5, pattern: 0.08 };
+export const opacities = { chartArea: 0.22, dimmed: 0.5, imperceptible: 0.01, pattern: 0.08 };
 
 export const shadows = {
   card: '0 1px 2px rgba(17, 24, 39, 0.06)',
@@ -173,3 +174,6 @@ export const typography = {
 
 /** Text inside a fixed shape, such as an avatar, grows at most this much with the text size. */
 export const FIXED_SHAPE_FONT_SCALE = 1.3;
+
+/** From this text size, a row puts its value under its title. */
+export const STACKED_ROW_FONT_SCALE = 1.5;

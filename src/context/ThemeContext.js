@@ -1,8 +1,9 @@
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 
 import { fonts, themes } from '../constants/theme';
+import { useDeviceServices } from './DeviceServicesContext';
 import { usePreferences } from './PreferencesContext';
 
 const ThemeContext = createContext(themes.light);
@@ -34,8 +35,13 @@ const paperThemes = { light: buildPaperTheme(themes.light), dark: buildPaperThem
 
 export function ThemeProvider({ children }) {
   const { appearance } = usePreferences();
+  const { setAppearance } = useDeviceServices();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  useEffect(() => {
+    setAppearance(appearance);
+  }, [appearance, setAppearance]);
 
   return (
     <ThemeContext value={themes[scheme]}>

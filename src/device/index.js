@@ -6,6 +6,7 @@ import { subscribeToConnectivity } from './connectivity';
 import { deleteExportedFiles, shareCsvFile } from './exportedFiles';
 import { IosDatePicker } from './IosDatePicker';
 import { pickCsvFile } from './pickCsvFile';
+import { setAppearance } from './setAppearance';
 import { shareText } from './shareText';
 
 /**
@@ -30,6 +31,7 @@ export const deviceServices = {
   SheetTextInput: BottomSheetTextInput,
   deleteExportedFiles,
   pickCsvFile,
+  setAppearance,
   shareCsvFile,
   shareText,
   subscribeToConnectivity,

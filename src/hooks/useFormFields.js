@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 
 /**
  * The values and errors of a form: react-hook-form, plus a registry of the fields on screen.
@@ -31,6 +32,8 @@ export function useFormFields(defaultValues, fieldNames = {}) {
       const errors = fieldErrors.map((error) => ({ ...error, name: findFieldName(error.field) }));
       const shownErrors = errors.filter(({ name }) => name);
       shownErrors.forEach((error) => methods.setError(error.name, { message: error.message }));
+      // Neither VoiceOver nor TalkBack announces a view for having the role "alert".
+      AccessibilityInfo.announceForAccessibility(errors[0]?.message ?? message);
       setRejection({
         isConflict: code === 'edit_conflict',
         message: errors.length > 0 ? errors.find(({ name }) => !name)?.message : message,

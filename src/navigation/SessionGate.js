@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ToastHost } from '../components/ToastHost';
@@ -21,11 +21,21 @@ export function SessionGate({ openSocket }) {
   useEffect(() => Keyboard.dismiss(), [isSignedIn]);
 
   return (
-    // A touch after the idle timeout is captured, so it reaches no control.
-    <View style={styles.page} onStartShouldSetResponderCapture={() => !recordActivity()}>
+    // A touch after the idle timeout is captured, so it reaches no control. TalkBack
+    // activates a control with a click and no touch.
+    <View
+      style={styles.page}
+      onStartShouldSetResponderCapture={() => !recordActivity()}
+      onClickCapture={recordActivity}
+    >
       <ErrorBoundary>
         {admin && (
-          <View key={admin.id} style={isSignedIn ? styles.page : styles.hidden}>
+          <View
+            key={admin.id}
+            collapsable={false}
+            aria-hidden={!isSignedIn}
+            style={isSignedIn ? styles.page : styles.hidden}
+          >
             <QueryClientProvider client={cache.queryClient}>
               <AdminNavigator openSocket={openSocket} />
             </QueryClientProvider>
@@ -40,5 +50,6 @@ export function SessionGate({ openSocket }) {
 
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  hidden: { display: 'none' },
+  // On iOS, `display: 'none'` destroys the native views, with their scroll offsets and gestures.
+  hidden: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
 }));

@@ -40,7 +40,7 @@ export async function selectOption(label, optionLabel) {
   if (isWheel) await pressButton(new RegExp(`^${label}:`));
   const picker = screen
     .UNSAFE_getAllByType(Picker)
-    .findLast(({ props }) => props.accessibilityLabel === label);
+    .findLast(({ props }) => props.accessibilityLabel.split(':')[0] === label);
   const option = picker.props.children.find(({ props }) => props.label === optionLabel);
   await act(async () => picker.props.onValueChange(option.props.value));
   if (isWheel) await pressButton('Done');

@@ -36,6 +36,7 @@ export const createDeviceServices = () => ({
   SheetTextInput: TextInput,
   deleteExportedFiles: jest.fn(),
   pickCsvFile: jest.fn(),
+  setAppearance: jest.fn(),
   shareCsvFile: jest.fn(),
   shareText: jest.fn(),
   subscribeToConnectivity,

@@ -1,10 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { sizes, spacing } from '../../constants/theme';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useScrollToError } from '../../hooks/useScrollToError';
+import { Column } from '../Column';
 import { Screen } from '../screen/Screen';
 import { FormNotice } from './FormNotice';
 import { SubmitButton } from './SubmitButton';
@@ -14,23 +16,25 @@ export function FormScreen({ form, submitLabel, actions, children, ...screenProp
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard(form);
   const { scrollRef, contentRef } = useScrollToError(form);
+  // The footer sits on the keyboard, and grows with a notice, stacked buttons or large text.
+  const [footerHeight, setFooterHeight] = useState(0);
 
   usePreventRemove(form.isDirty, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
   const footer = (
-    <>
+    <Column gap="sm" onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
       <FormNotice form={form} />
       {actions ?? <SubmitButton form={form} label={submitLabel} />}
-    </>
+    </Column>
   );
 
   return (
     <Screen isForm footer={footer} {...screenProps}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={sizes.keyboardClearance}
+        bottomOffset={footerHeight + sizes.footerClearance}
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>

@@ -4,6 +4,7 @@ import { OFFLINE_WRITE_MESSAGE } from '../../constants/messages';
 import { useIsOnline } from '../../context/ConnectivityContext';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useScrollToError } from '../../hooks/useScrollToError';
+import { useScrollToFocusedField } from '../../hooks/useScrollToFocusedField';
 import { Notice } from '../Notice';
 import { Sheet } from '../sheet/Sheet';
 import { SheetBody } from '../sheet/SheetBody';
@@ -16,6 +17,7 @@ export function FormSheet({ form, title, subtitle, headerAction, submitLabel, on
   const isOnline = useIsOnline();
   const confirmDiscard = useConfirmDiscard(form);
   const scrollRefs = useScrollToError(form);
+  const scrollToFocusedField = useScrollToFocusedField(form, scrollRefs);
 
   async function requestClose() {
     if (await confirmDiscard()) onClose();
@@ -23,7 +25,7 @@ export function FormSheet({ form, title, subtitle, headerAction, submitLabel, on
 
   return (
     <Sheet label={title} onClose={requestClose} canSwipeClosed={!form.isDirty}>
-      <SheetBody {...scrollRefs}>
+      <SheetBody {...scrollRefs} onLayout={scrollToFocusedField}>
         <SheetHeader title={title} subtitle={subtitle} action={headerAction} />
         {children}
         <FormNotice form={form} />

@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { opacities } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { Sheet } from '../sheet/Sheet';
 import { SheetBody } from '../sheet/SheetBody';
@@ -34,12 +35,17 @@ export function Select({ label, options, value, onChange, hasError }) {
   );
 
   if (Platform.OS !== 'ios') {
+    // On Android, the label replaces the selected option's text for TalkBack.
+    const accessibilityLabel = Platform.select({
+      android: `${label}: ${buttonProps.text}`,
+      default: label,
+    });
     return (
       <View>
         <View aria-hidden>
           <PickerButton {...buttonProps} />
         </View>
-        {renderPicker({ prompt: label, style: styles.overlay })}
+        {renderPicker({ accessibilityLabel, prompt: label, style: styles.overlay })}
       </View>
     );
   }
@@ -59,5 +65,11 @@ export function Select({ label, options, value, onChange, hasError }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  overlay: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: opacities.imperceptible,
+  },
 });

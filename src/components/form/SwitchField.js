@@ -22,7 +22,8 @@ export function SwitchField({ form, name, label, description, offValue = false }
           {description && <AppText variant="secondary">{description}</AppText>}
         </Column>
         <Switch
-          aria-label={label}
+          // Unlike View, Switch does not map `aria-label` to the native prop.
+          accessibilityLabel={label}
           value={Boolean(value)}
           onValueChange={(isOn) => setValue(isOn || offValue)}
           color={colors.primary}

@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme';
@@ -13,9 +12,9 @@ import { Divider } from '../Divider';
 import { Icon } from '../Icon';
 import { QueryFallback } from '../QueryFallback';
 import { RecordRow } from '../RecordRow';
-import { SearchField } from '../SearchField';
 import { SkeletonRows } from '../SkeletonRows';
 import { StateMessage } from '../StateMessage';
+import { PickerSearchField } from './PickerSearchField';
 import { Sheet } from './Sheet';
 import { SheetHeader } from './SheetHeader';
 
@@ -37,7 +36,6 @@ export function PickerSheet({
   onClose,
 }) {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
 
   function renderOption({ item: { id, isSelected, trailing, ...rowProps } }) {
     return (
@@ -65,9 +63,9 @@ export function PickerSheet({
     <Sheet label={title} onClose={onClose} isTall>
       <Column gap="md" style={styles.header}>
         <SheetHeader title={title} action={headerAction} />
-        <SearchField
+        <PickerSearchField
           placeholder={searchPlaceholder}
-          value={searchText}
+          initialText={searchText}
           onChangeText={onSearchTextChange}
         />
         {createAction && <Button variant="tinted" icon={Plus} isCompact {...createAction} />}
@@ -80,7 +78,7 @@ export function PickerSheet({
         ListEmptyComponent={emptyState}
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) }}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
     </Sheet>
   );

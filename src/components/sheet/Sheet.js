@@ -1,17 +1,24 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetHandle } from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, sizes, spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useBackButton } from '../../hooks/useBackButton';
+import { Overlay } from '../overlay/Overlay';
 import { SheetContext } from './SheetContext';
 
 const TALL_SNAP_POINTS = ['85%'];
+
+// By default, screen readers get the content, handle and background as sliders without actions.
+const NO_SLIDER_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+const Handle = (props) => (
+  <BottomSheetHandle {...props} {...NO_SLIDER_PROPS} accessibilityHint={null} />
+);
+const Background = ({ style }) => <View style={style} />;
 
 /**
  * A bottom sheet that is open for as long as it is mounted and its screen is showing.
@@ -40,7 +47,7 @@ export function Sheet({
 
   if (!isShown) return null;
   return (
-    <Portal>
+    <Overlay onAccessibilityEscape={onClose}>
       <View
         testID="sheet"
         role="dialog"
@@ -50,9 +57,9 @@ export function Sheet({
       >
         <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.backdrop} />
         <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
+          {...NO_SLIDER_PROPS}
+          handleComponent={Handle}
+          backgroundComponent={Background}
           snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
           enableDynamicSizing={!isTall}
           enablePanDownToClose={canSwipeClosed}
@@ -70,7 +77,7 @@ export function Sheet({
           </NavigationContext>
         </BottomSheet>
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 

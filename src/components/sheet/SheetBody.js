@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 
-export function SheetBody({ scrollRef, contentRef, children }) {
+export function SheetBody({ scrollRef, contentRef, onLayout, children }) {
   const insets = useSafeAreaInsets();
   return (
-    <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+    <BottomSheetScrollView ref={scrollRef} onLayout={onLayout} keyboardShouldPersistTaps="handled">
       <View
         ref={contentRef}
         collapsable={false}

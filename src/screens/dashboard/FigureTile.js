@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Figure } from '../../components/Figure';
@@ -11,11 +11,12 @@ import { useTheme } from '../../context/ThemeContext';
 /** `background` is a key of the theme's colours. */
 export function FigureTile({ label, value, icon, background, onPress }) {
   const { colors } = useTheme();
+  const flexBasis = sizes.figureTileWidth * useWindowDimensions().fontScale;
   return (
     <Touchable
       aria-label={`${label}: ${value}`}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors[background] }]}
+      style={[styles.tile, { flexBasis, backgroundColor: colors[background] }]}
     >
       <Row gap="xs" style={styles.heading}>
         <AppText variant="note" color="onBrand" style={styles.label}>
@@ -31,7 +32,7 @@ export function FigureTile({ label, value, icon, background, onPress }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: sizes.figureTileWidth,
+    flexShrink: 1,
     minHeight: sizes.figureTile,
     justifyContent: 'space-between',
     gap: spacing.xs,

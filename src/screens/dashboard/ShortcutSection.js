@@ -29,7 +29,7 @@ export function ShortcutSection() {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const fittingCount = Math.floor((width - spacing.xxl) / (sizes.shortcut * fontScale));
-  const columnStyle = { width: `${100 / Math.min(fittingCount, MAX_COLUMN_COUNT)}%` };
+  const columnStyle = { width: `${100 / Math.min(fittingCount || 1, MAX_COLUMN_COUNT)}%` };
 
   return (
     <Section title="Shortcuts">
