@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ToastHost } from '../components/ToastHost';
@@ -51,5 +51,8 @@ export function SessionGate({ openSocket }) {
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   // On iOS, `display: 'none'` destroys the native views, with their scroll offsets and gestures.
-  hidden: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+  hidden: Platform.select({
+    ios: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
 }));
