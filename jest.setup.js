@@ -1,5 +1,4 @@
 import { configure } from '@testing-library/react-native';
-import 'react-native-gesture-handler/jestSetup';
 
 // With a cold transform cache, the first render of a file compiles React Native's lazy imports.
 configure({ asyncUtilTimeout: 15_000 });
@@ -30,3 +29,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-drawer-layout', () => require('./dev/jestMocks/drawerLayout'));
+
+// No test draws or drags, and these two libraries are slow to load and to render.
+jest.mock('react-native-gesture-handler', () => ({
+  GestureHandlerRootView: require('react-native').View,
+}));
+jest.mock('react-native-svg', () => require('./dev/jestMocks/svg'));
