@@ -1,5 +1,7 @@
 import hmac
+from collections.abc import Mapping
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import Any, Literal
 from uuid import UUID
 
@@ -32,20 +34,26 @@ def encode_token(
     return jwt.encode(payload, settings.secret_key.get_secret_value(), _ALGORITHM)
 
 
-def decode_token(
-    settings: Settings, token_type: TokenType, token: str, now: datetime
-) -> dict[str, Any]:
-    """Return the claims of a `token_type` token that this server signed and that is unexpired."""
+@lru_cache(maxsize=1024)
+def _verify_signature(secret_key: str, token_type: TokenType, token: str) -> Mapping[str, Any]:
+    """The result depends only on the arguments. Expiry and revocation are checked on each use."""
     try:
-        claims = jwt.decode(
+        return jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            secret_key,
             [_ALGORITHM],
             audience=token_type,
             options={"verify_exp": False, "require": ["exp", "sid"]},
         )
     except jwt.InvalidTokenError:
         raise NotAdminError from None
+
+
+def decode_token(
+    settings: Settings, token_type: TokenType, token: str, now: datetime
+) -> Mapping[str, Any]:
+    """Return the claims of a `token_type` token that this server signed and that is unexpired."""
+    claims = _verify_signature(settings.secret_key.get_secret_value(), token_type, token)
     if claims["exp"] <= now.timestamp():
         raise TokenExpiredError
     return claims

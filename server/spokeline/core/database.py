@@ -1,5 +1,6 @@
 """The engine, and the transaction that carries a request's connection, time and actor."""
 
+import sys
 from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
@@ -12,7 +13,19 @@ from zoneinfo import ZoneInfo
 from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from pydantic import BaseModel
-from sqlalchemy import URL, Executable, Row, bindparam, exc, func, make_url, select
+from sqlalchemy import (
+    URL,
+    CursorResult,
+    Executable,
+    Row,
+    bindparam,
+    event,
+    exc,
+    func,
+    make_url,
+    select,
+)
+from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 
 from spokeline.config import DatabaseSettings, Settings
@@ -38,16 +51,31 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def _execute_prepared(
+    cursor: Any, statement: str, parameters: Parameters, context: DefaultExecutionContext
+) -> bool:
+    """Return True after executing a statement with the `prepare` option, for SQLAlchemy to skip."""
+    if not context.execution_options.get("prepare"):
+        return False
+    cursor.execute(statement, parameters, prepare=True)
+    return True
+
+
 def create_database_engine(database_url: str) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_driver_url(database_url),
         pool_size=16,
         max_overflow=4,
         hide_parameters=True,
-        # Without prepared statements, PostgreSQL plans each statement for its own values. One
-        # generic plan suits no search pattern, date range or partial index.
-        connect_args={"options": _SESSION_OPTIONS, "connect_timeout": 3, "prepare_threshold": None},
+        connect_args={
+            "options": _SESSION_OPTIONS,
+            "connect_timeout": 3,
+            # psycopg prepares only on request. None would ignore the request too.
+            "prepare_threshold": sys.maxsize,
+        },
     )
+    event.listen(engine.sync_engine, "do_execute", _execute_prepared)
+    return engine
 
 
 @dataclass(frozen=True)
@@ -87,18 +115,29 @@ class Transaction:
     def admin_id(self) -> UUID | None:
         return self.actor.id if self.actor else None
 
+    async def _execute_statement(
+        self, statement: Executable, parameters: Parameters | None
+    ) -> CursorResult[Any]:
+        """Prepare only a statement that takes `parameters`: a fixed lookup or write by key.
+
+        One that is built around its values is planned for them each time, because no generic plan
+        suits every search pattern, filter and date range.
+        """
+        options = {"prepare": parameters is not None}
+        return await self.connection.execute(statement, parameters, execution_options=options)
+
     async def execute(self, statement: Executable, parameters: Parameters | None = None) -> None:
-        await self.connection.execute(statement, parameters)
+        await self._execute_statement(statement, parameters)
 
     async def fetch_rows(
         self, statement: Executable, parameters: Parameters | None = None
     ) -> Sequence[Row[Any]]:
-        return (await self.connection.execute(statement, parameters)).all()
+        return (await self._execute_statement(statement, parameters)).all()
 
     async def fetch_optional_row(
         self, statement: Executable, parameters: Parameters | None = None
     ) -> Row[Any] | None:
-        return (await self.connection.execute(statement, parameters)).first()
+        return (await self._execute_statement(statement, parameters)).first()
 
     async def fetch_row(
         self, statement: Executable, parameters: Parameters | None = None

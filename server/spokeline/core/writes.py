@@ -6,7 +6,7 @@ cached statement.
 
 from collections.abc import Collection, Iterator, Sequence
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -37,7 +37,7 @@ from sqlalchemy.orm import DeclarativeBase
 from sqlalchemy.sql.selectable import TableValuedAlias
 
 from spokeline.core.database import Transaction
-from spokeline.core.errors import EditConflictError, NotFoundError
+from spokeline.core.errors import EditConflictError
 
 BATCH_SIZE = 2000
 
@@ -109,6 +109,19 @@ def match_ids(id_column: SQLColumnExpression[Any], ids: Collection[UUID]) -> Col
     return id_column == any_(bindparam(None, list(ids), type_=ARRAY(Uuid)))
 
 
+def _add_lock(model: type[DeclarativeBase], statement: Select[Any], *, shared: bool) -> Select[Any]:
+    table = model.metadata.tables[model.__tablename__]
+    return statement.order_by(table.c.id).with_for_update(
+        of=table, read=shared, key_share=not shared
+    )
+
+
+@lru_cache(maxsize=64)
+def _build_row_lock(model: type[DeclarativeBase], statement: Select[Any]) -> Select[Any]:
+    matches_id = model.__table__.c.id == bindparam("row_id")
+    return _add_lock(model, statement.where(matches_id), shared=False)
+
+
 async def lock_rows(
     transaction: Transaction,
     model: type[DeclarativeBase],
@@ -121,20 +134,14 @@ async def lock_rows(
     The lock is FOR NO KEY UPDATE, or FOR SHARE with `shared`. Tables are locked in this order:
     idempotency key, dealers, customers, orders, inventory items, invoices, number counter, rollups.
     """
-    table = model.metadata.tables[model.__tablename__]
-    return await transaction.fetch_rows(
-        statement.order_by(table.c.id).with_for_update(of=table, read=shared, key_share=not shared)
-    )
+    return await transaction.fetch_rows(_add_lock(model, statement, shared=shared))
 
 
 async def lock_row(
     transaction: Transaction, model: type[DeclarativeBase], statement: Select[Any], row_id: UUID
 ) -> Row[Any]:
     """Lock the row of `model` whose id is `row_id`, or raise NotFoundError."""
-    rows = await lock_rows(transaction, model, statement.where(model.__table__.c.id == row_id))
-    if not rows:
-        raise NotFoundError
-    return rows[0]
+    return await transaction.fetch_row(_build_row_lock(model, statement), {"row_id": row_id})
 
 
 async def lock_imports(transaction: Transaction, record_type: str, *, shared: bool = False) -> None:
