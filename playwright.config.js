@@ -29,7 +29,8 @@ module.exports = defineConfig({
     launchOptions: getChromiumLaunchOptions(),
   },
   projects: [
-    { name: 'e2e', testIgnore: '**/e2e/screenshots/**' },
+    { name: 'e2e', testIgnore: ['**/e2e/screenshots/**', '**/e2e/benchmarks/**'] },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 600_000 },
     ...['light', 'dark'].map((colorScheme) => ({
       name: `screenshots-${colorScheme}`,
       testDir: 'e2e/screenshots',

@@ -62,6 +62,10 @@ def create_control_router(database: Database, mailer: PrintingMailer) -> APIRout
                 update(Admin).where(Admin.auth_uid == account_id).values(active=False)
             )
 
+    @router.get("/database-url")
+    async def get_database_url() -> str:
+        return database.settings.database_url
+
     @router.get("/mails")
     async def list_mails() -> list[dict[str, str]]:
         return mailer.mails

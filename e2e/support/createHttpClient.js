@@ -4,13 +4,14 @@
  */
 function createHttpClient(baseUrl, accessToken) {
   async function sendRequest(method, path, body) {
+    const isMultipart = body instanceof FormData;
     const response = await fetch(`${baseUrl}${path}`, {
       method,
       headers: {
-        'Content-Type': 'application/json',
+        ...(!isMultipart && { 'Content-Type': 'application/json' }),
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
       },
-      body: JSON.stringify(body),
+      body: isMultipart ? body : JSON.stringify(body),
     });
     const text = await response.text();
     const isJson = text && response.headers.get('Content-Type')?.includes('json');

@@ -7,6 +7,7 @@ const { ROOT_DIRECTORY } = require('../../scripts/lib/project');
 const { createHttpClient } = require('./createHttpClient');
 
 const SERVER_START_TIMEOUT_MS = 240_000;
+const ANIMATION_DURATION_MS = 700;
 
 const test = baseTest.extend({
   /** 'empty' is emptied before each test; 'demo' is seeded once and shared by a worker's tests. */
@@ -81,12 +82,15 @@ const test = baseTest.extend({
 
   /** Writes the viewport to screenshots/<name>-<light|dark>.png. */
   saveScreenshot: async ({ page, colorScheme }, provide) => {
-    await provide((name) =>
-      page.screenshot({
+    await provide(async (name) => {
+      // A phone has no pointer to leave a hover tint behind.
+      await page.mouse.move(0, 0);
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({
         path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}-${colorScheme}.png`),
         animations: 'disabled',
-      }),
-    );
+      });
+    });
   },
 });
 

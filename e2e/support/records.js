@@ -68,6 +68,12 @@ async function createInvoice(api, dealer, unitPrice) {
   });
 }
 
+function importRecords(api, resource, csvLines) {
+  const body = new FormData();
+  body.append('file', new Blob([csvLines.join('\n')]), `${resource}.csv`);
+  return api.post(`/imports/${resource}`, body);
+}
+
 module.exports = {
   createDealer,
   createInvoice,
@@ -75,4 +81,5 @@ module.exports = {
   createProduct,
   createStock,
   fulfilOrder,
+  importRecords,
 };

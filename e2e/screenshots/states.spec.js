@@ -1,0 +1,81 @@
+const {
+  fillFields,
+  findButton,
+  findText,
+  openModule,
+  pressButton,
+  pressChoice,
+} = require('../support/actions');
+const { expect, test } = require('../support/fixtures');
+const { captureModules } = require('./captureModules');
+
+/** Applies `handleRoute` to every API request except those of signing in. */
+const interceptData = (page, server, handleRoute) =>
+  page.route((url) => url.origin === server.url && !/^\/(auth|me)/.test(url.pathname), handleRoute);
+
+test('loading', async ({ page, server, signIn, saveScreenshot }) => {
+  await interceptData(page, server, () => {});
+  await signIn();
+  await captureModules(page, saveScreenshot, 'state-loading');
+});
+
+test('error', async ({ page, server, signIn, saveScreenshot }) => {
+  await interceptData(page, server, (route) => route.abort());
+  await signIn();
+  await captureModules(page, saveScreenshot, 'state-error');
+});
+
+test('offline', async ({ context, page, signIn, saveScreenshot }) => {
+  const lastPrefetch = page.waitForResponse(/\/activity/, { timeout: 0 });
+  await signIn();
+  await lastPrefetch;
+  await context.setOffline(true);
+  await captureModules(page, saveScreenshot, 'state-offline');
+
+  await pressChoice(page, 'New orders');
+  await saveScreenshot('state-offline-never-loaded');
+});
+
+test('timeout and no matches', async ({ page, server, signIn, saveScreenshot }) => {
+  await signIn();
+  await openModule(page, 'Dealers');
+  await page.getByRole('searchbox').fill('no such dealer');
+  await expect(findText(page, 'No matches')).toBeVisible();
+  await saveScreenshot('state-no-matches');
+
+  await pressButton(page, 'Clear filters');
+  await interceptData(page, server, () => {});
+  await pressChoice(page, /Suspended/);
+  await expect(findButton(page, 'Retry')).toBeVisible();
+  await saveScreenshot('state-timeout');
+});
+
+test('conflict, offline form and idle sign-out', async ({
+  api,
+  context,
+  page,
+  signIn,
+  saveScreenshot,
+}) => {
+  const [dealer] = (await api.get('/dealers', { sort: '-monthSales' })).items;
+  await page.clock.install();
+  await signIn();
+  await openModule(page, 'Dealers');
+  await pressButton(page, new RegExp(dealer.code));
+  await pressButton(page, 'Edit dealer');
+  await fillFields(page, { City: 'York' });
+  await api.put(`/dealers/${dealer.id}`, dealer);
+  await pressButton(page, 'Save changes');
+  await expect(findButton(page, 'Reload')).toBeVisible();
+  await saveScreenshot('state-conflict');
+
+  await pressButton(page, 'Reload');
+  await expect(findButton(page, 'Reload')).toBeHidden();
+  await context.setOffline(true);
+  await saveScreenshot('state-offline-form');
+
+  await context.setOffline(false);
+  await page.clock.fastForward('16:00');
+  await expect(findText(page, /signed out after/)).toBeVisible();
+  await saveScreenshot('state-idle');
+});
