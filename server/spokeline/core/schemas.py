@@ -71,7 +71,8 @@ def _check_phone(value: str) -> str:
 
 def _check_iso_date(value: Any) -> Any:
     # Pydantic would read a number as a Unix timestamp, and a timestamp as its UTC date.
-    if isinstance(value, date) or re.fullmatch(r"\d{4}-\d\d-\d\d", str(value)):
+    is_iso_text = isinstance(value, str) and re.fullmatch(r"\d{4}-\d\d-\d\d", value)
+    if is_iso_text or isinstance(value, date):
         return value
     raise ValueError("Enter a valid date.")
 
