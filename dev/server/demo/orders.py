@@ -24,6 +24,7 @@ _UNPAID_SALE_DAYS = {
 # Bookings that stay pending: late, due today and upcoming.
 _PENDING_BOOKING_DAYS = (-4, -1, 0, 0, 2, 5, 9, 16)
 _PENDING_ORDER_DAYS = (-3, -2, -1, -1, 0, 0, 0)
+_CONFIRMED_ORDER_DAYS = (-4, -2, -2, -1)
 
 Lines = list[tuple[StockItem, int]]
 Transitions = tuple[tuple[int, OrderStatus], ...]
@@ -112,3 +113,5 @@ def schedule_orders(simulation: Simulation) -> None:
         _schedule_order(simulation, min(day, 0) - random.randint(1, 6), OrderPlan(booking_day=day))
     for day in _PENDING_ORDER_DAYS:
         _schedule_order(simulation, day, OrderPlan())
+    for day in _CONFIRMED_ORDER_DAYS:
+        _schedule_order(simulation, day - 1, OrderPlan(((day, "confirmed"),)))

@@ -36,7 +36,7 @@ def _describe_allocation(allocation: Allocation) -> Activity:
     invoice, amount = allocation
     kind: ActivityKind = "payment_recorded" if amount > 0 else "payment_reversed"
     verb = "recorded" if amount > 0 else "reversed"
-    summary = f"Payment {verb} for invoice {invoice.display_number}"
+    summary = f"Payment {verb} for {invoice.display_number}"
     return Activity(kind, summary, "invoice", invoice.id, invoice.dealer_id, amount)
 
 

@@ -71,7 +71,7 @@ async def test_retry_after_a_lost_response_records_one_payment(client, invoice):
 async def test_payment_appears_on_the_dealer_timeline(client, dealer, invoice):
     await record_payment(client, invoice, "200.00")
     [event] = await list_items(client, "/activity", dealerId=dealer["id"], kind="payment_recorded")
-    assert event["summary"] == "Payment recorded for invoice INV-000001"
+    assert event["summary"] == "Payment recorded for INV-000001"
     assert event["amount"] == "200.00"
 
 

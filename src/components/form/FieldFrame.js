@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { spacing, typography } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
@@ -11,7 +11,7 @@ export function FieldFrame({ ref, label, hint, error, children }) {
   return (
     <View ref={ref} collapsable={false} style={styles.frame}>
       {label && (
-        <Row isSpread isWrapping gap="xs">
+        <Row isSpread isWrapping gap="xs" style={styles.heading}>
           <AppText variant="label">{label}</AppText>
           {typeof hint === 'string' ? <AppText variant="secondary">{hint}</AppText> : hint}
         </Row>
@@ -31,5 +31,7 @@ export function FieldFrame({ ref, label, hint, error, children }) {
 
 const styles = StyleSheet.create({
   frame: { gap: spacing.xs + spacing.xxs },
+  // As tall as a TextLink hint, so that fields side by side stay level.
+  heading: { minHeight: typography.title.lineHeight },
   error: { flex: 1 },
 });

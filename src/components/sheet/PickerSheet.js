@@ -18,6 +18,8 @@ import { PickerSearchField } from './PickerSearchField';
 import { Sheet } from './Sheet';
 import { SheetHeader } from './SheetHeader';
 
+const VISIBLE_OPTION_COUNT = 14;
+
 /**
  * A tall sheet of searchable options, each with `id`, `isSelected` and the props of a RecordRow.
  * `options` is undefined until `query` has data.
@@ -72,6 +74,7 @@ export function PickerSheet({
       </Column>
       <BottomSheetFlatList
         data={options}
+        initialNumToRender={VISIBLE_OPTION_COUNT}
         keyExtractor={(option) => option.id}
         renderItem={renderOption}
         ItemSeparatorComponent={Divider}
