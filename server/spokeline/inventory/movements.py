@@ -1,8 +1,9 @@
-"""The only code that changes `qty_on_hand`, which therefore equals the sum of the movements."""
+"""The only code that sets `qty_on_hand`, which therefore equals the sum of the movements."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any
+from datetime import datetime
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Row
@@ -16,11 +17,23 @@ from spokeline.core.writes import RowValues, insert_rows, update_rows
 from spokeline.models.inventory import InventoryItem, MovementReason, StockMovement
 
 
-@dataclass(frozen=True)
-class Movement:
-    """`item` is a locked row of SELECT_STORED_INVENTORY_ITEMS. `delta` is not 0."""
+class NewItem(NamedTuple):
+    """An item that is not inserted yet, in its state before any movement."""
 
-    item: Row[Any]
+    id: UUID
+    dealer_id: UUID
+    product_id: UUID
+    product_name: str
+    reorder_level: int
+    qty_on_hand: int = 0
+    moved_at: datetime | None = None
+
+
+@dataclass
+class Movement:
+    """A stored `item` is a locked row of SELECT_STORED_INVENTORY_ITEMS. `delta` is not 0."""
+
+    item: Row[Any] | NewItem
     delta: int
     reason: MovementReason
     order_id: UUID | None = None
@@ -50,22 +63,27 @@ def _describe_movement(movement: Movement, qty_after: int) -> Activity:
     )
 
 
-async def apply_stock_movements(transaction: Transaction, movements: Sequence[Movement]) -> None:
-    """Apply all `movements` or raise FieldError. A sale's activity is its order's fulfilment."""
+def _build_rows(
+    transaction: Transaction, movements: Sequence[Movement]
+) -> tuple[dict[UUID, RowValues], list[RowValues], list[Activity]]:
+    """Return the items' new values by id, the rows of `movements` and their activities."""
     item_rows: dict[UUID, RowValues] = {}
     rows, activities = [], []
     for movement in movements:
-        item = movement.item
-        stored = item_rows.get(item.id, item._mapping)
+        item, item_id = movement.item, movement.item.id
+        stored = item_rows.get(item_id) or {
+            "qty_on_hand": item.qty_on_hand,
+            "moved_at": item.moved_at,
+        }
         check_stock_limits(stored["qty_on_hand"], movement.delta)
         qty_after = stored["qty_on_hand"] + movement.delta
         # `now` was read before the item's lock was awaited, and an item's times must not decrease.
         moved_at = max(transaction.now, stored["moved_at"] or transaction.now)
-        item_rows[item.id] = {"id": item.id, "qty_on_hand": qty_after, "moved_at": moved_at}
+        item_rows[item_id] = {"id": item_id, "qty_on_hand": qty_after, "moved_at": moved_at}
         rows.append(
             {
                 "id": generate_id(),
-                "inventory_item_id": item.id,
+                "inventory_item_id": item_id,
                 "dealer_id": item.dealer_id,
                 "product_id": item.product_id,
                 "previous_moved_at": stored["moved_at"],
@@ -81,6 +99,25 @@ async def apply_stock_movements(transaction: Transaction, movements: Sequence[Mo
         )
         if movement.reason != "sale":
             activities.append(_describe_movement(movement, qty_after))
+    return item_rows, rows, activities
+
+
+async def apply_stock_movements(transaction: Transaction, movements: Sequence[Movement]) -> None:
+    """Apply all `movements` or raise FieldError. A sale's activity is its order's fulfilment."""
+    item_rows, rows, activities = _build_rows(transaction, movements)
     await update_rows(transaction, InventoryItem, list(item_rows.values()))
+    await insert_rows(transaction, StockMovement, rows)
+    await record_activities(transaction, activities)
+
+
+async def insert_items(
+    transaction: Transaction, items: Sequence[NewItem], movements: Sequence[Movement]
+) -> None:
+    """Insert `items` with the quantities that their opening `movements` give them."""
+    item_rows, rows, activities = _build_rows(transaction, movements)
+    new_rows = [item._asdict() | item_rows.get(item.id, {}) for item in items]
+    for row in new_rows:
+        del row["product_name"]
+    await insert_rows(transaction, InventoryItem, new_rows)
     await insert_rows(transaction, StockMovement, rows)
     await record_activities(transaction, activities)

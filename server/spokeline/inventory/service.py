@@ -12,7 +12,6 @@ from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.writes import (
     check_updated_at,
-    insert_rows,
     lock_imports,
     lock_row,
     lock_rows,
@@ -20,7 +19,7 @@ from spokeline.core.writes import (
     update_rows,
 )
 from spokeline.dealers.service import lock_referenced_dealer
-from spokeline.inventory.movements import Movement, apply_stock_movements
+from spokeline.inventory.movements import Movement, NewItem, apply_stock_movements, insert_items
 from spokeline.inventory.schemas import (
     InventoryItemCreate,
     InventoryItemEdit,
@@ -47,31 +46,36 @@ _INSERT_MISSING_ITEM = text("""
 async def create_inventory_items(
     transaction: Transaction, items: Sequence[InventoryItemCreate]
 ) -> list[UUID]:
-    """Create `items` with their opening stock. The caller has checked dealers and products."""
-    items_by_id = {generate_id(): item for item in items}
-    rows = [vars(item) | {"id": item_id, "qty_on_hand": 0} for item_id, item in items_by_id.items()]
-    await insert_rows(transaction, InventoryItem, rows)
-    movements, activities = [], []
-    for stored in await transaction.fetch_rows(
-        SELECT_STORED_INVENTORY_ITEMS.where(match_ids(InventoryItem.id, items_by_id))
-    ):
-        if opening_qty := items_by_id[stored.id].qty_on_hand:
-            movements.append(Movement(stored, opening_qty, "restock", note="Opening stock"))
+    """Create `items` with their opening stock. The caller has checked that their dealers exist."""
+    products = await transaction.fetch_rows(
+        select(Product.id, Product.name).where(
+            match_ids(Product.id, {item.product_id for item in items})
+        )
+    )
+    product_names: dict[UUID, str] = {row[0]: row[1] for row in products}
+    new_items, movements, activities = [], [], []
+    for item in items:
+        if (product_name := product_names.get(item.product_id)) is None:
+            raise FieldError({"productId": "Choose a product from the list."})
+        item_id = generate_id()
+        new_item = NewItem(
+            item_id, item.dealer_id, item.product_id, product_name, item.reorder_level
+        )
+        new_items.append(new_item)
+        if item.qty_on_hand:
+            movements.append(Movement(new_item, item.qty_on_hand, "restock", note="Opening stock"))
         else:
-            summary = f"{stored.product_name} added to inventory"
+            summary = f"{product_name} added to inventory"
             activities.append(
-                Activity("record_created", summary, "inventory_item", stored.id, stored.dealer_id)
+                Activity("record_created", summary, "inventory_item", item_id, item.dealer_id)
             )
-    await apply_stock_movements(transaction, movements)
+    await insert_items(transaction, new_items, movements)
     await record_activities(transaction, activities)
-    return list(items_by_id)
+    return [item.id for item in new_items]
 
 
 async def create_inventory_item(transaction: Transaction, item: InventoryItemCreate) -> UUID:
     await lock_referenced_dealer(transaction, item.dealer_id)
-    select_product = select(Product.id).where(Product.id == item.product_id)
-    if await transaction.fetch_optional_row(select_product) is None:
-        raise FieldError({"productId": "Choose a product from the list."})
     [item_id] = await create_inventory_items(transaction, [item])
     return item_id
 
