@@ -4,7 +4,7 @@ from abc import ABC, abstractmethod
 from collections.abc import Sequence
 from typing import Any, ClassVar, Generic
 
-from sqlalchemy import Row, Select
+from sqlalchemy import ColumnElement, Row, Select, true
 from sqlalchemy.orm import DeclarativeBase
 
 from spokeline.core.database import SchemaT, Transaction
@@ -53,6 +53,10 @@ class Importer(ABC, Generic[SchemaT]):
 
     @abstractmethod
     async def update_records(self, edits: Sequence[tuple[Row[Any], SchemaT]]) -> None: ...
+
+    def match_candidates(self) -> ColumnElement[bool]:
+        """Return an indexed condition that holds for every record whose key is in the file."""
+        return true()
 
     def list_new_brands(self) -> list[str]:
         return []

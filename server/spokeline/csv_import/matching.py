@@ -4,6 +4,7 @@ import re
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any
+from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import (
@@ -16,7 +17,6 @@ from sqlalchemy import (
     cast,
     func,
     literal,
-    or_,
     select,
     tuple_,
 )
@@ -28,6 +28,7 @@ from spokeline.core.writes import BATCH_SIZE, lock_rows, match_ids
 Key = tuple[str, ...]
 
 _NON_DIGIT_PATTERN = re.compile("[^0-9]")
+_UUID_PATTERN = re.compile(r"[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}")
 
 
 @dataclass(frozen=True)
@@ -93,15 +94,9 @@ async def fetch_matching_rows(
     return rows
 
 
-def match_keys_or_ids(
-    model: type[DeclarativeBase],
-    parts: Sequence[KeyPart],
-    keys: Iterable[Sequence[str]],
-    ids: Collection[str],
-) -> ColumnElement[bool]:
+def match_exported_ids(model: type[DeclarativeBase], ids: Iterable[str]) -> ColumnElement[bool]:
     """`ids` are arbitrary text: an id from another system matches nothing."""
-    id_part = KeyPart("id", cast(model.__table__.c.id, Text))
-    return or_(match_keys(parts, keys), match_keys([id_part], ([value] for value in ids)))
+    return match_ids(model.__table__.c.id, list(map(UUID, filter(_UUID_PATTERN.fullmatch, ids))))
 
 
 async def fetch_references(
@@ -114,12 +109,14 @@ async def fetch_references(
 ) -> dict[str, Row[Any]]:
     """Return the id, `part` and `columns` of the rows that `values` name, by normalized value."""
     id_column = model.__table__.c.id
-    rows = await fetch_matching_rows(
-        transaction,
-        model,
-        select(id_column, part.column, *columns),
-        select(id_column).where(match_keys([part], ([value] for value in values))),
-        lock=lock,
-        shared=True,
-    )
+    statement = select(id_column, part.column, *columns)
+    condition = match_keys([part], ([value] for value in values))
+    rows: Sequence[Row[Any]]
+    if lock:
+        select_ids = select(id_column).where(condition)
+        rows = await fetch_matching_rows(
+            transaction, model, statement, select_ids, lock=True, shared=True
+        )
+    else:
+        rows = await transaction.fetch_rows(statement.where(condition))
     return {part.normalize_value(row[1]): row for row in rows}

@@ -11,7 +11,7 @@ from spokeline.activity.service import Activity, record_activities
 from spokeline.core.errors import ApiError, FieldError
 from spokeline.core.writes import BATCH_SIZE, lock_imports
 from spokeline.csv_import.importer import Importer
-from spokeline.csv_import.matching import fetch_matching_rows, match_keys_or_ids
+from spokeline.csv_import.matching import fetch_matching_rows, match_exported_ids, match_keys
 from spokeline.csv_import.plan import Plan
 from spokeline.csv_import.planner import Planner
 from spokeline.csv_import.schemas import (
@@ -29,9 +29,9 @@ def _match_source_rows(importer: Importer[Any], source: Source) -> ColumnElement
     row_values = (source.default_values | row.values for row in source.rows)
     keys = ([values.get(name, "") for name in names] for values in row_values)
     complete_keys = [key for key in keys if all(key)]
-    return match_keys_or_ids(
-        importer.model, importer.key_parts, complete_keys, source.collect_values("id")
-    )
+    # Under an OR, PostgreSQL hashes the keys once. A join would be planned for 100 keys.
+    has_key = importer.match_candidates() & match_keys(importer.key_parts, complete_keys)
+    return has_key | match_exported_ids(importer.model, source.collect_values("id"))
 
 
 async def _plan_import(importer: Importer[Any], source: Source, *, lock: bool) -> Plan[Any]:

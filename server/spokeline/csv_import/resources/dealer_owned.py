@@ -1,7 +1,9 @@
 """The part that stock, customers and invoices share: each row names a dealer by its code."""
 
+from sqlalchemy import ColumnElement
+
 from spokeline.core.database import SchemaT
-from spokeline.core.writes import RowValues
+from spokeline.core.writes import RowValues, match_ids
 from spokeline.csv_import.fields import ImportField
 from spokeline.csv_import.importer import Importer
 from spokeline.csv_import.matching import KeyPart, fetch_references
@@ -20,6 +22,10 @@ class DealerOwnedImporter(Importer[SchemaT]):
         self._dealers = await fetch_references(
             self.transaction, Dealer, DEALER_CODE_KEY, codes, lock=lock
         )
+
+    def match_candidates(self) -> ColumnElement[bool]:
+        dealer_ids = [dealer.id for dealer in self._dealers.values()]
+        return match_ids(self.model.__table__.c.dealer_id, dealer_ids)
 
     def resolve_references(self, values: RowValues, errors: dict[str, str]) -> None:
         if "dealer_code" not in values:
