@@ -25,7 +25,7 @@ class FieldChange(TypedDict):
     new_value: Any
 
 
-@dataclass(frozen=True)
+@dataclass
 class Activity:
     kind: ActivityKind
     summary: str

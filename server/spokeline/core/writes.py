@@ -16,6 +16,7 @@ from sqlalchemy import (
     ARRAY,
     JSON,
     ColumnElement,
+    DateTime,
     Insert,
     Row,
     Select,
@@ -53,7 +54,14 @@ def build_recordset(table: Table, column_names: Sequence[str]) -> TableValuedAli
 
 @cache
 def _build_insert(table: Table, column_names: tuple[str, ...]) -> Insert:
-    return insert(table).from_select(column_names, build_recordset(table, column_names).select())
+    now = bindparam("now", type_=DateTime(timezone=True))
+    timestamps = {
+        name: now.label(name)
+        for name in ("created_at", "updated_at")
+        if name in table.c and name not in column_names
+    }
+    rows = select(build_recordset(table, column_names), *timestamps.values())
+    return insert(table).from_select([*column_names, *timestamps], rows)
 
 
 @cache
@@ -85,12 +93,9 @@ async def insert_rows(
     """Insert `rows`, which all have the same keys. Timestamps default to `transaction.now`."""
     if not rows:
         return
-    table = _register_change(transaction, model)
-    timestamps = {name: transaction.now for name in ("created_at", "updated_at") if name in table.c}
-    rows = [timestamps | row for row in rows]
-    statement = _build_insert(table, tuple(rows[0]))
+    statement = _build_insert(_register_change(transaction, model), tuple(rows[0]))
     for batch in encode_batches(rows):
-        await transaction.execute(statement, {"json_rows": batch})
+        await transaction.execute(statement, {"json_rows": batch, "now": transaction.now})
 
 
 async def update_rows(

@@ -50,11 +50,9 @@ async def create_dealers(transaction: Transaction, dealers: Sequence[DealerCreat
     activities = []
     for dealer in dealers:
         dealer_id, account_id = generate_id(), generate_id()
-        accounts.append({"id": account_id, "email": dealer.email})
-        rows.append(
-            dealer.model_dump(by_alias=False, exclude={"email"})
-            | {"id": dealer_id, "auth_uid": account_id, "region": regions[dealer.region]}
-        )
+        row = vars(dealer) | {"id": dealer_id, "auth_uid": account_id}
+        accounts.append({"id": account_id, "email": row.pop("email")})
+        rows.append(row | {"region": regions[dealer.region]})
         summary = f"Dealer {dealer.name} added"
         activities.append(Activity("record_created", summary, "dealer", dealer_id, dealer_id))
     await insert_rows(transaction, Account, accounts)
