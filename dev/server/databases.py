@@ -19,17 +19,17 @@ class PostgresServer:
         return make_url(self._url).set(database=name).render_as_string(hide_password=False)
 
     def has_database(self, name: str) -> bool:
-        with self._connect() as connection:
+        with self._open_connection() as connection:
             query = "SELECT 1 FROM pg_database WHERE datname = %s"
             return connection.execute(query, [name]).fetchone() is not None
 
     def create_database(self, name: str) -> None:
-        with self._connect() as connection:
+        with self._open_connection() as connection:
             statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
             connection.execute(statement.format(sql.Identifier(name)))
 
     def drop_database(self, name: str) -> None:
-        with self._connect() as connection:
+        with self._open_connection() as connection:
             statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
             connection.execute(statement.format(sql.Identifier(name)))
 
@@ -43,6 +43,6 @@ class PostgresServer:
         finally:
             self.drop_database(name)
 
-    def _connect(self) -> psycopg.Connection:
+    def _open_connection(self) -> psycopg.Connection:
         # The database that the URL names need not exist; the maintenance database always does.
         return psycopg.connect(self._url, dbname="postgres", autocommit=True, connect_timeout=5)

@@ -36,12 +36,17 @@ async def test_parts_share_one_receipt(client, dealer, invoices):
     } == {(receipt["receiptId"], 2, "150.00")}
 
 
-async def test_preview_returns_the_allocation_and_writes_nothing(client, dealer, invoices):
+async def test_preview_returns_the_allocation(client, dealer, invoices):
     path = f"/dealers/{dealer['id']}/payments/preview"
     preview = read_json(await client.post(path, json=build_payment_body("130")))
     assert get_parts(preview["allocations"]) == [("INV-000002", "100.00"), ("INV-000001", "30.00")]
     assert [item["remainingBalance"] for item in preview["allocations"]] == ["0.00", "70.00"]
     assert preview["remainingBalance"] == "170.00"
+
+
+async def test_preview_writes_nothing(client, dealer, invoices):
+    path = f"/dealers/{dealer['id']}/payments/preview"
+    read_json(await client.post(path, json=build_payment_body("130")))
     assert await list_items(client, "/payments") == []
 
 

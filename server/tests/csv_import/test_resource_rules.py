@@ -118,6 +118,13 @@ async def test_opening_invoice_adds_to_the_balance_and_is_not_a_sale(client, dea
 
     [updated_dealer] = await list_items(client, "/dealers")
     assert (updated_dealer["unpaidBalance"], updated_dealer["monthSales"]) == ("250.00", "0.00")
+
+
+async def test_opening_invoice_stays_outside_the_number_sequence(client, dealer):
+    content = f"{INVOICE_HEADER}{dealer['code']},0042,1 Mar 2027,31/03/2027,$250\n"
+
+    await import_file(client, "invoices", content)
+
     assert await list_values(client, "/invoices", "externalNumber") == ["0042"]
     assert (await create_invoice(client, dealer))["number"].endswith("01")
 

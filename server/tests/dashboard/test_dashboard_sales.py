@@ -1,17 +1,25 @@
+from decimal import Decimal
+
 import pytest
 
 from tests.support.factories import create_dealer, create_sale
 from tests.support.responses import get_json
 
+SALES_OVER_31_DAYS = {
+    "2027-06-18T18:00Z": "1.00",
+    "2027-06-19T18:00Z": "2.00",
+    "2027-07-18T18:00Z": "4.00",
+}
+
 
 @pytest.fixture
 def record_sales(client, clock, dealer):
-    async def record(amounts_by_timestamp):
+    async def create_sales(amounts_by_timestamp):
         for timestamp, amount in amounts_by_timestamp.items():
             clock.set_time(timestamp)
             await create_sale(client, dealer, amount)
 
-    return record
+    return create_sales
 
 
 def get_sales_by_day(dashboard):
@@ -29,17 +37,21 @@ async def test_sales_belong_to_days_of_the_business_time_zone(client, record_sal
     assert (dashboard["todaySales"], dashboard["monthSales"]) == ("12.00", "12.00")
 
 
-async def test_chart_covers_30_days_and_equals_the_report(client, record_sales):
-    await record_sales(
-        {"2027-06-18T18:00Z": "1.00", "2027-06-19T18:00Z": "2.00", "2027-07-18T18:00Z": "4.00"}
-    )
+async def test_chart_covers_30_days(client, record_sales):
+    await record_sales(SALES_OVER_31_DAYS)
     dashboard = await get_json(client, "/dashboard")
     days = [point["date"] for point in dashboard["dailySales"]]
     assert (len(days), days[0], days[-1]) == (30, "2027-06-19", "2027-07-18")
     assert get_sales_by_day(dashboard) == {"2027-06-19": "2.00", "2027-07-18": "4.00"}
-    period = {"from": days[0], "to": days[-1]}
+
+
+async def test_chart_equals_the_report_of_its_period(client, record_sales):
+    await record_sales(SALES_OVER_31_DAYS)
+    points = (await get_json(client, "/dashboard"))["dailySales"]
+    period = {"from": points[0]["date"], "to": points[-1]["date"]}
     report = await get_json(client, "/reports/sales-by-dealer", **period)
     assert report["totals"]["salesTotal"] == "6.00"
+    assert sum(Decimal(point["total"]) for point in points) == Decimal("6.00")
 
 
 async def test_chart_on_march_1_includes_january(client, clock, record_sales):

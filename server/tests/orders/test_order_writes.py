@@ -142,10 +142,14 @@ async def test_stale_edit_conflicts(client, order):
 
 
 @pytest.mark.usefixtures("inventory_item")
-async def test_preview_returns_totals_and_stock_and_saves_nothing(client, order_body):
+async def test_preview_returns_totals_and_stock(client, order_body):
     preview = read_json(await client.post("/orders/preview", json=order_body))
     assert get_totals(preview) == ("200.00", "36.00", "236.00")
     assert [(line["lineTotal"], line["qtyOnHand"]) for line in preview["lines"]] == [("236.00", 5)]
+
+
+async def test_preview_saves_nothing(client, order_body):
+    read_json(await client.post("/orders/preview", json=order_body))
     assert await list_items(client, "/orders") == []
 
 

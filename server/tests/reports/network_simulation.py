@@ -77,7 +77,7 @@ class NetworkSimulation:
     def _draw_date(self, earliest_date):
         return self.today - timedelta(self.generator.randint(0, (self.today - earliest_date).days))
 
-    async def _post(self, path, body, is_allowed, success_status=200):
+    async def _post_request(self, path, body, is_allowed, success_status=200):
         response = await self.client.post(path, json=body)
         return read_json(response, success_status if is_allowed else 422)
 
@@ -100,7 +100,7 @@ class NetworkSimulation:
         sale_date = self._draw_date(self.today - timedelta(10))
         is_allowed = status == "confirmed" and all(self.get_qty(item) >= qty for item in items)
         body = {"status": "fulfilled", "fulfilledOn": str(sale_date)}
-        order = await self._post(f"/orders/{order['id']}/transition", body, is_allowed)
+        order = await self._post_request(f"/orders/{order['id']}/transition", body, is_allowed)
         if is_allowed:
             self.movements += [(item, self.today, -qty) for item in items]
             line_totals = (
@@ -117,7 +117,7 @@ class NetworkSimulation:
         delta = self.generator.choice([-9, -2, 1, 12])
         is_allowed = self.get_qty(item) + delta >= 0
         body = {"delta": delta, "reason": "correction"}
-        await self._post(f"/inventory/{item['id']}/adjust", body, is_allowed)
+        await self._post_request(f"/inventory/{item['id']}/adjust", body, is_allowed)
         if is_allowed:
             self.movements.append((item, self.today, delta))
 
@@ -140,7 +140,7 @@ class NetworkSimulation:
         paid_on = self._draw_date(invoice.issue_date)
         is_allowed = amount <= balance
         body = {"amount": str(amount), "method": "cash", "paidOn": str(paid_on)}
-        result = await self._post(f"/invoices/{invoice.id}/payments", body, is_allowed, 201)
+        result = await self._post_request(f"/invoices/{invoice.id}/payments", body, is_allowed, 201)
         if is_allowed:
             newest_payment_id = max(payment["id"] for payment in result["payments"])
             invoice.payments[newest_payment_id] = (paid_on, amount)
@@ -149,11 +149,11 @@ class NetworkSimulation:
         invoice = self.generator.choice(self.invoices)
         if invoice.payments:
             payment_id = self.generator.choice(list(invoice.payments))
-            await self._post(f"/payments/{payment_id}/reverse", REASON, is_allowed=True)
+            await self._post_request(f"/payments/{payment_id}/reverse", REASON, is_allowed=True)
             del invoice.payments[payment_id]
 
     async def void_invoice(self):
         invoice = self.generator.choice(self.invoices)
         is_allowed = not invoice.payments and not invoice.is_void
-        await self._post(f"/invoices/{invoice.id}/void", REASON, is_allowed)
+        await self._post_request(f"/invoices/{invoice.id}/void", REASON, is_allowed)
         invoice.is_void |= is_allowed
