@@ -1,10 +1,8 @@
 import { View } from 'react-native';
 
-import { radii } from '../constants/theme';
+import { LOGO_SCALE, radii } from '../constants/theme';
 import { createThemedStyles, useTheme } from '../context/ThemeContext';
 import { Logo } from './Logo';
-
-const LOGO_SCALE = 0.64;
 
 export function LogoTile({ size }) {
   const styles = useStyles();

@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { sizes, spacing, STACKED_ROW_FONT_SCALE } from '../constants/theme';
+import { STACKED_ROW_FONT_SCALE } from '../constants/theme';
 import { AppText } from './AppText';
 import { Column } from './Column';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { RowFrame } from './RowFrame';
 
 /**
  * The row of every list: `leading`, a title over a subtitle, then `value` over `trailing`.
@@ -20,11 +20,8 @@ export function RecordRow({
   trailing,
   hasChevron,
   lineCount = 1,
-  onPress,
-  style,
   ...props
 }) {
-  const Container = onPress ? Touchable : View;
   const isStacked = useWindowDimensions().fontScale >= STACKED_ROW_FONT_SCALE;
   const valueColumn = Boolean(value || trailing) && (
     <Column align="flex-end">
@@ -38,7 +35,7 @@ export function RecordRow({
   );
 
   return (
-    <Container onPress={onPress} style={[styles.row, style]} {...props}>
+    <RowFrame {...props}>
       {leading}
       <Column isFlexible>
         <AppText variant="title" numberOfLines={lineCount}>
@@ -54,17 +51,6 @@ export function RecordRow({
       </Column>
       {!isStacked && valueColumn}
       {hasChevron && <Icon source={ChevronRight} color="textSecondary" />}
-    </Container>
+    </RowFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-});

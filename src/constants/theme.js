@@ -105,6 +105,7 @@ export const sizes = {
   logoPattern: 320,
   bar: 8,
   chartBar: 18,
+  chartNameColumn: '36%',
   tableDigit: 9.4,
   tableFigureColumn: 68,
   tableNameColumn: 96,
@@ -171,6 +172,9 @@ export const typography = {
   badge: defineTextStyle(fonts.semiBold, 12, 16),
   caption: defineTextStyle(fonts.regular, 12, 16),
 };
+
+/** The logo's size as a fraction of its tile's size. */
+export const LOGO_SCALE = 0.64;
 
 /** Text inside a fixed shape, such as an avatar, grows at most this much with the text size. */
 export const FIXED_SHAPE_FONT_SCALE = 1.3;

@@ -2,6 +2,8 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { radii, sizes, spacing } from '../constants/theme';
+
 /** A modal panel at the bottom of the screen, with Cancel and Done above its children. */
 export function PickerModal({
   accentColor,
@@ -40,8 +42,8 @@ export function PickerModal({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  panel: { borderTopLeftRadius: 24, borderTopRightRadius: 24 },
-  toolbar: { flexDirection: 'row', justifyContent: 'space-between', padding: 8 },
-  button: { minHeight: 44 },
-  content: { alignItems: 'center', paddingBottom: 16 },
+  panel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  toolbar: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.sm },
+  button: { minHeight: sizes.touchTarget },
+  content: { alignItems: 'center', paddingBottom: spacing.lg },
 });

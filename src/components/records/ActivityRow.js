@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ACTIVITY_KINDS } from '../../constants/activityKinds';
-import { sizes, spacing } from '../../constants/theme';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { formatElapsedTime, formatTimestamp } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { Row } from '../Row';
+import { RowFrame } from '../RowFrame';
 import { Tile } from '../Tile';
-import { Touchable } from '../Touchable';
 import { describeFieldChange } from './describeFieldChange';
 import { getRecordRoute } from './recordRoutes';
 
@@ -24,7 +23,6 @@ export function ActivityRow({ item: activity, hidesDealer, isCompact }) {
   const { icon, tone } = ACTIVITY_KINDS[kind];
   const isRecordOpen = hidesDealer && recordType === 'dealer';
   const route = !isRecordOpen && getRecordRoute(recordType, recordId);
-  const Container = route ? Touchable : View;
   const dealerName = !hidesDealer && activity.dealerName;
   const time = isCompact ? formatElapsedTime(createdAt) : formatTimestamp(createdAt);
   const name = isCompact ? dealerName : (activity.adminName ?? 'System');
@@ -40,7 +38,7 @@ export function ActivityRow({ item: activity, hidesDealer, isCompact }) {
   }
 
   return (
-    <Container onPress={route ? () => navigation.push(...route) : undefined} style={styles.row}>
+    <RowFrame onPress={route ? () => navigation.push(...route) : undefined}>
       <Tile icon={icon} tone={tone} size="smallAvatar" isRound />
       <Column isFlexible>
         <AppText variant="title" numberOfLines={isCompact ? 2 : undefined}>
@@ -59,19 +57,11 @@ export function ActivityRow({ item: activity, hidesDealer, isCompact }) {
           )}
         </Row>
       </Column>
-    </Container>
+    </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
   footer: { alignItems: 'flex-start' },
   details: { flex: 1 },
 });

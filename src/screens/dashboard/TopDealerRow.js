@@ -5,8 +5,8 @@ import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { AttainmentBar } from '../../components/records/AttainmentBar';
 import { Row } from '../../components/Row';
-import { Touchable } from '../../components/Touchable';
-import { sizes, spacing } from '../../constants/theme';
+import { RowFrame } from '../../components/RowFrame';
+import { sizes } from '../../constants/theme';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 
 export function TopDealerRow({ item: { dealerId, dealerName, salesTotal, attainmentPct }, rank }) {
@@ -18,7 +18,7 @@ export function TopDealerRow({ item: { dealerId, dealerName, salesTotal, attainm
       : `${formatPercentage(Math.floor(attainmentPct))} of target`;
 
   return (
-    <Touchable onPress={() => navigation.push('DealerDetail', { dealerId })} style={styles.row}>
+    <RowFrame onPress={() => navigation.push('DealerDetail', { dealerId })}>
       <AppText variant="label" color="textSecondary" isNumeric>
         {rank}
       </AppText>
@@ -40,19 +40,11 @@ export function TopDealerRow({ item: { dealerId, dealerName, salesTotal, attainm
           </AppText>
         </Row>
       </Column>
-    </Touchable>
+    </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
   name: { flex: 1 },
   // Equal widths keep the bars of all rows on one scale.
   attainment: { minWidth: sizes.attainmentLabel },

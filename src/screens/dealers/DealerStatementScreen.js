@@ -1,11 +1,10 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
 import { getDealerStatement } from '../../api/dealers';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
+import { ExportButton } from '../../components/ExportButton';
 import { PagedList } from '../../components/list/PagedList';
 import { PeriodChip } from '../../components/PeriodChip';
 import { Row } from '../../components/Row';
@@ -14,7 +13,6 @@ import { Toolbar } from '../../components/screen/Toolbar';
 import { StateMessage } from '../../components/StateMessage';
 import { useBusiness } from '../../context/SessionContext';
 import { usePagedQuery } from '../../hooks/useApiQuery';
-import { useCsvExport } from '../../hooks/useCsvExport';
 import { getCurrentMonth } from '../../utils/periods';
 import { StatementRow } from './StatementRow';
 import { StatementSummaryCard } from './StatementSummaryCard';
@@ -28,23 +26,12 @@ const EMPTY_STATE = {
 export function DealerStatementScreen({ route }) {
   const { dealer } = route.params;
   const { currentDate } = useBusiness();
-  const { exportCsv, isExporting } = useCsvExport();
   const [period, setPeriod] = useState(() => getCurrentMonth(currentDate));
   const request = getDealerStatement(dealer.id, period);
   const list = usePagedQuery(request);
 
-  const exportButton = (
-    <Button
-      label="Export CSV"
-      icon={Share}
-      needsConnection
-      isLoading={isExporting}
-      onPress={() => exportCsv(request)}
-    />
-  );
-
   return (
-    <Screen title="Statement" query={list.query} footer={exportButton}>
+    <Screen title="Statement" query={list.query} footer={<ExportButton request={request} />}>
       <Toolbar>
         <Row>
           <Column isFlexible>

@@ -1,17 +1,11 @@
 import { PickerField } from '../../components/form/PickerField';
+import { DealerFilterField } from '../../components/list/DealerFilterField';
 import { ProductPicker } from '../../components/records/ProductPicker';
-import { DealerPicker } from '../../components/sheet/DealerPicker';
 
 export function InventoryFilterFields({ form }) {
   return (
     <>
-      <PickerField
-        form={form}
-        name="dealer"
-        label="Dealer"
-        emptyLabel="All dealers"
-        picker={DealerPicker}
-      />
+      <DealerFilterField form={form} />
       <PickerField
         form={form}
         name="product"

@@ -1,16 +1,14 @@
 import { useWatch } from 'react-hook-form';
 
-import { DateField } from '../../components/form/DateField';
 import { FieldFrame } from '../../components/form/FieldFrame';
-import { FieldRow } from '../../components/form/FieldRow';
-import { PickerField } from '../../components/form/PickerField';
+import { DateFilterFields } from '../../components/list/DateFilterFields';
+import { DealerFilterField } from '../../components/list/DealerFilterField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { DealerPicker } from '../../components/sheet/DealerPicker';
 import { DATE_FIELDS, getDateField } from './orderFilters';
 
 export function OrderFilterFields({ form }) {
   const filters = useWatch({ control: form.control });
-  const { type, isDue, from, to } = filters;
+  const { type, isDue } = filters;
   const dateFieldOptions = Object.entries(DATE_FIELDS)
     .filter(([value]) => value !== 'bookingDate' || type === 'booking')
     .map(([value, { label }]) => ({ value, label }));
@@ -19,13 +17,7 @@ export function OrderFilterFields({ form }) {
 
   return (
     <>
-      <PickerField
-        form={form}
-        name="dealer"
-        label="Dealer"
-        emptyLabel="All dealers"
-        picker={DealerPicker}
-      />
+      <DealerFilterField form={form} />
       {!isDue && (
         <FieldFrame label="Date">
           <SegmentedControl
@@ -36,10 +28,7 @@ export function OrderFilterFields({ form }) {
           />
         </FieldFrame>
       )}
-      <FieldRow>
-        <DateField form={form} name="from" label="From" emptyLabel="Any date" maximum={to} />
-        <DateField form={form} name="to" label="To" emptyLabel="Any date" minimum={from} />
-      </FieldRow>
+      <DateFilterFields form={form} />
     </>
   );
 }

@@ -60,7 +60,7 @@ export function ReportChart({ title, entries }) {
 }
 
 const styles = StyleSheet.create({
-  name: { width: '36%' },
+  name: { width: sizes.chartNameColumn },
   plot: { flex: 1 },
   bar: { minWidth: spacing.xs },
 });

@@ -1,7 +1,6 @@
-import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
+import { ExportButton } from '../../components/ExportButton';
 import { Select } from '../../components/form/Select';
 import { PagedList } from '../../components/list/PagedList';
 import { Screen } from '../../components/screen/Screen';
@@ -9,7 +8,6 @@ import { Toolbar } from '../../components/screen/Toolbar';
 import { DealerPicker } from '../../components/sheet/DealerPicker';
 import { StateMessage } from '../../components/StateMessage';
 import { MODULES } from '../../constants/modules';
-import { useCsvExport } from '../../hooks/useCsvExport';
 import { PeriodChips } from './PeriodChips';
 import { REPORT_OPTIONS } from './reportDefinitions';
 import { ReportRow } from './ReportRow';
@@ -21,7 +19,6 @@ import { useTableColumns } from './useTableColumns';
 export function ReportScreen({ route }) {
   const report = useReport(route.params);
   const columns = useTableColumns(report);
-  const { exportCsv, isExporting } = useCsvExport();
   // The list's header remounts when a report loads, which would close a picker inside it.
   const [isChoosingDealer, setIsChoosingDealer] = useState(false);
   const { definition, dealer, list } = report;
@@ -33,14 +30,7 @@ export function ReportScreen({ route }) {
   const clearAction = dealer && { label: 'Clear', onPress: () => selectDealer(null) };
 
   const exportButton = (
-    <Button
-      label="Export CSV"
-      icon={Share}
-      needsConnection
-      isLoading={isExporting}
-      isDisabled={list.items?.length === 0}
-      onPress={() => exportCsv(report.request)}
-    />
+    <ExportButton request={report.request} isDisabled={list.items?.length === 0} />
   );
   const emptyState = (
     <StateMessage
