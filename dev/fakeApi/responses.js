@@ -26,7 +26,7 @@ export const createNotAdminProblem = () =>
 
 export const replyCreated = (record) => new Reply(201, record);
 
-export function replyCsv(name, records) {
+function replyCsv(name, records) {
   const rows = [Object.keys(records[0] ?? {}), ...records.map(Object.values)];
   const text = rows.map((row) => row.map((cell) => JSON.stringify(`${cell ?? ''}`))).join('\r\n');
   return new Reply(200, new TextEncoder().encode(text).buffer, {

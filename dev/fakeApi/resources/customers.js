@@ -12,7 +12,7 @@ import { DEALERS } from './dealers';
 
 const [NORTHGATE, HARBOUR, WESTBROOK] = DEALERS;
 
-export const getDealerFields = ({ id, name, code }) => ({
+const getDealerFields = ({ id, name, code }) => ({
   dealerId: id,
   dealerName: name,
   dealerCode: code,
