@@ -58,6 +58,13 @@ test('dealer actions and statement', async ({ page, saveScreenshot }) => {
   await waitForSheetButton(page, 'Reset password');
   await saveScreenshot('dealer-actions');
 
+  await pressButton(page, 'Reset password');
+  await expect(findButton(page, 'Not now')).toBeVisible();
+  await pressButton(page, 'Reset password');
+  await waitForSheetButton(page, 'Done');
+  await saveScreenshot('dealer-password');
+  await pressButton(page, 'Done');
+
   await pressButton(page, 'Statement');
   await expect(findText(page, 'Opening balance')).toBeVisible();
   await saveScreenshot('dealer-statement');

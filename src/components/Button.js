@@ -54,14 +54,16 @@ export function Button({
       {icon && !isLoading && (
         <Icon source={icon} size={isCompact ? 'sm' : 'md'} color={foreground} />
       )}
-      <AppText
-        variant={isCompact ? 'title' : 'button'}
-        color={foreground}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {label !== '' && (
+        <AppText
+          variant={isCompact ? 'title' : 'button'}
+          color={foreground}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

@@ -122,6 +122,7 @@ export const sizes = {
   tableColumn: 52,
   sheetHandle: 40,
   drawer: 316,
+  narrowScreen: 375,
   illustration: 148,
   illustrationCore: 100,
   messageWidth: 300,

@@ -1,7 +1,8 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { sizes } from '../../constants/theme';
 import { joinDetails } from '../../utils/text';
 import { Button } from '../Button';
 import { Row } from '../Row';
@@ -10,6 +11,10 @@ import { FilterSheet } from './FilterSheet';
 
 export function ListSearchBar({ list, placeholder, filterFields }) {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < sizes.narrowScreen * fontScale;
+  const filterLabel = joinDetails('Filter', list.activeFilterCount);
+
   return (
     <Row>
       {placeholder && (
@@ -22,7 +27,8 @@ export function ListSearchBar({ list, placeholder, filterFields }) {
       )}
       {filterFields && (
         <Button
-          label={joinDetails('Filter', list.activeFilterCount)}
+          aria-label={filterLabel}
+          label={isNarrow ? joinDetails(list.activeFilterCount) : filterLabel}
           icon={ListFilter}
           variant="tinted"
           isCompact

@@ -11,7 +11,7 @@ export function LineRow({ title, qty, unitPrice, taxRatePct, lineTotal, trailing
       subtitle={formatLinePrice({ qty, unitPrice, taxRatePct }, numberFormat)}
       value={numberFormat.formatMoney(lineTotal)}
       trailing={trailing}
-      lineCount={2}
+      lineCount={3}
     />
   );
 }

@@ -8,10 +8,14 @@ import { Touchable } from '../../components/Touchable';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 
+// A tile with a longer value takes a whole row.
+const MAX_HALF_ROW_LENGTH = 10;
+
 /** `background` is a key of the theme's colours. */
 export function FigureTile({ label, value, icon, background, onPress }) {
   const { colors } = useTheme();
-  const flexBasis = sizes.figureTileWidth * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = value.length > MAX_HALF_ROW_LENGTH ? '100%' : sizes.figureTileWidth * fontScale;
   return (
     <Touchable
       aria-label={`${label}: ${value}`}

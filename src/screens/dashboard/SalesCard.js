@@ -34,7 +34,7 @@ export function SalesCard({ dashboard, restoredAt }) {
         </Touchable>
         <Touchable
           onPress={() => openSales({ from: currentDate, to: currentDate })}
-          style={styles.figure}
+          style={[styles.figure, styles.today]}
         >
           <Figure
             label="Today"
@@ -57,6 +57,7 @@ export function SalesCard({ dashboard, restoredAt }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm },
+  today: { marginLeft: 'auto' },
   figures: { alignItems: 'stretch' },
   figure: { minWidth: sizes.touchTarget, maxWidth: '100%', borderRadius: radii.small },
 });
