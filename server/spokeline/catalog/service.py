@@ -19,6 +19,7 @@ from spokeline.core.writes import (
     lock_row,
     match_ids,
     merge_edit,
+    update_changed_columns,
     update_rows,
 )
 from spokeline.models.catalog import Brand, Product
@@ -124,7 +125,7 @@ async def update_products(
             activities.append(
                 Activity("record_updated", summary, "product", stored.id, field_changes=changes)
             )
-    await update_rows(transaction, Product, rows)
+    await update_changed_columns(transaction, Product, [stored for stored, _ in edits], rows)
     await record_activities(transaction, activities)
 
 

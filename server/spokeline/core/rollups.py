@@ -31,6 +31,11 @@ def _build_upsert(table: Table) -> TextClause:
     """)
 
 
+@cache
+def _get_key_names(table: Table) -> list[str]:
+    return table.primary_key.columns.keys()
+
+
 class RollupChanges:
     def __init__(self) -> None:
         self._rows: defaultdict[Table, dict[tuple[Any, ...], dict[str, Any]]] = defaultdict(dict)
@@ -38,7 +43,7 @@ class RollupChanges:
     def add_row(self, model: type[DeclarativeBase], **values: Any) -> None:
         """`values` has every column of `model`: the primary key, and the amounts to add."""
         table = model.metadata.tables[model.__tablename__]
-        key_values = {column.name: values.pop(column.name) for column in table.primary_key}
+        key_values = {name: values.pop(name) for name in _get_key_names(table)}
         row = self._rows[table].setdefault(tuple(key_values.values()), key_values)
         for name, amount in values.items():
             row[name] = row.get(name, 0) + amount

@@ -109,6 +109,27 @@ async def update_rows(
         await transaction.execute(statement, {"json_rows": batch, "now": transaction.now})
 
 
+async def update_changed_columns(
+    transaction: Transaction,
+    model: type[DeclarativeBase],
+    stored_rows: Sequence[Row[Any]],
+    rows: Sequence[RowValues],
+) -> None:
+    """Like `update_rows`, without the columns in which all `rows` equal their `stored_rows`.
+
+    PostgreSQL recomputes a search column whenever one of its sources is assigned.
+    """
+    if not rows:
+        return
+    pairs = [(stored._mapping, row) for stored, row in zip(stored_rows, rows, strict=True)]
+    names = [
+        name
+        for name in rows[0]
+        if name == "id" or any(old[name] != new[name] for old, new in pairs)
+    ]
+    await update_rows(transaction, model, [{name: row[name] for name in names} for row in rows])
+
+
 def match_ids(id_column: SQLColumnExpression[Any], ids: Collection[UUID]) -> ColumnElement[bool]:
     """Return `id_column IN ids` with a single array parameter, whatever the number of ids."""
     return id_column == any_(bindparam(None, list(ids), type_=ARRAY(Uuid)))
@@ -160,8 +181,9 @@ async def lock_imports(transaction: Transaction, record_type: str, *, shared: bo
 
 def merge_edit(stored: Row[Any], edit: BaseModel) -> RowValues:
     """Return `edit`'s values by column name. A field that was left out keeps its stored value."""
+    given_names = edit.model_fields_set
     return {
-        name: value if name in edit.model_fields_set else getattr(stored, name)
+        name: value if name in given_names else getattr(stored, name)
         for name, value in vars(edit).items()
         if name != "updated_at"
     }

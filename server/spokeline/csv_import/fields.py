@@ -53,7 +53,17 @@ EXPORT_FIELDS = (
 
 
 def parse_cells(field: ImportField, column: Iterable[str]) -> Mapping[str, Any]:
-    """Map each distinct non-empty cell of `column` to its value or its CellError."""
+    """Map each distinct non-empty cell of `column` to its value or its CellError.
+
+    Valid text is its own value, so it is left out.
+    """
+    if field.kind == "text":
+        is_truncated = _SCIENTIFIC_NOTATION_PATTERN.fullmatch
+        return {
+            cell: _SCIENTIFIC_NOTATION_ERROR
+            for cell in column
+            if "E+" in cell and is_truncated(cell)
+        }
     cells = set(column) - {""}
     match field.kind:
         case "amount" | "percentage":
@@ -69,9 +79,4 @@ def parse_cells(field: ImportField, column: Iterable[str]) -> Mapping[str, Any]:
             error = CellError(f"Enter {' or '.join(field.choices)}.")
             return {
                 cell: cell.lower() if cell.lower() in field.choices else error for cell in cells
-            }
-        case "text":
-            is_truncated = _SCIENTIFIC_NOTATION_PATTERN.fullmatch
-            return {
-                cell: _SCIENTIFIC_NOTATION_ERROR if is_truncated(cell) else cell for cell in cells
             }

@@ -48,6 +48,8 @@ class Planner(Generic[SchemaT]):
             and source.column_mapping[item.api_name] is None
             and item.name not in source.default_values
         ]
+        self._required_fields = [item for item in self._fields if item.required]
+        self._key_names = [part.name for part in importer.key_parts]
         self._stored_labels = stored_rows[0]._fields if stored_rows else ()
         has_ids = source.column_mapping.get("id") is not None
         self._stored_by_id = {str(stored.id): stored for stored in stored_rows} if has_ids else {}
@@ -83,9 +85,7 @@ class Planner(Generic[SchemaT]):
                     f"{self._importer.key_label}. Export them and edit that file instead."
                 )
             # An equal key in another case or spacing is not an edit.
-            key_values = {
-                part.name: getattr(matches[0], part.name) for part in self._importer.key_parts
-            }
+            key_values = {name: getattr(matches[0], name) for name in self._key_names}
             self._plan_edit(row, matches[0], row.values | key_values)
         else:
             self._plan_creation(row, key, values)
@@ -130,7 +130,8 @@ class Planner(Generic[SchemaT]):
                 f"{differences}. Export it again and repeat your edit."
             )
             raise FieldError({"updatedAt": message})
-        self._check_changed_key(row, old_values, values)
+        if any(item.name in self._key_names for item in changed_fields):
+            self._check_changed_key(row, old_values, values)
         self._importer.check_record(record, stored, row.number)
         self._plan.edits.append((stored, record))
         self._plan.add_sample(row.number, "update", values, old_values)
@@ -142,8 +143,8 @@ class Planner(Generic[SchemaT]):
         """Resolve `values` in place and validate them over `old_values`, reporting every fault."""
         errors = {
             item.api_name: REQUIRED_MESSAGE
-            for item in self._fields
-            if item.required and item.name not in values and item.name not in old_values
+            for item in self._required_fields
+            if item.name not in values and item.name not in old_values
         }
         self._importer.resolve_references(values, errors)
         try:

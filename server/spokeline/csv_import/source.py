@@ -77,7 +77,7 @@ def _parse_default_values(
         cell = "" if raw_value is None else str(raw_value).strip()
         if isinstance(raw_value, list | dict) or len(cell) > _MAX_DEFAULT_LENGTH or "\x00" in cell:
             errors[name] = "This value is not valid."
-        elif isinstance(value := parse_cells(field, [cell]).get(cell), CellError):
+        elif isinstance(value := parse_cells(field, [cell]).get(cell, cell), CellError):
             errors[name] = value.message
         elif cell:
             values[field.name] = value
@@ -96,17 +96,22 @@ def _parse_default_values(
 def _parse_rows(
     fields: Sequence[ImportField], table: Table, column_mapping: Mapping[str, str | None]
 ) -> list[SourceRow]:
-    rows = [SourceRow(number, {}, {}) for number, _ in table.rows]
-    for field in fields:
-        if header := column_mapping[field.api_name]:
-            column = table.get_column(header)
-            values = parse_cells(field, column)
-            for row, value in zip(rows, map(values.get, column), strict=True):
+    columns = [
+        (field, table.headers.index(header), parse_cells(field, table.get_column(header)))
+        for field in fields
+        if (header := column_mapping[field.api_name])
+    ]
+    rows = []
+    for number, cells in table.rows:
+        row = SourceRow(number, {}, {})
+        rows.append(row)
+        for field, index, values_by_cell in columns:
+            if index < len(cells) and (cell := cells[index]):
+                value = values_by_cell.get(cell, cell)
                 if isinstance(value, CellError):
                     row.errors[field.api_name] = value.message
-                elif value is not None:
+                else:
                     row.values[field.name] = value
-    for row, (_, cells) in zip(rows, table.rows, strict=True):
         if len(cells) > len(table.headers):
             row.errors = {
                 WHOLE_ROW: "This row has more cells than there are column headings. Add the "

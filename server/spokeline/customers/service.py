@@ -17,7 +17,7 @@ from spokeline.core.writes import (
     lock_rows,
     match_ids,
     merge_edit,
-    update_rows,
+    update_changed_columns,
 )
 from spokeline.customers.queries import HAS_ORDERS
 from spokeline.customers.schemas import CustomerCreate, CustomerUpdate
@@ -118,7 +118,7 @@ async def update_customers(
                     field_changes=changes,
                 )
             )
-    await update_rows(transaction, Customer, rows)
+    await update_changed_columns(transaction, Customer, [stored for stored, _ in edits], rows)
     await record_activities(transaction, activities)
 
 

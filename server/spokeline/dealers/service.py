@@ -20,6 +20,7 @@ from spokeline.core.writes import (
     lock_row,
     lock_rows,
     merge_edit,
+    update_changed_columns,
     update_rows,
 )
 from spokeline.dealers.schemas import DealerCreate, DealerUpdate
@@ -87,7 +88,7 @@ async def update_dealers(
             suspended_account_ids.append(stored.auth_uid)
         rows.append(values | {"id": stored.id})
     await update_rows(transaction, Account, accounts)
-    await update_rows(transaction, Dealer, rows)
+    await update_changed_columns(transaction, Dealer, [stored for stored, _ in edits], rows)
     await revoke_sessions(transaction, suspended_account_ids)
     await record_activities(transaction, activities)
 
