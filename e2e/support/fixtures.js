@@ -9,6 +9,13 @@ const { createHttpClient } = require('./createHttpClient');
 const SERVER_START_TIMEOUT_MS = 240_000;
 const ANIMATION_DURATION_MS = 700;
 
+/** Runs in the page. Playwright scrolls a sheet's clipped container to reach a moving control. */
+function resetClippedScrolling() {
+  for (const element of document.querySelectorAll('[role=dialog] div')) {
+    if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+  }
+}
+
 const test = baseTest.extend({
   /** 'empty' is emptied before each test; 'demo' is seeded once and shared by a worker's tests. */
   network: ['empty', { option: true, scope: 'worker' }],
@@ -86,6 +93,7 @@ const test = baseTest.extend({
       // A phone has no pointer to leave a hover tint behind.
       await page.mouse.move(0, 0);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.evaluate(resetClippedScrolling);
       await page.screenshot({
         path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}-${colorScheme}.png`),
         animations: 'disabled',
