@@ -1,6 +1,6 @@
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
+import { Figure } from '../../components/Figure';
 import { BookingDateNote } from '../../components/records/BookingDateNote';
 import { Row } from '../../components/Row';
 import { StatusBadge } from '../../components/StatusBadge';
@@ -13,9 +13,7 @@ export function OrderSummaryCard({ order }) {
     <Card>
       <Column>
         <Row isSpread isWrapping>
-          <AppText variant="headline" isNumeric>
-            {formatMoney(order.total)}
-          </AppText>
+          <Figure value={formatMoney(order.total)} variant="headline" />
           <StatusBadge status={order.status} />
         </Row>
         {order.bookingDate && <BookingDateNote booking={order} />}
