@@ -8,7 +8,7 @@ const MODES = {
   'Delay of 2 s': { delayMs: 2000 },
   Timeout: { delayMs: 60_000 },
   'Drop the next response': { dropsNextResponse: true },
-  403: { forcedStatus: 403 },
+  '403 on everything': { forcedStatus: 403 },
   '409 on writes': { forcedStatus: 409 },
   '422 on writes': { forcedStatus: 422 },
   'Server unreachable': { isUnreachable: true },
