@@ -40,13 +40,21 @@ async def run_mail_job(database):
     return mailer.messages
 
 
-async def test_every_email_gets_202_and_only_an_admin_gets_a_mail(
-    anonymous_client, database, dealer
-):
-    emails = ["nobody@example.com", dealer["email"], ADMIN_EMAIL.upper()]
+@pytest.fixture
+def emails(dealer):
+    return ["nobody@example.com", dealer["email"], ADMIN_EMAIL.upper()]
+
+
+async def test_every_email_gets_an_empty_202(anonymous_client, emails):
     responses = [await post_forgot(anonymous_client, email) for email in emails]
 
     assert {(response.status_code, response.text) for response in responses} == {(202, "")}
+
+
+async def test_only_an_admin_email_gets_a_mail(anonymous_client, database, emails):
+    for email in emails:
+        await post_forgot(anonymous_client, email)
+
     assert [message["To"] for message in await run_mail_job(database)] == [ADMIN_EMAIL]
 
 

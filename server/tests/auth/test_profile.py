@@ -23,12 +23,17 @@ async def test_current_date_follows_the_business_time_zone(client, clock):
     }
 
 
-async def test_rename_is_saved_and_recorded_as_activity(client, database):
+async def test_rename_saves_the_trimmed_name(client):
     profile = read_json(await client.put("/me", json={"name": " Sam Lee "}))
+
+    assert profile["name"] == "Sam Lee"
+
+
+async def test_rename_is_recorded_as_activity(client, database):
+    await client.put("/me", json={"name": " Sam Lee "})
 
     async with database.begin() as transaction:
         activity = await transaction.fetch_row(select(ActivityEvent))
-    assert profile["name"] == "Sam Lee"
     assert activity.field_changes == [
         {"field": "name", "old_value": "Alex Rivera", "new_value": "Sam Lee"}
     ]

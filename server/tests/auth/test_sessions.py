@@ -21,10 +21,13 @@ TOKEN_EXPIRED = (401, "token_expired")
 NOT_ADMIN = (403, "not_admin")
 
 
-async def test_login_ignores_email_case_and_returns_a_five_minute_token(anonymous_client):
+async def test_login_returns_a_five_minute_token(anonymous_client):
+    assert (await sign_in(anonymous_client))["expiresIn"] == 300
+
+
+async def test_login_ignores_email_case_and_surrounding_spaces(anonymous_client):
     tokens = await sign_in(anonymous_client, " ADMIN@Example.com ")
 
-    assert tokens["expiresIn"] == 300
     assert read_json(await get_me(anonymous_client, tokens))["email"] == ADMIN_EMAIL
 
 

@@ -19,16 +19,19 @@ async def invoices(client, dealer):
     ]
 
 
-def get_parts(items):
+def summarize_allocations(items):
     return [(item["invoiceNumber"], item["amount"]) for item in items]
 
 
 async def test_payment_settles_the_oldest_due_date_first(client, dealer, invoices):
     receipt = read_json(await post_dealer_payment(client, dealer, "150"), 201)
-    assert get_parts(receipt["payments"]) == [("INV-000002", "100.00"), ("INV-000001", "50.00")]
+    assert summarize_allocations(receipt["payments"]) == [
+        ("INV-000002", "100.00"),
+        ("INV-000001", "50.00"),
+    ]
 
 
-async def test_parts_share_one_receipt(client, dealer, invoices):
+async def test_payment_over_two_invoices_has_one_receipt(client, dealer, invoices):
     receipt = read_json(await post_dealer_payment(client, dealer, "150"), 201)
     assert {
         (payment["receiptId"], payment["receiptPartCount"], payment["receiptAmount"])
@@ -39,7 +42,10 @@ async def test_parts_share_one_receipt(client, dealer, invoices):
 async def test_preview_returns_the_allocation(client, dealer, invoices):
     path = f"/dealers/{dealer['id']}/payments/preview"
     preview = read_json(await client.post(path, json=build_payment_body("130")))
-    assert get_parts(preview["allocations"]) == [("INV-000002", "100.00"), ("INV-000001", "30.00")]
+    assert summarize_allocations(preview["allocations"]) == [
+        ("INV-000002", "100.00"),
+        ("INV-000001", "30.00"),
+    ]
     assert [item["remainingBalance"] for item in preview["allocations"]] == ["0.00", "70.00"]
     assert preview["remainingBalance"] == "170.00"
 
@@ -65,7 +71,7 @@ async def test_payment_without_an_amount_is_a_field_error(client, dealer, invoic
 
 async def test_selected_invoices_are_the_only_ones_paid(client, dealer, invoices):
     response = await post_dealer_payment(client, dealer, "100", invoiceIds=[invoices[2]["id"]])
-    assert get_parts(read_json(response, 201)["payments"]) == [("INV-000003", "100.00")]
+    assert summarize_allocations(read_json(response, 201)["payments"]) == [("INV-000003", "100.00")]
 
 
 async def test_invoices_issued_after_the_payment_date_are_excluded(client, dealer, invoices):
@@ -92,5 +98,5 @@ async def test_unknown_dealer_is_not_found(client):
 async def test_reversing_one_part_reverses_the_whole_receipt(client, dealer, invoices):
     receipt = read_json(await post_dealer_payment(client, dealer, "150"), 201)
     reversals = read_json(await post_reversal(client, receipt["payments"][1]))["payments"]
-    assert get_parts(reversals) == [("INV-000002", "-100.00"), ("INV-000001", "-50.00")]
+    assert summarize_allocations(reversals) == [("INV-000002", "-100.00"), ("INV-000001", "-50.00")]
     assert await list_values(client, "/invoices", "balance") == ["100.00"] * 3

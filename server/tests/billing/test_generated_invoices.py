@@ -66,7 +66,7 @@ async def test_opening_invoice_payment_carries_the_external_number(client, openi
     assert invoice["payments"][0]["invoiceNumber"] == "OLD-77"
 
 
-def test_date_check_reports_both_fields():
+def test_future_issue_date_and_earlier_due_date_are_both_reported():
     with pytest.raises(FieldError) as error:
         check_invoice_dates(date(2027, 3, 25), date(2027, 3, 24), today=date(2027, 3, 24))
     assert list(error.value.field_messages) == ["issueDate", "dueDate"]

@@ -44,7 +44,9 @@ async def test_summary_ages_balances_by_due_date(client, clock, dealer):
         (91, "overdueOver90"),
     ],
 )
-async def test_boundary_day_falls_in_its_bucket(client, dealer, days_overdue, expected_bucket):
+async def test_invoice_on_a_boundary_day_is_in_the_expected_bucket(
+    client, dealer, days_overdue, expected_bucket
+):
     due_date = date.fromisoformat(CURRENT_DATE) - timedelta(days=days_overdue)
     invoice = await create_invoice_due_on(client, dealer, due_date.isoformat())
     assert invoice["daysOverdue"] == days_overdue

@@ -20,7 +20,7 @@ async def test_amount_is_the_sum_of_rounded_lines(client, dealer):
     assert (invoice["subtotal"], invoice["amount"]) == ("0.30", "0.33")
 
 
-async def test_preview_returns_totals_and_writes_nothing(client):
+async def test_preview_returns_totals(client):
     body = {"lines": [{"qty": 2, "unitPrice": "100", "taxRatePct": "18"}]}
     assert read_json(await client.post("/invoices/preview", json=body)) == {
         "lineTotals": ["236.00"],
@@ -28,6 +28,10 @@ async def test_preview_returns_totals_and_writes_nothing(client):
         "taxTotal": "36.00",
         "total": "236.00",
     }
+
+
+async def test_preview_writes_nothing(client):
+    read_json(await client.post("/invoices/preview", json={"lines": [build_line("100")]}))
     assert await list_items(client, "/invoices") == []
 
 
@@ -100,11 +104,21 @@ async def test_saving_a_draft_as_issued_assigns_its_number(client, dealer):
     assert (invoice["status"], invoice["number"]) == ("issued", "INV-000001")
 
 
-async def test_stale_edit_or_issue_is_a_conflict(client, dealer):
+@pytest.fixture
+async def stale_draft(client, dealer):
     draft = await create_invoice(client, dealer, status="draft")
     await update_record(client, "/invoices", draft, dueDate="2027-04-01")
-    assert (await client.put(f"/invoices/{draft['id']}", json=draft)).status_code == 409
-    assert (await post_issue(client, draft, updatedAt=draft["updatedAt"])).status_code == 409
+    return draft
+
+
+async def test_stale_edit_conflicts(client, stale_draft):
+    response = await client.put(f"/invoices/{stale_draft['id']}", json=stale_draft)
+    assert read_json(response, 409)["code"] == "edit_conflict"
+
+
+async def test_stale_issue_conflicts(client, stale_draft):
+    response = await post_issue(client, stale_draft, updatedAt=stale_draft["updatedAt"])
+    assert read_json(response, 409)["code"] == "edit_conflict"
 
 
 async def test_issued_invoice_cannot_be_edited(client, dealer):

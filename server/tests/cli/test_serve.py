@@ -22,6 +22,7 @@ from tests.support.processes import (
     run_command,
     run_serve_command,
 )
+from tests.support.responses import read_json
 from tests.support.servers import wait_until
 from tests.support.smtp import run_smtp_server
 
@@ -39,6 +40,12 @@ def variables(settings):
 def log_file(tmp_path):
     with (tmp_path / "server.log").open("w+") as file:
         yield file
+
+
+def read_log(log_file):
+    """Return the entries. A line that is not JSON raises JSONDecodeError."""
+    log_file.seek(0)
+    return [json.loads(line) for line in log_file]
 
 
 def run_serve_until_exit(variables):
@@ -105,7 +112,16 @@ async def test_sigterm_finishes_a_request_in_flight(variables, log_file, databas
 
 
 @pytest.mark.usefixtures("client")
-async def test_reset_by_smtp_logs_json_with_request_ids_and_no_secret(variables, log_file):
+async def test_log_is_json_with_the_id_of_each_request(variables, log_file):
+    async with run_serve_command(variables, log_file) as (_, client):
+        request_id = (await get_me(client, await sign_in(client))).headers["X-Request-ID"]
+
+    entries = {entry["request_id"]: entry for entry in read_log(log_file) if "request_id" in entry}
+    assert (entries[request_id]["path"], entries[request_id]["status"]) == ("/me", 200)
+
+
+@pytest.mark.usefixtures("client")
+async def test_password_reset_by_smtp_logs_no_secret(variables, log_file):
     async def has_received_mail():
         return bool(smtp_server.messages)
 
@@ -117,12 +133,9 @@ async def test_reset_by_smtp_logs_json_with_request_ids_and_no_secret(variables,
             code = extract_code(smtp_server.messages[0])
             await post_reset(client, code)
             tokens = await sign_in(client, password=NEW_PASSWORD)
-            request_id = (await get_me(client, tokens)).headers["X-Request-ID"]
+            read_json(await get_me(client, tokens))
 
-    log_file.seek(0)
-    log_text = log_file.read()
-    entries = {entry.get("request_id"): entry for entry in map(json.loads, log_text.splitlines())}
-    assert (entries[request_id]["path"], entries[request_id]["status"]) == ("/me", 200)
+    log_text = json.dumps(read_log(log_file))
     for secret in (code, NEW_PASSWORD, tokens["accessToken"], tokens["refreshToken"]):
         assert secret not in log_text
 

@@ -71,10 +71,15 @@ async def test_stale_edit_conflicts(client, customer):
     assert read_json(response, 409)["code"] == "edit_conflict"
 
 
-async def test_customer_without_orders_moves_to_another_dealer(client, dealer, customer):
+async def test_customer_without_orders_moves_to_another_dealer(client, customer):
     new_dealer = await create_dealer(client)
     await update_record(client, "/customers", customer, dealerId=new_dealer["id"])
     assert await list_values(client, "/customers", "dealerName") == [new_dealer["name"]]
+
+
+async def test_move_is_logged_with_the_dealer_names(client, dealer, customer):
+    new_dealer = await create_dealer(client)
+    await update_record(client, "/customers", customer, dealerId=new_dealer["id"])
     assert await list_values(client, "/activity", "fieldChanges", kind="record_updated") == [
         [{"field": "dealer", "oldValue": dealer["name"], "newValue": new_dealer["name"]}]
     ]

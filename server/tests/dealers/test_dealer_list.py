@@ -4,13 +4,15 @@ from tests.support.factories import create_dealer
 from tests.support.responses import get_csv_rows, get_field_errors, get_json, list_values
 
 
-@pytest.mark.parametrize(
-    ("query", "expected_count"),
-    [("quebec", 1), ("QUÉBEC", 1), ("qbc0", 1), ("%", 0), ("％", 0), ("_", 0), ("\\", 0)],
-)
-async def test_search_ignores_case_and_accents_and_has_no_wildcards(client, query, expected_count):
+@pytest.mark.parametrize("query", ["quebec", "QUÉBEC", "qbc0"])
+async def test_search_ignores_case_and_accents(client, query):
     await create_dealer(client, name="Québec Vélo", code="QBC01")
-    assert len(await list_values(client, "/dealers", "id", q=query)) == expected_count
+    assert await list_values(client, "/dealers", "code", q=query) == ["QBC01"]
+
+
+@pytest.mark.parametrize("query", ["%", "％", "_", "\\"])
+async def test_search_for_a_wildcard_matches_nothing(client, dealer, query):
+    assert await list_values(client, "/dealers", "code", q=query) == []
 
 
 async def test_names_sort_without_regard_to_case_or_accents(client):
@@ -41,8 +43,11 @@ async def test_malformed_cursor_is_a_field_error(client):
     assert "cursor" in get_field_errors(await client.get("/dealers?cursor=abc"))
 
 
-async def test_export_guards_formulas_and_keeps_umlauts(client):
+async def test_export_guards_a_formula(client):
     await create_dealer(client, name="=1+1")
+    assert [row["name"] for row in await get_csv_rows(client, "/dealers")] == ["'=1+1"]
+
+
+async def test_export_keeps_umlauts(client):
     await create_dealer(client, name="Köln Räder")
-    rows = await get_csv_rows(client, "/dealers")
-    assert [row["name"] for row in rows] == ["'=1+1", "Köln Räder"]
+    assert [row["name"] for row in await get_csv_rows(client, "/dealers")] == ["Köln Räder"]

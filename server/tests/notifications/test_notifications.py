@@ -22,7 +22,7 @@ def list_recipient_names(client, notification):
     return list_values(client, f"/notifications/{notification['id']}/recipients", "dealerName")
 
 
-async def test_all_reaches_active_dealers_only(client, dealers):
+async def test_audience_all_reaches_active_dealers_only(client, dealers):
     notification = await create_notification(client)
     assert (notification["status"], notification["recipientCount"]) == ("sent", 2)
     assert await list_recipient_names(client, notification) == ["Harbour", "Northgate"]
@@ -47,12 +47,14 @@ async def test_each_recipient_gets_a_timeline_event(client, dealers):
 
 
 @pytest.mark.parametrize(("region", "expected_count"), [("North", 1), ("West", 0)])
-async def test_preview_counts_recipients_and_writes_nothing(
-    client, dealers, region, expected_count
-):
+async def test_preview_counts_recipients(client, dealers, region, expected_count):
     body = {"audience": "region", "region": region}
     response = await client.post("/notifications/preview", json=body)
     assert read_json(response) == {"recipientCount": expected_count}
+
+
+async def test_preview_writes_nothing(client, dealers):
+    read_json(await client.post("/notifications/preview", json={"audience": "all"}))
     assert await list_items(client, "/notifications") == []
 
 

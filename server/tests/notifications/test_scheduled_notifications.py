@@ -72,7 +72,7 @@ async def test_worker_stopped_mid_send_delivers_once_after_a_restart(
     assert await count_deliveries(client) == 1
 
 
-async def test_two_workers_deliver_once(client, database, due_notification):
+async def test_concurrent_workers_deliver_once(client, database, due_notification):
     await run_concurrently(
         database, send_due_notifications(database), send_due_notifications(database)
     )

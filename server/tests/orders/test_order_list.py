@@ -51,13 +51,23 @@ async def test_search_ignores_the_customer_phone(client):
     assert await list_items(client, "/orders", q="077009") == []
 
 
-async def test_each_filter_narrows_the_list(client, product, order):
+@pytest.fixture
+async def cancelled_booking(client, product):
+    """Differs from `order` in every filtered field."""
     booking = await create_order(
         client, await create_dealer(client), [product], type="booking", bookingDate="2027-04-01"
     )
-    await transition_order(client, booking, "cancelled")
-    for field in ("type", "status", "dealerId", "customerId"):
-        assert await list_values(client, "/orders", "id", **{field: order[field]}) == [order["id"]]
+    return await transition_order(client, booking, "cancelled")
+
+
+@pytest.mark.usefixtures("cancelled_booking")
+@pytest.mark.parametrize("field", ["type", "status", "dealerId", "customerId"])
+async def test_filter_selects_only_the_matching_order(client, order, field):
+    assert await list_values(client, "/orders", "id", **{field: order[field]}) == [order["id"]]
+
+
+@pytest.mark.usefixtures("order", "cancelled_booking")
+async def test_repeated_status_matches_any_of_its_values(client):
     assert len(await list_items(client, "/orders", status=["pending", "cancelled"])) == 2
 
 

@@ -9,12 +9,9 @@ from tests.support.factories import (
     create_product,
     transition_order,
 )
+from tests.support.orders import post_transition
 from tests.support.races import run_concurrently
 from tests.support.responses import get_json, list_items, list_values
-
-
-def post_transition(client, order, status):
-    return client.post(f"/orders/{order['id']}/transition", json={"status": status})
 
 
 def get_status_codes(responses):
@@ -25,7 +22,9 @@ async def create_confirmed_order(client, dealer, products):
     return await transition_order(client, await create_order(client, dealer, products), "confirmed")
 
 
-async def test_last_unit_is_sold_once(client, database, dealer, product):
+async def test_two_orders_for_the_last_unit_fulfil_only_the_first(
+    client, database, dealer, product
+):
     await create_inventory_item(client, dealer, product, qtyOnHand=1)
     orders = [await create_confirmed_order(client, dealer, [product]) for _ in range(2)]
     responses = await run_concurrently(

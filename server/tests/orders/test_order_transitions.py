@@ -10,13 +10,10 @@ from tests.support.factories import (
     transition_order,
     update_record,
 )
+from tests.support.orders import post_transition
 from tests.support.responses import get_field_errors, get_json, list_items, list_values, read_json
 
 pytestmark = pytest.mark.usefixtures("inventory_item")
-
-
-def post_transition(client, order, status, **fields):
-    return client.post(f"/orders/{order['id']}/transition", json={"status": status, **fields})
 
 
 async def test_fulfilment_writes_a_sale_movement(client, order, inventory_item):

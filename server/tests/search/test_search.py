@@ -57,7 +57,7 @@ async def test_group_holds_five_matches_with_exact_code_and_prefix_first(client)
     assert await search_values(client, "north", "dealers", "name") == expected_names
 
 
-async def test_void_invoice_has_no_balance(client, dealer):
+async def test_matched_void_invoice_has_no_balance(client, dealer):
     invoice = await create_invoice(client, dealer, "500.00")
     await post_void(client, invoice)
 
