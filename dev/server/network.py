@@ -3,6 +3,7 @@
 import json
 from pathlib import Path
 
+from demo.seed import seed_demo_network
 from spokeline.auth.accounts import create_admin
 from spokeline.config import Settings
 from spokeline.core.clock import read_system_clock
@@ -20,8 +21,6 @@ async def populate_database(settings: Settings, login: Login, *, empty: bool) ->
         async with database.begin() as transaction:
             admin = await create_admin(transaction, **login)
         if not empty:
-            from demo.seed import seed_demo_network
-
             print("Seeding the demo network...", flush=True)
             await seed_demo_network(
                 database, admin=admin, time_zone=settings.business_time_zone, now=database.clock()

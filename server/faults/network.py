@@ -45,7 +45,7 @@ async def create_network(client: RetryingClient, ledger: Ledger) -> Network:
         )
         ledger.record_write("new customer", customer["name"])
         customers.append(customer)
-        # Transfers create the other dealers' missing items.
+        # The first dealer stocks half of the products, so that transfers to it create items.
         items += [
             await create_record(
                 "/inventory",

@@ -84,7 +84,8 @@ class Workload:
 
     async def _transfer_stock(self, customer: Json, marker: str) -> None:
         dealer_id = customer["dealerId"]
-        item = self._random.choice([i for i in self._network.items if i["dealerId"] != dealer_id])
+        other_items = [item for item in self._network.items if item["dealerId"] != dealer_id]
+        item = self._random.choice(other_items)
         body = {"delta": -3, "reason": "transfer", "counterpartDealerId": dealer_id, "note": marker}
         await self._send_write("transfer", marker, f"/inventory/{item['id']}/adjust", body)
 

@@ -67,7 +67,7 @@ async def _set_passwords(transaction: Transaction) -> None:
 
 
 async def create_dealers(simulation: Simulation, transaction: Transaction) -> None:
-    rows = [(region, *row) for region, rows in _DEALERS_BY_REGION.items() for row in rows]
+    rows = [(region, *row) for region, group in _DEALERS_BY_REGION.items() for row in group]
     dealers = [
         DealerCreate(
             code=code,
