@@ -1,4 +1,5 @@
 const {
+  addOption,
   fillFields,
   findButton,
   findText,
@@ -6,31 +7,16 @@ const {
   pickRecord,
   pressButton,
 } = require('./support/actions');
+const { fillNewDealer } = require('./support/dealerForm');
 const { expect, test } = require('./support/fixtures');
 
 const DEALER_NAME = 'Northgate Cycles';
 const PRODUCT_NAME = 'Aero Helmet';
 const CUSTOMER_NAME = 'Priya Nair';
 
-/** Creates the option `name` in the picker of the field labelled `label`. */
-async function addOption(page, label, name) {
-  await pressButton(page, new RegExp(`^${label}:`));
-  await page.getByRole('searchbox', { name: 'Search or add' }).fill(name);
-  await pressButton(page, `Add “${name}”`);
-  await expect(findButton(page, `${label}: ${name}`)).toBeVisible();
-}
-
 async function addDealer(page) {
   await openModule(page, 'Dealers');
-  await pressButton(page, 'Add dealer');
-  await fillFields(page, {
-    Name: DEALER_NAME,
-    Code: 'NRT01',
-    City: 'Leeds',
-    Email: 'leeds@example.com',
-    Phone: '0113 496 0000',
-    'Credit limit': '10000',
-  });
+  await fillNewDealer(page, { Name: DEALER_NAME });
   await addOption(page, 'Region', 'North');
   await pressButton(page, 'Create dealer');
   await pressButton(page, 'Done');

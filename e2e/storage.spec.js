@@ -1,11 +1,12 @@
-const { fillFields, findText, openModule, pickRecord, pressButton } = require('./support/actions');
+const { openModule, pressButton } = require('./support/actions');
+const { readTemporaryPassword, submitNewDealer } = require('./support/dealerForm');
 const { expect, test } = require('./support/fixtures');
 const { createDealer } = require('./support/records');
 
 const readStorage = (page) =>
   page.evaluate(() => JSON.stringify([localStorage, sessionStorage, document.cookie]));
 
-test('storage holds no token or password after a full flow', async ({
+test('storage holds no token or password after signing in and creating a dealer', async ({
   admin,
   api,
   page,
@@ -16,18 +17,8 @@ test('storage holds no token or password after a full flow', async ({
   await signIn();
   const { accessToken, refreshToken } = await (await loginResponse).json();
   await openModule(page, 'Dealers');
-  await pressButton(page, 'Add dealer');
-  await fillFields(page, {
-    Name: 'Harbour Wheels',
-    Code: 'HBR02',
-    City: 'Bristol',
-    Email: 'bristol@example.com',
-    Phone: '0117 496 0000',
-    'Credit limit': '0',
-  });
-  await pickRecord(page, 'Region', 'North');
-  await pressButton(page, 'Create dealer');
-  const temporaryPassword = await findText(page, /^\w{4}-\w{4}-\w{4}$/).textContent();
+  await submitNewDealer(page, { Code: 'HBR02' });
+  const temporaryPassword = await readTemporaryPassword(page);
   await pressButton(page, 'Done');
   await expect.poll(() => readStorage(page)).toContain('HBR02');
 

@@ -1,4 +1,4 @@
-const { fillFields, findText, openModule, pressButton } = require('../support/actions');
+const { addOption, fillFields, findText, openModule, pressButton } = require('../support/actions');
 const { expect, test } = require('../support/fixtures');
 
 test('check 4: saving a product fails until an active brand is chosen', async ({
@@ -17,9 +17,7 @@ test('check 4: saving a product fails until an active brand is chosen', async ({
     'Unit price': '100',
     'Tax rate': '18',
   });
-  await pressButton(page, /^Category:/);
-  await page.getByRole('searchbox', { name: 'Search or add' }).fill('Helmets');
-  await pressButton(page, 'Add “Helmets”');
+  await addOption(page, 'Category', 'Helmets');
 
   await pressButton(page, 'Create product');
 

@@ -14,7 +14,7 @@ const {
 
 const CSV_FIELDS_BY_COLUMN = { Orders: 'orderCount', Subtotal: 'subtotal', Tax: 'taxTotal' };
 
-async function arrangeSales(api, quantitiesByDealerName) {
+async function createSales(api, quantitiesByDealerName) {
   const product = await createProduct(api, { unitPrice: '1091.50', taxRatePct: '15.00' });
   for (const [name, qty] of Object.entries(quantitiesByDealerName)) {
     const dealer = await createDealer(api, { name });
@@ -39,7 +39,7 @@ test('check 10: the exported file has the rows and totals of the screen', async 
   page,
   signIn,
 }) => {
-  await arrangeSales(api, { 'Northgate Cycles': 3, 'Köln Räder': 1, 'Harbour Wheels, Bristol': 0 });
+  await createSales(api, { 'Northgate Cycles': 3, 'Köln Räder': 1, 'Harbour Wheels, Bristol': 0 });
   await signIn();
   await openModule(page, 'Reports');
   await pressButton(page, 'Sort by Dealer');

@@ -1,20 +1,17 @@
 const {
+  dismissSheet,
   fillFields,
   findButton,
+  findFirstRow,
   findText,
   openModule,
   pickRecord,
   pressButton,
   pressChoice,
+  scrollDown,
+  waitForSheet,
 } = require('../support/actions');
-const { test } = require('../support/fixtures');
-
-const findFirstRow = (page, name) => page.getByRole('button', { name }).first();
-
-/** Hovering waits until the sheet that holds the button has stopped moving. */
-const waitForSheet = (page, buttonName) => findButton(page, buttonName).hover();
-
-const dismissSheet = (page) => findButton(page, 'Dismiss').click({ position: { x: 8, y: 8 } });
+const { test } = require('./fixtures');
 
 test.beforeEach(async ({ page, signIn }) => {
   await signIn();
@@ -44,7 +41,7 @@ test('draft invoice and its questions', async ({ page, saveScreenshot }) => {
   await saveScreenshot('invoice-draft');
 
   await pressButton(page, 'Issue invoice');
-  await findButton(page, 'Not now').hover();
+  await waitForSheet(page, 'Not now');
   await saveScreenshot('invoice-issue');
   await pressButton(page, 'Not now');
 
@@ -80,4 +77,37 @@ test('payment over several invoices', async ({ page, api, saveScreenshot }) => {
   await fillFields(page, { Amount: '9000.00' });
   await findText(page, /^Goes to/).waitFor();
   await saveScreenshot('dealer-payment');
+});
+
+test('paid and void invoices', async ({ page, saveScreenshot }) => {
+  await pressChoice(page, 'Paid');
+  await findFirstRow(page, /INV-.*Paid$/).click();
+  await findText(page, 'Balance due').waitFor();
+  await saveScreenshot('invoice-paid');
+  await scrollDown(page);
+  await saveScreenshot('invoice-paid-end');
+
+  await pressButton(page, 'More actions');
+  await waitForSheet(page, 'Share as text');
+  await saveScreenshot('invoice-actions');
+  await dismissSheet(page);
+  await pressButton(page, 'Back');
+
+  await pressChoice(page, 'Void');
+  await findFirstRow(page, /INV-.*Void$/).click();
+  await findText(page, /^Voided:/).waitFor();
+  await saveScreenshot('invoice-voided');
+});
+
+test('new invoice', async ({ page, saveScreenshot }) => {
+  await pressButton(page, 'New invoice');
+  await findButton(page, 'Save draft').waitFor();
+  await saveScreenshot('invoice-form-new');
+
+  await pressButton(page, 'Save draft');
+  await page.getByRole('alert').first().waitFor();
+  await saveScreenshot('invoice-form-errors');
+
+  await scrollDown(page);
+  await saveScreenshot('invoice-form-end');
 });

@@ -1,12 +1,22 @@
-const { fillFields, findButton, findText, openModule, pressButton } = require('../support/actions');
+const {
+  fillFields,
+  findButton,
+  findText,
+  openModule,
+  pressButton,
+  waitForSheet,
+} = require('../support/actions');
 const { chooseCsvFile } = require('../support/csvFiles');
-const { test } = require('../support/fixtures');
+const { test } = require('./fixtures');
 
 test('import up to the preview', async ({ page, api, signIn, saveScreenshot }) => {
   const [product] = (await api.get('/products')).items;
   await signIn();
   await openModule(page, 'Products');
   await pressButton(page, 'More actions');
+  await waitForSheet(page, 'Import from CSV');
+  await saveScreenshot('list-actions');
+
   await pressButton(page, 'Import from CSV');
   await findButton(page, 'Choose a CSV file').waitFor();
   await saveScreenshot('import-file');

@@ -1,5 +1,5 @@
-const { findButton, openModule, pressButton } = require('../support/actions');
-const { test } = require('../support/fixtures');
+const { findButton, findText, openModule, pressButton } = require('../support/actions');
+const { test } = require('./fixtures');
 
 test('customer list, detail and form', async ({ page, api, signIn, saveScreenshot }) => {
   const customer = (await api.get('/customers')).items.find(({ hasOrders }) => hasOrders);
@@ -16,4 +16,21 @@ test('customer list, detail and form', async ({ page, api, signIn, saveScreensho
   await pressButton(page, 'Edit customer');
   await findButton(page, 'Save changes').waitFor();
   await saveScreenshot('customer-form');
+});
+
+test('new customer', async ({ page, signIn, saveScreenshot }) => {
+  await signIn();
+  await openModule(page, 'Customers');
+  await pressButton(page, 'Add customer');
+  await pressButton(page, 'Create customer');
+  await page.getByRole('alert').first().waitFor();
+  await saveScreenshot('customer-form-errors');
+
+  await pressButton(page, /^Dealer:/);
+  await page.getByRole('dialog').getByText('Café Vélo').hover();
+  await saveScreenshot('dealer-picker');
+
+  await page.getByRole('dialog').getByRole('searchbox').fill('no such dealer');
+  await findText(page, 'No matches').waitFor();
+  await saveScreenshot('dealer-picker-no-matches');
 });

@@ -1,11 +1,11 @@
-const { findButton, findText, openModule, pressButton } = require('../support/actions');
-const { expect, test } = require('../support/fixtures');
-
-test('sign-in', async ({ page, openApp, saveScreenshot }) => {
-  await openApp();
-  await expect(findButton(page, 'Sign in')).toBeVisible();
-  await saveScreenshot('sign-in');
-});
+const {
+  findText,
+  openModule,
+  pressButton,
+  scrollDown,
+  waitForSheet,
+} = require('../support/actions');
+const { expect, test } = require('./fixtures');
 
 test('dashboard and drawer', async ({ page, signIn, saveScreenshot }) => {
   await signIn();
@@ -14,6 +14,9 @@ test('dashboard and drawer', async ({ page, signIn, saveScreenshot }) => {
 
   await findText(page, 'Needs attention').evaluate((heading) => heading.scrollIntoView());
   await saveScreenshot('dashboard-attention');
+
+  await scrollDown(page);
+  await saveScreenshot('dashboard-end');
 
   await pressButton(page, 'Open menu');
   await expect(page.getByRole('menuitem', { name: 'Sign out' })).toBeInViewport({ ratio: 1 });
@@ -24,11 +27,10 @@ test('activity', async ({ page, signIn, saveScreenshot }) => {
   await signIn();
   await openModule(page, 'Activity');
   await expect(findText(page, / → /)).toBeVisible();
-  await expect(page.getByText('Sign out')).not.toBeInViewport();
   await saveScreenshot('activity');
 
   await pressButton(page, 'Any date');
-  await expect(findButton(page, 'Show this range')).toBeInViewport({ ratio: 1 });
+  await waitForSheet(page, 'Show this range');
   await saveScreenshot('activity-period');
 });
 

@@ -1,14 +1,19 @@
-const { findButton, findText, openModule, pressButton } = require('../support/actions');
-const { expect, test } = require('../support/fixtures');
-
-const waitForSheetButton = (page, name) =>
-  expect(findButton(page, name)).toBeInViewport({ ratio: 1 });
+const {
+  dismissSheet,
+  fillFields,
+  findButton,
+  findFirstRow,
+  findText,
+  openModule,
+  pressButton,
+  pressChoice,
+  scrollDown,
+  waitForSheet,
+} = require('../support/actions');
+const { expect, test } = require('./fixtures');
 
 async function openFirstDealer(page) {
-  await page
-    .getByRole('button', { name: /Active$/ })
-    .first()
-    .click();
+  await findFirstRow(page, /Active$/).click();
   await expect(findText(page, 'Average order')).toBeVisible();
 }
 
@@ -16,14 +21,13 @@ test.beforeEach(async ({ page, signIn }) => {
   await signIn();
   await openModule(page, 'Dealers');
   await expect(findText(page, /^\d+ dealers$/)).toBeVisible();
-  await expect(page.getByText('Sign out')).not.toBeInViewport();
 });
 
 test('dealer list and form', async ({ page, saveScreenshot }) => {
   await saveScreenshot('dealers');
 
   await pressButton(page, 'Filter');
-  await waitForSheetButton(page, 'Show results');
+  await waitForSheet(page, 'Show results');
   await saveScreenshot('dealers-filter');
   await pressButton(page, 'Show results');
 
@@ -55,17 +59,47 @@ test('dealer detail', async ({ page, saveScreenshot }) => {
 test('dealer actions and statement', async ({ page, saveScreenshot }) => {
   await openFirstDealer(page);
   await pressButton(page, 'More actions');
-  await waitForSheetButton(page, 'Reset password');
+  await waitForSheet(page, 'Reset password');
   await saveScreenshot('dealer-actions');
 
   await pressButton(page, 'Reset password');
   await expect(findButton(page, 'Not now')).toBeVisible();
   await pressButton(page, 'Reset password');
-  await waitForSheetButton(page, 'Done');
+  await waitForSheet(page, 'Done');
   await saveScreenshot('dealer-password');
   await pressButton(page, 'Done');
 
   await pressButton(page, 'Statement');
   await expect(findText(page, 'Opening balance')).toBeVisible();
   await saveScreenshot('dealer-statement');
+});
+
+test('dealer over its credit limit, and its form', async ({ page, saveScreenshot }) => {
+  await page.getByRole('searchbox').fill('NRT01');
+  await pressButton(page, /NRT01/);
+  await expect(findText(page, 'Average order')).toBeVisible();
+  await saveScreenshot('dealer-over-limit');
+  await scrollDown(page);
+  await saveScreenshot('dealer-overview-end');
+
+  await pressButton(page, 'Edit dealer');
+  await fillFields(page, { 'Credit limit': '50000' });
+  await scrollDown(page);
+  await saveScreenshot('dealer-form-end');
+
+  await pressButton(page, /^Region:/);
+  await page.getByRole('dialog').getByText('South').hover();
+  await saveScreenshot('dealer-region-picker');
+  await dismissSheet(page);
+
+  await pressButton(page, 'Close');
+  await waitForSheet(page, 'Keep editing');
+  await saveScreenshot('state-discard');
+});
+
+test('suspended dealer', async ({ page, saveScreenshot }) => {
+  await pressChoice(page, /Suspended/);
+  await findFirstRow(page, /Suspended$/).click();
+  await expect(findText(page, 'Average order')).toBeVisible();
+  await saveScreenshot('dealer-suspended');
 });

@@ -1,9 +1,11 @@
-const { openModule, pressButton } = require('../support/actions');
-const { test } = require('../support/fixtures');
+const { findButton } = require('../support/actions');
 const records = require('../support/records');
+const { captureDetails } = require('./captureDetails');
+const { captureForms } = require('./captureForms');
 const { captureModules } = require('./captureModules');
+const { test } = require('./fixtures');
 
-test.use({ network: 'empty' });
+test.use({ network: 'empty', viewport: { width: 320, height: 640 } });
 
 async function createExtremeRecords(api) {
   const dealer = await records.createDealer(api, {
@@ -22,29 +24,26 @@ async function createExtremeRecords(api) {
   await records.createOrder(api, dealer, product, 1000);
 }
 
-test('an empty network', async ({ page, signIn, saveScreenshot }) => {
-  await signIn();
-  await captureModules(page, saveScreenshot, 'state-empty');
+test('sign-in at 320 points', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await findButton(page, 'Sign in').waitFor();
+  await saveScreenshot('narrow-sign-in');
 });
 
-test.describe('320 points wide', () => {
-  test.use({ viewport: { width: 320, height: 640 } });
-
-  test('long names and nine-digit amounts', async ({ api, page, signIn, saveScreenshot }) => {
+for (const [subject, captureScreens] of Object.entries({
+  modules: captureModules,
+  details: captureDetails,
+  forms: captureForms,
+})) {
+  test(`${subject} with long names and nine-digit amounts at 320 points`, async ({
+    api,
+    page,
+    signIn,
+    saveScreenshot,
+  }) => {
+    test.slow();
     await createExtremeRecords(api);
     await signIn();
-    await captureModules(page, saveScreenshot, 'narrow');
-
-    const details = [
-      ['Dealers', /LLANFAIR/, 'dealer'],
-      ['Orders & Bookings', /Pending$/, 'order'],
-      ['Billing', /INV-/, 'invoice'],
-    ];
-    for (const [moduleTitle, rowName, name] of details) {
-      await openModule(page, moduleTitle);
-      await pressButton(page, rowName);
-      await saveScreenshot(`narrow-${name}-detail`);
-      await pressButton(page, 'Back');
-    }
+    await captureScreens(page, saveScreenshot, 'narrow');
   });
-});
+}

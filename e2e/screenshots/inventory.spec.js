@@ -1,32 +1,37 @@
 const {
   fillFields,
   findButton,
+  findFirstRow,
   findText,
   openModule,
   pressButton,
   pressChoice,
   selectOption,
+  waitForSheet,
 } = require('../support/actions');
-const { test } = require('../support/fixtures');
+const { test } = require('./fixtures');
 
-const findFirstRow = (page) => page.getByRole('button', { name: /on hand, / }).first();
+const STOCK_ROW_NAME = /on hand, /;
 
 test.beforeEach(async ({ page, signIn }) => {
   await signIn();
   await openModule(page, 'Inventory');
-  await findFirstRow(page).waitFor();
+  await findFirstRow(page, STOCK_ROW_NAME).waitFor();
 });
 
 test('inventory table and filters', async ({ page, saveScreenshot }) => {
   await saveScreenshot('inventory-list');
 
   await pressButton(page, 'Filter');
-  await findButton(page, 'Show results').hover();
+  await waitForSheet(page, 'Show results');
   await saveScreenshot('inventory-filter');
 });
 
 test('stock adjustment', async ({ page, saveScreenshot }) => {
-  await findFirstRow(page).click();
+  await findFirstRow(page, STOCK_ROW_NAME).click();
+  await waitForSheet(page, 'Add 1');
+  await saveScreenshot('inventory-adjustment');
+
   await pressChoice(page, 'Remove');
   await fillFields(page, { Quantity: '800' });
   await pressButton(page, 'Remove 800');
@@ -35,16 +40,16 @@ test('stock adjustment', async ({ page, saveScreenshot }) => {
 
   await pressChoice(page, 'Add');
   await selectOption(page, 'Reason', 'Transfer');
-  await findButton(page, /^From:/).hover();
+  await waitForSheet(page, /^From:/);
   await saveScreenshot('inventory-transfer');
 
   await pressButton(page, /^Change reorder level/);
-  await findButton(page, 'Save reorder level').hover();
+  await waitForSheet(page, 'Save reorder level');
   await saveScreenshot('inventory-reorder-level');
 });
 
 test('movement history', async ({ page, saveScreenshot }) => {
-  await findFirstRow(page).click();
+  await findFirstRow(page, STOCK_ROW_NAME).click();
   await pressButton(page, 'History');
   await findText(page, /^\d+ on hand$/).waitFor();
   await saveScreenshot('inventory-item');

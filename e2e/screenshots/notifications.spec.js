@@ -6,13 +6,13 @@ const {
   pickRecord,
   pressButton,
   pressChoice,
+  waitForSheet,
 } = require('../support/actions');
-const { expect, test } = require('../support/fixtures');
+const { expect, test } = require('./fixtures');
 
 test.beforeEach(async ({ page, signIn }) => {
   await signIn();
   await openModule(page, 'Notifications');
-  await expect(page.getByRole('menuitem', { name: 'Sign out' })).not.toBeInViewport();
 });
 
 test('notification list and details', async ({ page, saveScreenshot }) => {
@@ -27,6 +27,16 @@ test('notification list and details', async ({ page, saveScreenshot }) => {
   await pressButton(page, /Scheduled$/);
   await expect(findButton(page, 'Cancel notification')).toBeVisible();
   await saveScreenshot('notification-scheduled');
+
+  await pressButton(page, 'Cancel notification');
+  await waitForSheet(page, 'Keep it scheduled');
+  await saveScreenshot('notification-cancel');
+  await pressButton(page, 'Keep it scheduled');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /Cancelled$/);
+  await expect(findButton(page, 'Reuse this message')).toBeVisible();
+  await saveScreenshot('notification-cancelled');
 });
 
 test('new notification', async ({ page, saveScreenshot }) => {
@@ -46,11 +56,11 @@ test('new notification', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Done');
 
   await pressButton(page, 'Send to 1');
-  await findButton(page, 'Send now').click({ trial: true });
+  await waitForSheet(page, 'Send now');
   await saveScreenshot('notification-confirmation');
   await pressButton(page, 'Not now');
 
   await pressButton(page, 'Schedule');
-  await expect(findButton(page, 'Schedule notification')).toBeInViewport({ ratio: 1 });
+  await waitForSheet(page, 'Schedule notification');
   await saveScreenshot('notification-schedule');
 });

@@ -1,13 +1,15 @@
 const {
   findButton,
+  findFirstRow,
   findText,
   openModule,
+  pickRecord,
   pressButton,
   pressChoice,
+  scrollDown,
+  waitForSheet,
 } = require('../support/actions');
-const { test } = require('../support/fixtures');
-
-const findFirstRow = (page, name) => page.getByRole('button', { name }).first();
+const { test } = require('./fixtures');
 
 async function openFirstOrder(page, status) {
   await pressChoice(page, status);
@@ -34,7 +36,7 @@ test('order and booking lists', async ({ page, saveScreenshot }) => {
   await saveScreenshot('booking-list-due');
 
   await pressButton(page, 'Filter');
-  await findButton(page, 'Show results').hover();
+  await waitForSheet(page, 'Show results');
   await saveScreenshot('order-filter');
 });
 
@@ -52,12 +54,12 @@ test('order detail and its questions', async ({ page, saveScreenshot }) => {
   await saveScreenshot('order-detail');
 
   await pressButton(page, 'Cancel booking');
-  await findButton(page, 'Keep booking').hover();
+  await waitForSheet(page, 'Keep booking');
   await saveScreenshot('order-cancel');
   await pressButton(page, 'Keep booking');
 
   await pressButton(page, 'Fulfil booking');
-  await findButton(page, 'Fulfil and invoice').hover();
+  await waitForSheet(page, 'Fulfil and invoice');
   await saveScreenshot('order-fulfil');
 });
 
@@ -73,10 +75,31 @@ test('order form', async ({ page, saveScreenshot }) => {
   await saveScreenshot('order-form-edit');
 
   await pressButton(page, /^Customer:/);
-  await findButton(page, 'New customer').hover();
+  await waitForSheet(page, 'New customer');
   await saveScreenshot('order-customer-picker');
 
   await pressButton(page, 'New customer');
-  await findButton(page, 'Create customer').hover();
+  await waitForSheet(page, 'Create customer');
   await saveScreenshot('order-new-customer');
+});
+
+test('new order for a dealer over its credit limit', async ({ page, saveScreenshot }) => {
+  await pressButton(page, 'New order');
+  await pressButton(page, 'Create order');
+  await page.getByRole('alert').first().waitFor();
+  await saveScreenshot('order-form-errors');
+
+  await pressChoice(page, 'Booking');
+  await pickRecord(page, 'Dealer', 'Coastline E-Bikes');
+  await pressButton(page, 'Add product');
+  await page.getByRole('dialog').getByText('Aero Helmet M').hover();
+  await saveScreenshot('order-product-picker');
+
+  await page.getByRole('dialog').getByText('Aero Helmet M').click();
+  await findButton(page, /^Create booking ·/).waitFor();
+  await saveScreenshot('booking-form');
+
+  await pressButton(page, 'Change price of Aero Helmet M');
+  await scrollDown(page);
+  await saveScreenshot('order-form-price');
 });

@@ -1,5 +1,11 @@
-const { findButton, findText, openModule, pressButton } = require('../support/actions');
-const { test } = require('../support/fixtures');
+const {
+  findButton,
+  findText,
+  openModule,
+  pressButton,
+  waitForSheet,
+} = require('../support/actions');
+const { test } = require('./fixtures');
 
 test.beforeEach(async ({ page, signIn }) => {
   await signIn();
@@ -11,7 +17,7 @@ test('product list and filters', async ({ page, saveScreenshot }) => {
   await saveScreenshot('products-list');
 
   await pressButton(page, 'Filter');
-  await findButton(page, 'Show results').hover();
+  await waitForSheet(page, 'Show results');
   await saveScreenshot('products-filter');
 });
 
@@ -33,6 +39,18 @@ test('brands', async ({ page, saveScreenshot }) => {
   await saveScreenshot('brands-list');
 
   await brandRow.click();
-  await findButton(page, 'Save changes').hover();
+  await waitForSheet(page, 'Save changes');
   await saveScreenshot('brands-sheet');
+});
+
+test('new product', async ({ page, saveScreenshot }) => {
+  await pressButton(page, 'Add product');
+  await pressButton(page, 'Create product');
+  await page.getByRole('alert').first().waitFor();
+  await saveScreenshot('products-form-errors');
+
+  await pressButton(page, /^Category:/);
+  await page.getByRole('searchbox', { name: 'Search or add' }).fill('Bike');
+  await waitForSheet(page, 'Add “Bike”');
+  await saveScreenshot('products-category-picker');
 });

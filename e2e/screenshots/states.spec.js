@@ -1,13 +1,16 @@
 const {
   fillFields,
   findButton,
+  findFirstRow,
   findText,
   openModule,
   pressButton,
   pressChoice,
+  scrollDown,
 } = require('../support/actions');
-const { expect, test } = require('../support/fixtures');
+const { fillNewDealer } = require('../support/dealerForm');
 const { captureModules } = require('./captureModules');
+const { expect, test } = require('./fixtures');
 
 /** Applies `handleRoute` to every API request except those of signing in. */
 const interceptData = (page, server, handleRoute) =>
@@ -78,4 +81,47 @@ test('conflict, offline form and idle sign-out', async ({
   await page.clock.fastForward('16:00');
   await expect(findText(page, /signed out after/)).toBeVisible();
   await saveScreenshot('state-idle');
+});
+
+test('loading more', async ({ page, signIn, saveScreenshot }) => {
+  await page.route(/cursor=/, () => {});
+  await signIn();
+  await openModule(page, 'Customers');
+  await expect(async () => {
+    await scrollDown(page);
+    await expect(page.getByLabel('Loading more')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await saveScreenshot('state-loading-more');
+});
+
+test('a detail that loads, fails and is offline', async ({
+  context,
+  page,
+  signIn,
+  saveScreenshot,
+}) => {
+  await signIn();
+  await openModule(page, 'Orders & Bookings');
+  const heldRoutes = [];
+  await page.route('**/orders/*', (route) => heldRoutes.push(route));
+  await findFirstRow(page, /ORD-\d+ ·.*Pending$/).click();
+  await saveScreenshot('state-detail-loading');
+
+  await page.route('**/orders/*', (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await expect(findButton(page, 'Try again')).toBeVisible();
+  await saveScreenshot('state-detail-error');
+
+  await context.setOffline(true);
+  await expect(findText(page, 'Not available offline')).toBeVisible();
+  await saveScreenshot('state-detail-offline');
+});
+
+test('a form that is saving', async ({ page, server, signIn, saveScreenshot }) => {
+  await signIn();
+  await openModule(page, 'Dealers');
+  await fillNewDealer(page);
+  await interceptData(page, server, () => {});
+  await pressButton(page, 'Create dealer');
+  await saveScreenshot('state-saving');
 });

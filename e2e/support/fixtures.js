@@ -1,20 +1,9 @@
-const path = require('node:path');
-
 const { expect, test: baseTest } = require('@playwright/test');
 
 const { startApiProcess } = require('../../scripts/lib/apiProcess');
-const { ROOT_DIRECTORY } = require('../../scripts/lib/project');
 const { createHttpClient } = require('./createHttpClient');
 
 const SERVER_START_TIMEOUT_MS = 240_000;
-const ANIMATION_DURATION_MS = 700;
-
-/** Runs in the page. Playwright scrolls a sheet's clipped container to reach a moving control. */
-function resetClippedScrolling() {
-  for (const element of document.querySelectorAll('[role=dialog] div')) {
-    if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
-  }
-}
 
 const test = baseTest.extend({
   /** 'empty' is emptied before each test; 'demo' is seeded once and shared by a worker's tests. */
@@ -53,11 +42,6 @@ const test = baseTest.extend({
     await provide(createHttpClient(server.url, tokens.accessToken));
   },
 
-  /** Deactivates the administrator with the given email, `admin` by default. */
-  deactivateAdmin: async ({ server, admin }, provide) => {
-    await provide((email = admin.email) => server.control.post(`/admins/${email}/deactivate`));
-  },
-
   /** Returns the mails sent during this test. A job sends them, so use it with `expect.poll`. */
   getMails: async ({ server }, provide) => {
     await provide(() => server.control.get('/mails'));
@@ -84,20 +68,6 @@ const test = baseTest.extend({
     await provide(async (login = admin) => {
       await submitSignIn(login);
       await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
-    });
-  },
-
-  /** Writes the viewport to screenshots/<name>-<light|dark>.png. */
-  saveScreenshot: async ({ page, colorScheme }, provide) => {
-    await provide(async (name) => {
-      // A phone has no pointer to leave a hover tint behind.
-      await page.mouse.move(0, 0);
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.evaluate(resetClippedScrolling);
-      await page.screenshot({
-        path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}-${colorScheme}.png`),
-        animations: 'disabled',
-      });
     });
   },
 });

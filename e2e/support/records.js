@@ -1,4 +1,4 @@
-/** Arranges records through the API. `overrides` replaces fields by their API names. */
+/** Creates records through the API. `overrides` replaces fields by their API names. */
 
 let lastNumber = 0;
 
@@ -68,6 +68,13 @@ async function createInvoice(api, dealer, unitPrice) {
   });
 }
 
+/** Creates a product with 5 in stock at `dealer`, and fulfils an order of one. */
+async function createSale(api, dealer) {
+  const product = await createProduct(api);
+  await createStock(api, dealer, product);
+  return fulfilOrder(api, await createOrder(api, dealer, product, 1));
+}
+
 function importRecords(api, resource, csvLines) {
   const body = new FormData();
   body.append('file', new Blob([csvLines.join('\n')]), `${resource}.csv`);
@@ -79,6 +86,7 @@ module.exports = {
   createInvoice,
   createOrder,
   createProduct,
+  createSale,
   createStock,
   fulfilOrder,
   importRecords,
