@@ -3,6 +3,7 @@
 //   --reset  recreate spokeline_dev with the demo network
 //   --phone  listen on the local network instead of loopback
 //   --fake   start only the app, on the fake API
+const os = require('node:os');
 const { parseArgs } = require('node:util');
 
 const testLogin = require('../dev/testLogin.json');
@@ -13,6 +14,12 @@ const { getNpmExecutable } = require('./lib/project');
 
 const PREFERRED_API_PORT = 8000;
 const PREFERRED_EXPO_PORT = 8081;
+
+const listLocalNetworkUrls = (port) =>
+  Object.values(os.networkInterfaces())
+    .flat()
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => `http://${address}:${port}`);
 
 /** Expo inherits the terminal, without which it prints no QR code and reads no keys. */
 async function runExpo({ isOnLocalNetwork, apiDescription, env }) {
@@ -50,7 +57,8 @@ runScript(async () => {
   const api = await startApiProcess(apiArgs, console.log);
   try {
     const env = { EXPO_PUBLIC_DEV_API_PORT: apiPort };
-    await runExpo({ isOnLocalNetwork: phone, apiDescription: api.url, env });
+    const apiUrls = [...(phone ? listLocalNetworkUrls(apiPort) : []), api.url];
+    await runExpo({ isOnLocalNetwork: phone, apiDescription: apiUrls.join(', '), env });
   } finally {
     await api.stop();
   }
