@@ -89,15 +89,12 @@ def _check_schema(settings: DatabaseSettings) -> None:
 
 
 def _run_transaction(
-    settings: DatabaseSettings,
-    operation: Callable[[Transaction], Awaitable[ResultT]],
-    *,
-    snapshot: bool = False,
+    settings: DatabaseSettings, operation: Callable[[Transaction], Awaitable[ResultT]]
 ) -> ResultT:
     async def run_operation() -> ResultT:
         database = Database(settings, read_system_clock)
         try:
-            async with database.begin(snapshot=snapshot) as transaction:
+            async with database.begin() as transaction:
                 return await operation(transaction)
         finally:
             await database.engine.dispose()
@@ -143,6 +140,7 @@ def create_admin(
     async def insert_admin(transaction: Transaction) -> None:
         try:
             await accounts.create_admin(transaction, **vars(admin))
+            await transaction.flush_writes()
         except IntegrityError:
             _exit_with_error(f"An account with the email {admin.email} already exists.")
 
@@ -168,7 +166,7 @@ def verify_data() -> None:
     settings = _load_settings(DatabaseSettings)
     _check_schema(settings)
     differences = _run_transaction(
-        settings, lambda transaction: find_differences(transaction.connection), snapshot=True
+        settings, lambda transaction: find_differences(transaction.connection)
     )
     typer.echo("\n".join(differences) or "No differences.")
     raise typer.Exit(1 if differences else 0)

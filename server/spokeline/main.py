@@ -55,10 +55,10 @@ def build_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     register_problem_handlers(app, metadata)
-    for router in PUBLIC_ROUTERS + SELF_AUTHENTICATING_ROUTERS:
-        app.include_router(router)
     for router in ADMIN_ROUTERS:
         app.include_router(router, dependencies=[Depends(require_admin)])
+    for router in PUBLIC_ROUTERS + SELF_AUTHENTICATING_ROUTERS:
+        app.include_router(router)
     return app
 
 

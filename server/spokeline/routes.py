@@ -21,18 +21,19 @@ PUBLIC_ROUTERS = [public_router, health_router]
 # These run the admin check themselves, because they must not hold a connection while they wait.
 SELF_AUTHENTICATING_ROUTERS = [password_router, events_router]
 
+# FastAPI tries every route in order, so the busiest routers come first.
 ADMIN_ROUTERS = [
-    profile_router,
     dashboard_router,
-    dealers_router,
-    catalog_router,
+    search_router,
+    orders_router,
     inventory_router,
     customers_router,
-    orders_router,
+    dealers_router,
     billing_router,
+    catalog_router,
+    activity_router,
     reports_router,
     notifications_router,
-    activity_router,
-    search_router,
+    profile_router,
     csv_import_router,
 ]

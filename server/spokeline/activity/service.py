@@ -8,10 +8,8 @@ from typing import Any, TypedDict
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from pydantic_core import to_jsonable_python
-from sqlalchemy import Row
 
-from spokeline.core.database import Transaction
+from spokeline.core.database import StoredRow, Transaction
 from spokeline.core.ids import generate_id
 from spokeline.core.writes import insert_rows
 from spokeline.models.activity import ActivityEvent, ActivityKind, RecordType
@@ -38,26 +36,19 @@ class Activity:
 
 def describe_change(field: str, old_value: Any, new_value: Any) -> FieldChange:
     """`field` is the API's camelCase name. Pass names, not ids, as the values of references."""
-    return FieldChange(
-        field=field,
-        old_value=to_jsonable_python(old_value),
-        new_value=to_jsonable_python(new_value),
-    )
+    return {"field": field, "old_value": old_value, "new_value": new_value}
 
 
-def diff_fields(row: Row[Any], new_values: Mapping[str, Any]) -> list[FieldChange]:
+def diff_fields(row: StoredRow, new_values: Mapping[str, Any]) -> list[FieldChange]:
     """Return a change for each of `new_values` that differs from `row`'s column of that name."""
-    old_values = row._mapping
     return [
-        describe_change(_get_api_name(name), old_values[name], new_value)
+        describe_change(_get_api_name(name), old_value, new_value)
         for name, new_value in new_values.items()
-        if old_values[name] != new_value
+        if (old_value := getattr(row, name)) != new_value
     ]
 
 
 async def record_activities(transaction: Transaction, activities: Sequence[Activity]) -> None:
-    rows = [
-        {"id": generate_id(), "admin_id": transaction.admin_id, **vars(activity)}
-        for activity in activities
-    ]
+    admin_id = transaction.admin_id
+    rows = [vars(activity) | {"id": generate_id(), "admin_id": admin_id} for activity in activities]
     await insert_rows(transaction, ActivityEvent, rows)

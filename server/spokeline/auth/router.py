@@ -63,11 +63,13 @@ async def get_profile(transaction: RequestTransaction) -> ProfileResponse:
 async def update_profile(
     transaction: RequestTransaction, idempotency: Idempotency, body: ProfileUpdate
 ) -> ProfileResponse:
-    async def write() -> ProfileResponse:
+    async def apply_write() -> ProfileResponse:
         await profile.update_profile(transaction, body)
         return await profile.get_profile(transaction)
 
-    return await execute_idempotent_write(transaction, idempotency, body, ProfileResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, ProfileResponse, apply_write
+    )
 
 
 # Takes no Idempotency-Key, because the key's record would hold a fast hash of both passwords.

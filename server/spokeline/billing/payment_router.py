@@ -29,11 +29,13 @@ router = APIRouter()
 async def record_invoice_payment(
     transaction: RequestTransaction, idempotency: Idempotency, invoice_id: UUID, body: PaymentCreate
 ) -> InvoiceResponse:
-    async def write() -> InvoiceResponse:
+    async def apply_write() -> InvoiceResponse:
         await payment_service.record_invoice_payment(transaction, invoice_id, body)
         return await get_invoice(transaction, invoice_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, InvoiceResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, InvoiceResponse, apply_write
+    )
 
 
 @router.post("/dealers/{dealer_id}/payments", status_code=201)
@@ -43,11 +45,13 @@ async def record_dealer_payment(
     dealer_id: UUID,
     body: DealerPaymentCreate,
 ) -> ReceiptResponse:
-    async def write() -> ReceiptResponse:
+    async def apply_write() -> ReceiptResponse:
         receipt_id = await payment_service.record_dealer_payment(transaction, dealer_id, body)
         return await payment_queries.get_receipt(transaction, receipt_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, ReceiptResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, ReceiptResponse, apply_write
+    )
 
 
 @router.post("/dealers/{dealer_id}/payments/preview")
@@ -75,8 +79,10 @@ async def get_payment(transaction: RequestTransaction, payment_id: UUID) -> Paym
 async def reverse_payment(
     transaction: RequestTransaction, idempotency: Idempotency, payment_id: UUID, body: Correction
 ) -> ReceiptResponse:
-    async def write() -> ReceiptResponse:
+    async def apply_write() -> ReceiptResponse:
         receipt_id = await payment_service.reverse_payment(transaction, payment_id, body.reason)
         return await payment_queries.get_receipt(transaction, receipt_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, ReceiptResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, ReceiptResponse, apply_write
+    )

@@ -111,6 +111,7 @@ async def _summarize_invoices(transaction: Transaction, dealer_id: UUID | None) 
 
 
 async def get_invoice(transaction: Transaction, invoice_id: UUID) -> InvoiceResponse:
+    await transaction.start_snapshot()
     invoice = await transaction.fetch_row(
         _select_invoices(transaction.today).where(Invoice.id == invoice_id)
     )
@@ -127,6 +128,7 @@ async def get_invoice(transaction: Transaction, invoice_id: UUID) -> InvoiceResp
 
 
 async def list_invoices(transaction: Transaction, parameters: InvoiceListParameters) -> InvoicePage:
+    await transaction.start_snapshot()
     statement = await _filter_invoices(transaction, parameters)
     order = _get_sort_order(parameters.sort)
     rows, next_cursor = await fetch_page_rows(transaction, statement, order, parameters)

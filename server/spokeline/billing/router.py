@@ -38,11 +38,13 @@ async def list_invoices(
 async def create_invoice(
     transaction: RequestTransaction, idempotency: Idempotency, body: InvoiceCreate
 ) -> InvoiceResponse:
-    async def write() -> InvoiceResponse:
+    async def apply_write() -> InvoiceResponse:
         invoice_id = await invoice_service.create_invoice(transaction, body)
         return await queries.get_invoice(transaction, invoice_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, InvoiceResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, InvoiceResponse, apply_write
+    )
 
 
 @router.post("/invoices/preview")
@@ -59,11 +61,13 @@ async def get_invoice(transaction: RequestTransaction, invoice_id: UUID) -> Invo
 async def update_invoice(
     transaction: RequestTransaction, idempotency: Idempotency, invoice_id: UUID, body: InvoiceUpdate
 ) -> InvoiceResponse:
-    async def write() -> InvoiceResponse:
+    async def apply_write() -> InvoiceResponse:
         await invoice_service.update_invoice(transaction, invoice_id, body)
         return await queries.get_invoice(transaction, invoice_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, InvoiceResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, InvoiceResponse, apply_write
+    )
 
 
 @router.post("/invoices/{invoice_id}/issue")
@@ -73,20 +77,24 @@ async def issue_invoice(
     invoice_id: UUID,
     body: InvoiceIssue | None = None,
 ) -> InvoiceResponse:
-    async def write() -> InvoiceResponse:
+    async def apply_write() -> InvoiceResponse:
         updated_at = body.updated_at if body else None
         await invoice_service.issue_invoice(transaction, invoice_id, updated_at)
         return await queries.get_invoice(transaction, invoice_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, InvoiceResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, InvoiceResponse, apply_write
+    )
 
 
 @router.post("/invoices/{invoice_id}/void")
 async def void_invoice(
     transaction: RequestTransaction, idempotency: Idempotency, invoice_id: UUID, body: Correction
 ) -> InvoiceResponse:
-    async def write() -> InvoiceResponse:
+    async def apply_write() -> InvoiceResponse:
         await invoice_service.void_invoice(transaction, invoice_id, body.reason)
         return await queries.get_invoice(transaction, invoice_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, InvoiceResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, InvoiceResponse, apply_write
+    )

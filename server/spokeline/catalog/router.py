@@ -37,11 +37,13 @@ async def list_brands(
 async def create_brand(
     transaction: RequestTransaction, idempotency: Idempotency, body: BrandCreate
 ) -> BrandResponse:
-    async def write() -> BrandResponse:
+    async def apply_write() -> BrandResponse:
         [brand_id] = await service.create_brands(transaction, [body])
         return await queries.get_brand(transaction, brand_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, BrandResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, BrandResponse, apply_write
+    )
 
 
 @router.get("/brands/{brand_id}")
@@ -53,11 +55,13 @@ async def get_brand(transaction: RequestTransaction, brand_id: UUID) -> BrandRes
 async def update_brand(
     transaction: RequestTransaction, idempotency: Idempotency, brand_id: UUID, body: BrandUpdate
 ) -> BrandResponse:
-    async def write() -> BrandResponse:
+    async def apply_write() -> BrandResponse:
         await service.update_brand(transaction, brand_id, body)
         return await queries.get_brand(transaction, brand_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, BrandResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, BrandResponse, apply_write
+    )
 
 
 @router.get("/products", response_model=ProductPage, responses=CSV_RESPONSES)
@@ -73,11 +77,13 @@ async def list_products(
 async def create_product(
     transaction: RequestTransaction, idempotency: Idempotency, body: ProductCreate
 ) -> ProductResponse:
-    async def write() -> ProductResponse:
-        [product_id] = await service.create_products(transaction, [body])
+    async def apply_write() -> ProductResponse:
+        product_id = await service.create_product(transaction, body)
         return await queries.get_product(transaction, product_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, ProductResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, ProductResponse, apply_write
+    )
 
 
 @router.get("/products/{product_id}")
@@ -89,11 +95,13 @@ async def get_product(transaction: RequestTransaction, product_id: UUID) -> Prod
 async def update_product(
     transaction: RequestTransaction, idempotency: Idempotency, product_id: UUID, body: ProductUpdate
 ) -> ProductResponse:
-    async def write() -> ProductResponse:
+    async def apply_write() -> ProductResponse:
         await service.update_product(transaction, product_id, body)
         return await queries.get_product(transaction, product_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, ProductResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, ProductResponse, apply_write
+    )
 
 
 @router.get("/categories")

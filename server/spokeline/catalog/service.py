@@ -1,26 +1,24 @@
 """Brand and product writes. Those that take a list serve both a form and an import."""
 
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 
 from spokeline.activity.service import Activity, describe_change, diff_fields, record_activities
 from spokeline.catalog.schemas import BrandCreate, BrandUpdate, ProductCreate, ProductUpdate
-from spokeline.core.database import Transaction
+from spokeline.core.database import StoredRow, Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.labels import resolve_labels
 from spokeline.core.writes import (
     RowValues,
     check_updated_at,
+    find_changed_values,
     insert_rows,
     lock_row,
     match_ids,
-    merge_edit,
     update_changed_columns,
-    update_rows,
 )
 from spokeline.models.catalog import Brand, Product
 
@@ -33,7 +31,7 @@ SELECT_STORED_PRODUCTS = select(
 )
 
 
-def check_brand_active(brand: Row[Any] | None) -> None:
+def check_brand_active(brand: StoredRow | None) -> None:
     """Check the brand that a product is given. `brand` is None for an unknown id."""
     if brand is None or not brand.active:
         raise FieldError({"brandId": "Choose an active brand."})
@@ -51,8 +49,8 @@ async def _fetch_active_brand_names(
     return {brand.id: brand.name for brand in rows}
 
 
-def _describe_edit_verb(stored: Row[Any], values: RowValues) -> str:
-    if values["active"] == stored.active:
+def _describe_edit_verb(values: RowValues) -> str:
+    if "active" not in values:
         return "updated"
     return "activated" if values["active"] else "deactivated"
 
@@ -73,10 +71,10 @@ async def create_brands(transaction: Transaction, brands: Sequence[BrandCreate])
 async def update_brand(transaction: Transaction, brand_id: UUID, edit: BrandUpdate) -> None:
     stored = await lock_row(transaction, Brand, SELECT_STORED_BRANDS, brand_id)
     check_updated_at(stored, edit.updated_at)
-    values = merge_edit(stored, edit)
-    await update_rows(transaction, Brand, [values | {"id": brand_id}])
+    values = find_changed_values(stored, edit)
+    await update_changed_columns(transaction, Brand, [(stored, values)])
     if changes := diff_fields(stored, values):
-        summary = f"Brand {edit.name} {_describe_edit_verb(stored, values)}"
+        summary = f"Brand {edit.name} {_describe_edit_verb(values)}"
         activity = Activity("record_updated", summary, "brand", brand_id, field_changes=changes)
         await record_activities(transaction, [activity])
 
@@ -84,7 +82,7 @@ async def update_brand(transaction: Transaction, brand_id: UUID, edit: BrandUpda
 async def create_products(
     transaction: Transaction, products: Sequence[ProductCreate]
 ) -> list[UUID]:
-    await _fetch_active_brand_names(transaction, {product.brand_id for product in products})
+    """Create `products`. The caller has checked that their brands are active."""
     categories = await resolve_labels(
         transaction, Product.category, (product.category for product in products)
     )
@@ -103,8 +101,14 @@ async def create_products(
     return [row["id"] for row in rows]
 
 
+async def create_product(transaction: Transaction, product: ProductCreate) -> UUID:
+    await _fetch_active_brand_names(transaction, {product.brand_id})
+    [product_id] = await create_products(transaction, [product])
+    return product_id
+
+
 async def update_products(
-    transaction: Transaction, edits: Sequence[tuple[Row[Any], ProductCreate]]
+    transaction: Transaction, edits: Sequence[tuple[StoredRow, ProductCreate]]
 ) -> None:
     """Apply each edit to its locked row of SELECT_STORED_PRODUCTS."""
     new_brand_ids = {edit.brand_id for stored, edit in edits if edit.brand_id != stored.brand_id}
@@ -112,20 +116,20 @@ async def update_products(
     categories = await resolve_labels(
         transaction, Product.category, (edit.category for _, edit in edits)
     )
-    rows, activities = [], []
+    row_edits, activities = [], []
     for stored, edit in edits:
-        values = merge_edit(stored, edit) | {"category": categories[edit.category]}
-        rows.append(values | {"id": stored.id})
-        brand_id = values.pop("brand_id")
+        values = find_changed_values(stored, edit, category=categories[edit.category])
+        row_edits.append((stored, values.copy()))
+        brand_id = values.pop("brand_id", None)
         changes = diff_fields(stored, values)
-        if brand_id != stored.brand_id:
+        if brand_id:
             changes.append(describe_change("brand", stored.brand_name, brand_names[brand_id]))
         if changes:
-            summary = f"Product {edit.name} {_describe_edit_verb(stored, values)}"
+            summary = f"Product {edit.name} {_describe_edit_verb(values)}"
             activities.append(
                 Activity("record_updated", summary, "product", stored.id, field_changes=changes)
             )
-    await update_changed_columns(transaction, Product, [stored for stored, _ in edits], rows)
+    await update_changed_columns(transaction, Product, row_edits)
     await record_activities(transaction, activities)
 
 

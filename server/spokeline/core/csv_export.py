@@ -12,7 +12,7 @@ from fastapi.responses import StreamingResponse
 from pydantic.alias_generators import to_camel
 from sqlalchemy import Select
 
-from spokeline.core.database import Transaction
+from spokeline.core.database import FETCH_BATCH_SIZE, Transaction
 from spokeline.core.money import format_money
 
 # The `responses` argument of a route that also answers with CSV.
@@ -20,8 +20,6 @@ CSV_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {"text/csv": 
 
 # Leading apostrophes are included so that removing one on import restores any text exactly.
 FORMULA_PATTERN = re.compile(r"'*[=+\-@\t\r]")
-
-_BATCH_SIZE = 1000
 
 CsvRows = Iterable[Sequence[Any]]
 
@@ -71,7 +69,7 @@ def export_statement(
             transaction.database.engine.connect() as connection,
             connection.stream(export_query) as result,
         ):
-            async for batch in result.partitions(_BATCH_SIZE):
+            async for batch in result.partitions(FETCH_BATCH_SIZE):
                 yield batch
 
     return create_csv_response(f"{name}-{transaction.today}", column_labels, fetch_batches())

@@ -16,10 +16,11 @@ def define_search_column(*expressions: str) -> MappedColumn[str]:
     """Return a generated column that joins the normalized, non-null SQL `expressions`.
 
     A line feed separates them and the collation is bytewise, so sorting by this column sorts by
-    the first expression, without regard to case or accents.
+    the first expression, without regard to case or accents. `select(Model)` leaves it out.
     """
     joined_text = " || chr(10) || ".join(expressions)
-    return mapped_column(Text(collation="C"), Computed(f"normalize_search_text({joined_text})"))
+    computed = Computed(f"normalize_search_text({joined_text})")
+    return mapped_column(Text(collation="C"), computed, deferred=True)
 
 
 def define_search_index(table_name: str) -> Index:

@@ -4,10 +4,10 @@ from abc import ABC, abstractmethod
 from collections.abc import Sequence
 from typing import Any, ClassVar, Generic
 
-from sqlalchemy import ColumnElement, Row, Select, true
+from sqlalchemy import ColumnElement, Select, true
 from sqlalchemy.orm import DeclarativeBase
 
-from spokeline.core.database import SchemaT, Transaction
+from spokeline.core.database import SchemaT, StoredRow, Transaction
 from spokeline.core.writes import RowValues
 from spokeline.csv_import.fields import ImportField
 from spokeline.csv_import.matching import KeyPart
@@ -38,21 +38,21 @@ class Importer(ABC, Generic[SchemaT]):
 
     @abstractmethod
     async def load_references(self, source: Source, *, lock: bool) -> None:
-        """Read what `resolve_references` and `check_record` need. They run in a thread."""
+        """Read what `resolve_references` and `check_record` need."""
 
     @abstractmethod
     def resolve_references(self, values: RowValues, errors: dict[str, str]) -> None:
         """Add the ids that the new or changed `values` name and adopt stored spellings."""
 
     @abstractmethod
-    def check_record(self, record: SchemaT, stored: Row[Any] | None, row_number: int) -> None:
+    def check_record(self, record: SchemaT, stored: StoredRow | None, row_number: int) -> None:
         """Raise FieldError to refuse a new or changed record. This is a row's last check."""
 
     @abstractmethod
     async def create_records(self, records: Sequence[SchemaT]) -> None: ...
 
     @abstractmethod
-    async def update_records(self, edits: Sequence[tuple[Row[Any], SchemaT]]) -> None: ...
+    async def update_records(self, edits: Sequence[tuple[StoredRow, SchemaT]]) -> None: ...
 
     def match_candidates(self) -> ColumnElement[bool]:
         """Return an indexed condition that holds for every record whose key is in the file."""

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
@@ -10,10 +11,10 @@ from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
     ColumnElement,
-    Row,
     Select,
     SQLColumnExpression,
     Text,
+    any_,
     cast,
     func,
     literal,
@@ -22,8 +23,8 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import DeclarativeBase
 
-from spokeline.core.database import Transaction
-from spokeline.core.writes import BATCH_SIZE, lock_rows, match_ids
+from spokeline.core.database import StoredRow, Transaction
+from spokeline.core.writes import add_row_lock, match_ids
 
 Key = tuple[str, ...]
 
@@ -56,13 +57,18 @@ def build_key(parts: Sequence[KeyPart], values: Mapping[str, Any]) -> Key | None
         return None
 
 
-def match_keys(parts: Sequence[KeyPart], keys: Iterable[Sequence[str]]) -> ColumnElement[bool]:
-    """Return a condition for the rows whose `parts` equal one of `keys`, in one parameter."""
-    json_keys = cast(literal(to_json(list(keys)).decode(), Text), JSON)
-    elements = func.json_array_elements(json_keys).table_valued("value")
+def build_stored_keys(parts: Sequence[KeyPart], rows: Sequence[StoredRow]) -> list[Key]:
+    columns = (map(part.normalize_value, map(attrgetter(part.name), rows)) for part in parts)
+    return list(zip(*columns, strict=True))
+
+
+def match_keys(parts: Sequence[KeyPart], columns: Sequence[Collection[str]]) -> ColumnElement[bool]:
+    """Match the rows whose `parts` equal one row of `columns`, which has a column for each part."""
+    json_arrays = (cast(literal(to_json(column).decode(), Text), JSON) for column in columns)
+    # Set-returning functions in one select list advance together.
     key_values = (
-        part.normalize_expression(elements.c.value.op("->>")(index))
-        for index, part in enumerate(parts)
+        part.normalize_expression(func.json_array_elements_text(json_array))
+        for part, json_array in zip(parts, json_arrays, strict=True)
     )
     stored_key = tuple_(*(part.normalize_expression(part.column) for part in parts))
     return stored_key.in_(select(*key_values))
@@ -75,23 +81,12 @@ async def fetch_matching_rows(
     select_ids: Select[Any],
     *,
     lock: bool,
-    shared: bool = False,
-) -> list[Row[Any]]:
-    """Return `statement`'s rows for the ids of `select_ids`.
-
-    Batches run in id order, which is the lock order, and let the event loop run between them.
-    """
-    id_column = model.__table__.c.id
-    id_rows = await transaction.fetch_rows(select_ids.order_by(id_column))
-    rows: list[Row[Any]] = []
-    for start_index in range(0, len(id_rows), BATCH_SIZE):
-        ids = [row[0] for row in id_rows[start_index : start_index + BATCH_SIZE]]
-        batch = statement.where(match_ids(id_column, ids))
-        if lock:
-            rows += await lock_rows(transaction, model, batch, shared=shared)
-        else:
-            rows += await transaction.fetch_rows(batch)
-    return rows
+) -> list[StoredRow]:
+    """Return `statement`'s rows for the ids of `select_ids`."""
+    # An array is evaluated once, so a row that changes while its lock is awaited still matches.
+    ids = func.array(select_ids.correlate(None).scalar_subquery())
+    statement = statement.where(model.__table__.c.id == any_(ids))
+    return await transaction.fetch_many_rows(add_row_lock(model, statement) if lock else statement)
 
 
 def match_exported_ids(model: type[DeclarativeBase], ids: Iterable[str]) -> ColumnElement[bool]:
@@ -106,17 +101,13 @@ async def fetch_references(
     values: Collection[str],
     *columns: SQLColumnExpression[Any],
     lock: bool,
-) -> dict[str, Row[Any]]:
+) -> dict[str, StoredRow]:
     """Return the id, `part` and `columns` of the rows that `values` name, by normalized value."""
     id_column = model.__table__.c.id
-    statement = select(id_column, part.column, *columns)
-    condition = match_keys([part], ([value] for value in values))
-    rows: Sequence[Row[Any]]
-    if lock:
-        select_ids = select(id_column).where(condition)
-        rows = await fetch_matching_rows(
-            transaction, model, statement, select_ids, lock=True, shared=True
-        )
-    else:
-        rows = await transaction.fetch_rows(statement.where(condition))
-    return {part.normalize_value(row[1]): row for row in rows}
+    statement = select(id_column, part.column.label("key"), *columns).where(
+        match_keys([part], [values])
+    )
+    rows = await transaction.fetch_many_rows(
+        add_row_lock(model, statement, shared=True) if lock else statement
+    )
+    return {part.normalize_value(row.key): row for row in rows}

@@ -14,7 +14,7 @@ _MAX_CELL_LENGTH = 40
 _OPPOSITE_MARKS = {".": ",", ",": "."}
 _CURRENCY_NAMES = {*list_currencies(), "kr", "kr.", "zł", "Kč", "Ft", "Fr.", "Rs", "Rs.", "R", "RM"}
 _CELL_PATTERN = re.compile(r"(\D*?)((?:[0-9]|(?<![^\W\d])[.,][0-9])(?:[0-9.,'’\s]*[0-9])?)(\D*)")
-_PLAIN_PATTERN = re.compile(r"[0-9]+(\.[0-9]{1,2})?")
+_PLAIN_PATTERN = re.compile(r"[0-9]+(?:([.,])[0-9]{1,2})?")
 _EXPONENT_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?[Ee][+-]?[0-9]{1,2}")
 _SIGN_PATTERN = re.compile(r"[-−–+()\s]")
 _INVALID_MESSAGES = {
@@ -50,7 +50,7 @@ def _interpret_cell(cell: str, kind: FieldKind) -> dict[str, Decimal]:
     if len(cell) > _MAX_CELL_LENGTH:
         return {}
     if plain := _PLAIN_PATTERN.fullmatch(cell):
-        return dict.fromkeys("." if plain[1] else ".,", Decimal(cell))
+        return dict.fromkeys(plain[1] or ".,", Decimal(cell.replace(",", ".")))
     if _EXPONENT_PATTERN.fullmatch(cell):
         return dict.fromkeys(".,", Decimal(cell.replace(",", ".")))
     match = _CELL_PATTERN.fullmatch(cell)

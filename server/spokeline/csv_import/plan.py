@@ -1,14 +1,12 @@
 """The outcome of planning: the records to write, the invalid rows and the preview's samples."""
 
-from collections import defaultdict
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import Any, Generic
 
-from sqlalchemy import Row
-
-from spokeline.core.database import SchemaT
+from spokeline.core.database import SchemaT, StoredRow
 from spokeline.core.money import format_money
 from spokeline.core.writes import RowValues
 from spokeline.csv_import.fields import ImportField
@@ -31,23 +29,32 @@ def _format_value(value: Any) -> JsonScalar:
 @dataclass
 class Plan(Generic[SchemaT]):
     fields: Sequence[ImportField]
+    # The records that `take_records` has not returned yet.
     new_records: list[SchemaT] = field(default_factory=list)
-    edits: list[tuple[Row[Any], SchemaT]] = field(default_factory=list)
-    unchanged_count: int = 0
+    edits: list[tuple[StoredRow, SchemaT]] = field(default_factory=list)
+    counts: Counter[RowAction] = field(default_factory=Counter)
     invalid_rows: list[SourceRow] = field(default_factory=list)
     missing_fields: list[ImportField] = field(default_factory=list)
     has_matched_rows: bool = False
-    samples: dict[RowAction, list[SampleRow]] = field(default_factory=lambda: defaultdict(list))
+    samples: list[SampleRow] = field(default_factory=list)
 
     @property
     def needs_mapping(self) -> bool:
         """Every row is new and lacks the same fields, so the mapping is at fault, not the rows."""
         return bool(self.missing_fields) and not self.has_matched_rows
 
-    def add_sample(
+    def take_records(self) -> tuple[list[SchemaT], list[tuple[StoredRow, SchemaT]]]:
+        """Remove and return the new records and the edits."""
+        records = self.new_records, self.edits
+        self.new_records, self.edits = [], []
+        return records
+
+    def count_row(
         self, row_number: int, action: RowAction, values: RowValues, old_values: RowValues | None
     ) -> None:
-        if len(self.samples[action]) == MAX_SAMPLES_PER_ACTION:
+        """Count a valid row, and keep the first of each action as samples."""
+        self.counts[action] += 1
+        if self.counts[action] > MAX_SAMPLES_PER_ACTION:
             return
         shown_values = {item.api_name: _format_value(values[item.name]) for item in self.fields}
         changes = [
@@ -60,4 +67,4 @@ class Plan(Generic[SchemaT]):
             if old_values and old_values[item.name] != values[item.name]
         ]
         sample = SampleRow(row=row_number, action=action, values=shown_values, changes=changes)
-        self.samples[action].append(sample)
+        self.samples.append(sample)

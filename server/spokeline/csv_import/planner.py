@@ -1,22 +1,21 @@
-"""Decides what each row of a file does. It runs no statement, so it can run in a thread."""
+"""Decides what each row of a file does. It runs no statement."""
 
-from collections import defaultdict
-from collections.abc import Sequence
+from collections import Counter
+from collections.abc import Iterable, Sequence
 from typing import Any, Generic
 
 from pydantic import TypeAdapter, ValidationError
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Row
 
 from spokeline.core.csv_export import format_cell
-from spokeline.core.database import SchemaT
+from spokeline.core.database import SchemaT, StoredRow
 from spokeline.core.errors import FieldError
 from spokeline.core.schemas import Timestamp
 from spokeline.core.validation_messages import REQUIRED_MESSAGE, describe_validation_error
 from spokeline.core.writes import RowValues
 from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
 from spokeline.csv_import.importer import Importer
-from spokeline.csv_import.matching import Key, build_key
+from spokeline.csv_import.matching import Key, build_key, build_stored_keys
 from spokeline.csv_import.plan import Plan
 from spokeline.csv_import.source import WHOLE_ROW, Source, SourceRow
 
@@ -27,7 +26,7 @@ def _describe_value(value: Any) -> str:
     return "empty" if value is None else value if isinstance(value, str) else format_cell(value)
 
 
-def _is_stale(exported_version: str, stored: Row[Any]) -> bool:
+def _is_stale(exported_version: str, stored: StoredRow) -> bool:
     try:
         return bool(_TIMESTAMP_ADAPTER.validate_python(exported_version) != stored.updated_at)
     except ValidationError:
@@ -36,7 +35,7 @@ def _is_stale(exported_version: str, stored: Row[Any]) -> bool:
 
 class Planner(Generic[SchemaT]):
     def __init__(
-        self, importer: Importer[SchemaT], source: Source, stored_rows: Sequence[Row[Any]]
+        self, importer: Importer[SchemaT], source: Source, stored_rows: Sequence[StoredRow]
     ) -> None:
         self._importer = importer
         self._source = source
@@ -53,46 +52,44 @@ class Planner(Generic[SchemaT]):
         self._stored_labels = stored_rows[0]._fields if stored_rows else ()
         has_ids = source.column_mapping.get("id") is not None
         self._stored_by_id = {str(stored.id): stored for stored in stored_rows} if has_ids else {}
-        self._stored_by_key: dict[Key | None, list[Row[Any]]] = defaultdict(list)
-        for stored in stored_rows:
-            key = build_key(importer.key_parts, stored._mapping)  # type: ignore[arg-type]
-            self._stored_by_key[key].append(stored)
+        stored_keys = build_stored_keys(importer.key_parts, stored_rows)
+        self._stored_by_key = dict(zip(stored_keys, stored_rows, strict=True))
+        self._stored_counts = Counter(stored_keys)
         # The first row that names each stored id or new key.
         self._row_numbers: dict[object, int] = {}
-        self._plan = Plan[SchemaT](self._fields)
+        self.plan = Plan[SchemaT](self._fields)
 
-    def build_plan(self) -> Plan[SchemaT]:
-        for row in self._source.rows:
+    def plan_rows(self, rows: Iterable[SourceRow]) -> None:
+        for row in rows:
             try:
                 if WHOLE_ROW not in row.errors:
                     self._plan_row(row)
             except FieldError as error:
                 row.errors = error.field_messages | row.errors
             if row.errors:
-                self._plan.invalid_rows.append(row)
-        return self._plan
+                self.plan.invalid_rows.append(row)
 
     def _plan_row(self, row: SourceRow) -> None:
         values = self._source.default_values | row.values
         key = build_key(self._importer.key_parts, values)
         if (stored := self._stored_by_id.get(values.get("id", "").lower())) is not None:
             self._plan_edit(row, stored, row.values)
-        elif matches := self._stored_by_key.get(key):
-            self._plan.has_matched_rows = True
-            if len(matches) > 1:
+        elif key and (stored := self._stored_by_key.get(key)) is not None:
+            self.plan.has_matched_rows = True
+            if (match_count := self._stored_counts[key]) > 1:
                 raise self._build_key_error(
-                    f"{len(matches)} {self._importer.record_label}s have this "
+                    f"{match_count} {self._importer.record_label}s have this "
                     f"{self._importer.key_label}. Export them and edit that file instead."
                 )
             # An equal key in another case or spacing is not an edit.
-            key_values = {name: getattr(matches[0], name) for name in self._key_names}
-            self._plan_edit(row, matches[0], row.values | key_values)
+            key_values = {name: getattr(stored, name) for name in self._key_names}
+            self._plan_edit(row, stored, row.values | key_values)
         else:
             self._plan_creation(row, key, values)
 
     def _plan_creation(self, row: SourceRow, key: Key | None, values: RowValues) -> None:
         if self._unmapped_fields:
-            self._plan.missing_fields = self._unmapped_fields
+            self.plan.missing_fields = self._unmapped_fields
             labels = ", ".join(item.label for item in self._unmapped_fields)
             message = f"This is a new {self._importer.record_label}, so it also needs: {labels}."
             raise FieldError({WHOLE_ROW: message})
@@ -100,11 +97,11 @@ class Planner(Generic[SchemaT]):
             self._claim_identity(key, row)
         record = self._validate_values(row, values, {})
         self._importer.check_record(record, None, row.number)
-        self._plan.new_records.append(record)
-        self._plan.add_sample(row.number, "create", values | vars(record), None)
+        self.plan.new_records.append(record)
+        self.plan.count_row(row.number, "create", values | vars(record), None)
 
-    def _plan_edit(self, row: SourceRow, stored: Row[Any], file_values: RowValues) -> None:
-        self._plan.has_matched_rows = True
+    def _plan_edit(self, row: SourceRow, stored: StoredRow, file_values: RowValues) -> None:
+        self.plan.has_matched_rows = True
         self._claim_identity(stored.id, row)
         old_values = dict(zip(self._stored_labels, stored, strict=True))
         values = old_values | file_values
@@ -115,8 +112,7 @@ class Planner(Generic[SchemaT]):
             values = old_values | new_values | vars(record)
             changed_fields = self._list_changed_fields(old_values, values)
         if not changed_fields:
-            self._plan.unchanged_count += 1
-            self._plan.add_sample(row.number, "unchanged", old_values, old_values)
+            self.plan.count_row(row.number, "unchanged", old_values, old_values)
             return
 
         if "updated_at" in row.values and _is_stale(row.values["updated_at"], stored):
@@ -133,8 +129,8 @@ class Planner(Generic[SchemaT]):
         if any(item.name in self._key_names for item in changed_fields):
             self._check_changed_key(row, old_values, values)
         self._importer.check_record(record, stored, row.number)
-        self._plan.edits.append((stored, record))
-        self._plan.add_sample(row.number, "update", values, old_values)
+        self.plan.edits.append((stored, record))
+        self.plan.count_row(row.number, "update", values, old_values)
 
     def _list_changed_fields(self, old_values: RowValues, values: RowValues) -> list[ImportField]:
         return [item for item in self._fields if values[item.name] != old_values[item.name]]

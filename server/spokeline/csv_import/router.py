@@ -72,9 +72,11 @@ async def import_records(
         message = "Send a JSON object with one value for each field."
         raise FieldError({str(item["loc"][0]): message for item in error.errors()}) from None
 
-    async def write() -> ImportResponse:
+    async def apply_write() -> ImportResponse:
         return await import_file(_IMPORTERS[resource](transaction), content, options)
 
     if dry_run:
-        return await write()
-    return await execute_idempotent_write(transaction, idempotency, options, ImportResponse, write)
+        return await apply_write()
+    return await execute_idempotent_write(
+        transaction, idempotency, options, ImportResponse, apply_write
+    )

@@ -1,15 +1,15 @@
-"""Runs an import: read the file, lock and match its records, plan, then write in batches."""
+"""Runs an import: read the file, lock and match its records, plan, and write in batches."""
 
 import asyncio
 from collections.abc import Iterator
-from itertools import chain, islice
+from itertools import islice
 from typing import Any
 
 from sqlalchemy import ColumnElement
 
 from spokeline.activity.service import Activity, record_activities
 from spokeline.core.errors import ApiError, FieldError
-from spokeline.core.writes import BATCH_SIZE, lock_imports
+from spokeline.core.writes import lock_imports
 from spokeline.csv_import.importer import Importer
 from spokeline.csv_import.matching import fetch_matching_rows, match_exported_ids, match_keys
 from spokeline.csv_import.plan import Plan
@@ -21,20 +21,21 @@ from spokeline.csv_import.schemas import (
     ImportResponse,
     RowError,
 )
-from spokeline.csv_import.source import Source, read_source
+from spokeline.csv_import.source import Source, SourceRow, read_source
+
+BATCH_SIZE = 1000
+# Planning yields to the event loop after this many rows, which take a few milliseconds.
+_SLICE_SIZE = 100
 
 
 def _match_source_rows(importer: Importer[Any], source: Source) -> ColumnElement[bool]:
-    names = [part.name for part in importer.key_parts]
-    row_values = (source.default_values | row.values for row in source.rows)
-    keys = ([values.get(name, "") for name in names] for values in row_values)
-    complete_keys = [key for key in keys if all(key)]
+    key_columns = [source.get_text_column(part.name) for part in importer.key_parts]
     # Under an OR, PostgreSQL hashes the keys once. A join would be planned for 100 keys.
-    has_key = importer.match_candidates() & match_keys(importer.key_parts, complete_keys)
+    has_key = importer.match_candidates() & match_keys(importer.key_parts, key_columns)
     return has_key | match_exported_ids(importer.model, source.collect_values("id"))
 
 
-async def _plan_import(importer: Importer[Any], source: Source, *, lock: bool) -> Plan[Any]:
+async def _create_planner(importer: Importer[Any], source: Source, *, lock: bool) -> Planner[Any]:
     transaction = importer.transaction
     if lock:
         # A new record has no row to lock, so imports of one resource run one at a time.
@@ -45,7 +46,38 @@ async def _plan_import(importer: Importer[Any], source: Source, *, lock: bool) -
     stored_rows = await fetch_matching_rows(
         transaction, importer.model, importer.select_stored, select_ids, lock=lock
     )
-    return await asyncio.to_thread(lambda: Planner(importer, source, stored_rows).build_plan())
+    return await asyncio.to_thread(Planner, importer, source, stored_rows)
+
+
+async def _import_batch(
+    importer: Importer[Any],
+    planner: Planner[Any],
+    rows: Iterator[SourceRow],
+    options: ImportOptions,
+) -> None:
+    """Plan the next BATCH_SIZE `rows`, and queue their writes unless the import will be refused."""
+    for _ in range(BATCH_SIZE // _SLICE_SIZE):
+        await asyncio.sleep(0)
+        planner.plan_rows(islice(rows, _SLICE_SIZE))
+    new_records, edits = planner.plan.take_records()
+    if not options.dry_run and (options.skip_invalid_rows or not planner.plan.invalid_rows):
+        await importer.update_records(edits)
+        await importer.create_records(new_records)
+
+
+async def _import_rows(
+    importer: Importer[Any], source: Source, options: ImportOptions
+) -> Plan[Any]:
+    planner = await _create_planner(importer, source, lock=not options.dry_run)
+    rows = source.generate_rows()
+    for _ in range(0, source.row_count, BATCH_SIZE):
+        # PostgreSQL writes the previous batch while Python prepares this one.
+        previous_write = asyncio.create_task(importer.transaction.flush_writes())
+        try:
+            await _import_batch(importer, planner, rows, options)
+        finally:
+            await previous_write
+    return planner.plan
 
 
 def _generate_row_errors(source: Source, plan: Plan[Any]) -> Iterator[RowError]:
@@ -69,13 +101,13 @@ def _build_response(
         fields=fields,
         column_mapping=source.column_mapping,
         missing_fields=[field.api_name for field in plan.missing_fields],
-        row_count=len(source.rows),
-        created_count=len(plan.new_records),
-        updated_count=len(plan.edits),
-        unchanged_count=plan.unchanged_count,
+        row_count=source.row_count,
+        created_count=plan.counts["create"],
+        updated_count=plan.counts["update"],
+        unchanged_count=plan.counts["unchanged"],
         error_count=len(plan.invalid_rows),
         row_errors=list(islice(_generate_row_errors(source, plan), MAX_ROW_ERROR_COUNT)),
-        sample_rows=sorted(chain(*plan.samples.values()), key=lambda sample: sample.row),
+        sample_rows=plan.samples,
         new_brands=importer.list_new_brands(),
     )
 
@@ -121,15 +153,12 @@ async def import_file(
     source = await asyncio.to_thread(
         read_source, content, importer.fields, importer.schema, options
     )
-    plan = await _plan_import(importer, source, lock=not options.dry_run)
+    plan = await _import_rows(importer, source, options)
     response = _build_response(importer, source, plan, dry_run=options.dry_run)
     if options.dry_run:
         return response
 
+    # A refusal rolls back the batches that were written before the first invalid row.
     _check_plan(plan, response, skip_invalid_rows=options.skip_invalid_rows)
-    for start_index in range(0, len(plan.edits), BATCH_SIZE):
-        await importer.update_records(plan.edits[start_index : start_index + BATCH_SIZE])
-    for start_index in range(0, len(plan.new_records), BATCH_SIZE):
-        await importer.create_records(plan.new_records[start_index : start_index + BATCH_SIZE])
     await record_activities(importer.transaction, [_describe_import(importer, response)])
     return response

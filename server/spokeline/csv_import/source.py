@@ -1,7 +1,8 @@
 """Matches a file's columns to a resource's fields and parses its rows and default values."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
+from itertools import repeat
 from typing import Any
 
 from pydantic import BaseModel, ValidationError
@@ -20,6 +21,10 @@ WHOLE_ROW = ""
 
 _MAX_EXAMPLE_LENGTH = 100
 _MAX_DEFAULT_LENGTH = 300
+_EXTRA_CELLS_MESSAGE = (
+    "This row has more cells than there are column headings. Add the heading, or put quotation "
+    "marks around a value that contains the separator."
+)
 
 
 @dataclass(slots=True)
@@ -33,15 +38,37 @@ class SourceRow:
 
 @dataclass(frozen=True)
 class Source:
+    """Holds columns and builds rows on demand, which keeps a large file's rows out of memory."""
+
     example_cells: dict[str, str]
     column_mapping: dict[str, str | None]
     default_values: RowValues
-    rows: list[SourceRow]
+    row_numbers: list[int]
+    # By field name. An empty or unparsable cell is None.
+    columns: dict[str, list[Any]]
+    errors_by_row_number: dict[int, dict[str, str]]
 
-    def collect_values(self, name: str) -> list[Any]:
-        """Return the distinct values of the field `name`, default included, in file order."""
-        default = self.default_values.get(name)
-        return list(filter(None, dict.fromkeys(row.values.get(name, default) for row in self.rows)))
+    def get_text_column(self, name: str) -> list[str]:
+        """Return each row's value of the text field `name`, or else its default, or else ""."""
+        default = self.default_values.get(name, "")
+        return [value or default for value in self.columns.get(name, repeat(None, self.row_count))]
+
+    def collect_values(self, name: str) -> list[str]:
+        """Return the distinct values of the text field `name`, in file order."""
+        return list(filter(None, dict.fromkeys(self.get_text_column(name))))
+
+    def generate_rows(self) -> Iterator[SourceRow]:
+        for index, number in enumerate(self.row_numbers):
+            values = {
+                name: value
+                for name, column in self.columns.items()
+                if (value := column[index]) is not None
+            }
+            yield SourceRow(number, values, self.errors_by_row_number.get(number, {}))
+
+    @property
+    def row_count(self) -> int:
+        return len(self.row_numbers)
 
 
 def _map_columns(
@@ -93,31 +120,28 @@ def _parse_default_values(
     return values
 
 
-def _parse_rows(
+def _parse_columns(
     fields: Sequence[ImportField], table: Table, column_mapping: Mapping[str, str | None]
-) -> list[SourceRow]:
-    columns = [
-        (field, table.headers.index(header), parse_cells(field, table.get_column(header)))
-        for field in fields
-        if (header := column_mapping[field.api_name])
-    ]
-    rows = []
-    for number, cells in table.rows:
-        row = SourceRow(number, {}, {})
-        rows.append(row)
-        for field, index, values_by_cell in columns:
-            if index < len(cells) and (cell := cells[index]):
-                value = values_by_cell.get(cell, cell)
-                if isinstance(value, CellError):
-                    row.errors[field.api_name] = value.message
-                else:
-                    row.values[field.name] = value
-        if len(cells) > len(table.headers):
-            row.errors = {
-                WHOLE_ROW: "This row has more cells than there are column headings. Add the "
-                "heading, or put quotation marks around a value that contains the separator."
-            }
-    return rows
+) -> tuple[dict[str, list[Any]], dict[int, dict[str, str]]]:
+    """Return the `columns` and `errors_by_row_number` of a Source."""
+    columns = {}
+    errors: dict[int, dict[str, str]] = {}
+    for field in fields:
+        if not (header := column_mapping[field.api_name]):
+            continue
+        cells = table.get_column(header)
+        values_by_cell = {**parse_cells(field, cells), "": None}
+        columns[field.name] = values = list(map(values_by_cell.get, cells, cells))
+        if CellError not in map(type, values_by_cell.values()):
+            continue
+        for index, (number, _) in enumerate(table.rows):
+            if isinstance(error := values[index], CellError):
+                errors.setdefault(number, {})[field.api_name] = error.message
+                values[index] = None
+    for number, row_cells in table.rows:
+        if len(row_cells) > len(table.headers):
+            errors[number] = {WHOLE_ROW: _EXTRA_CELLS_MESSAGE}
+    return columns, errors
 
 
 def _find_example_cell(table: Table, index: int) -> str:
@@ -134,6 +158,6 @@ def read_source(
     example_cells = {
         header: _find_example_cell(table, index) for index, header in enumerate(table.headers)
     }
-    return Source(
-        example_cells, column_mapping, default_values, _parse_rows(fields, table, column_mapping)
-    )
+    row_numbers = [number for number, _ in table.rows]
+    columns, errors = _parse_columns(fields, table, column_mapping)
+    return Source(example_cells, column_mapping, default_values, row_numbers, columns, errors)

@@ -32,11 +32,13 @@ async def list_customers(
 async def create_customer(
     transaction: RequestTransaction, idempotency: Idempotency, body: CustomerCreate
 ) -> CustomerResponse:
-    async def write() -> CustomerResponse:
+    async def apply_write() -> CustomerResponse:
         customer_id = await service.create_customer(transaction, body)
         return await queries.get_customer(transaction, customer_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, CustomerResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, CustomerResponse, apply_write
+    )
 
 
 @router.get("/customers/{customer_id}")
@@ -51,8 +53,10 @@ async def update_customer(
     customer_id: UUID,
     body: CustomerUpdate,
 ) -> CustomerResponse:
-    async def write() -> CustomerResponse:
+    async def apply_write() -> CustomerResponse:
         await service.update_customer(transaction, customer_id, body)
         return await queries.get_customer(transaction, customer_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, CustomerResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, CustomerResponse, apply_write
+    )

@@ -7,16 +7,16 @@ from uuid import UUID
 from sqlalchemy import Row, select
 
 from spokeline.activity.service import Activity, describe_change, diff_fields, record_activities
-from spokeline.core.database import Transaction
+from spokeline.core.database import StoredRow, Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.writes import (
     check_updated_at,
+    find_changed_values,
     insert_rows,
     lock_row,
     lock_rows,
     match_ids,
-    merge_edit,
     update_changed_columns,
 )
 from spokeline.customers.queries import HAS_ORDERS
@@ -29,7 +29,7 @@ from spokeline.models.dealers import Dealer
 SELECT_STORED_CUSTOMERS = select(Customer, HAS_ORDERS)
 
 
-def check_customer_move(stored: Row[Any], dealer_id: UUID) -> None:
+def check_customer_move(stored: StoredRow, dealer_id: UUID) -> None:
     """Check that `stored`, a row of SELECT_STORED_CUSTOMERS, may belong to `dealer_id`."""
     if dealer_id != stored.dealer_id and stored.has_orders:
         raise FieldError({"dealerId": "A customer with orders cannot move to another dealer."})
@@ -90,20 +90,20 @@ async def _check_moves(transaction: Transaction, dealer_ids: dict[UUID, UUID]) -
 
 
 async def update_customers(
-    transaction: Transaction, edits: Sequence[tuple[Row[Any], CustomerCreate]]
+    transaction: Transaction, edits: Sequence[tuple[StoredRow, CustomerCreate]]
 ) -> None:
     """Apply each edit to its locked row of SELECT_STORED_CUSTOMERS. The edits' dealers exist."""
     dealer_names = await _check_moves(
         transaction,
         {stored.id: edit.dealer_id for stored, edit in edits if edit.dealer_id != stored.dealer_id},
     )
-    rows, activities = [], []
+    row_edits, activities = [], []
     for stored, edit in edits:
-        values = merge_edit(stored, edit)
-        rows.append(values | {"id": stored.id})
-        dealer_id = values.pop("dealer_id")
+        values = find_changed_values(stored, edit)
+        row_edits.append((stored, values.copy()))
+        dealer_id = values.pop("dealer_id", None)
         changes = diff_fields(stored, values)
-        if dealer_id != stored.dealer_id:
+        if dealer_id:
             old_name, new_name = dealer_names[stored.dealer_id], dealer_names[dealer_id]
             changes.append(describe_change("dealer", old_name, new_name))
         if changes:
@@ -114,11 +114,11 @@ async def update_customers(
                     summary,
                     "customer",
                     stored.id,
-                    dealer_id,
+                    edit.dealer_id,
                     field_changes=changes,
                 )
             )
-    await update_changed_columns(transaction, Customer, [stored for stored, _ in edits], rows)
+    await update_changed_columns(transaction, Customer, row_edits)
     await record_activities(transaction, activities)
 
 

@@ -156,6 +156,7 @@ async def _get_sales(transaction: Transaction) -> DashboardSales:
 
 
 async def get_dashboard(transaction: Transaction) -> DashboardResponse:
+    await transaction.start_snapshot()
     today = transaction.today
     figures = await transaction.fetch_row(_select_figures(today))
     sales = await _get_sales(transaction)

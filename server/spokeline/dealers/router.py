@@ -35,13 +35,15 @@ async def list_dealers(
 async def create_dealer(
     transaction: RequestTransaction, idempotency: Idempotency, body: DealerCreate
 ) -> DealerWithPassword:
-    async def write() -> DealerWithPassword:
+    async def apply_write() -> DealerWithPassword:
         [dealer_id] = await service.create_dealers(transaction, [body])
         password = await service.issue_temporary_password(transaction, dealer_id)
         dealer = await queries.get_dealer(transaction, dealer_id)
         return DealerWithPassword(**vars(dealer), temporary_password=password)
 
-    return await execute_idempotent_write(transaction, idempotency, body, DealerWithPassword, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, DealerWithPassword, apply_write
+    )
 
 
 @router.get("/dealers/{dealer_id}")
@@ -53,23 +55,27 @@ async def get_dealer(transaction: RequestTransaction, dealer_id: UUID) -> Dealer
 async def update_dealer(
     transaction: RequestTransaction, idempotency: Idempotency, dealer_id: UUID, body: DealerUpdate
 ) -> DealerResponse:
-    async def write() -> DealerResponse:
+    async def apply_write() -> DealerResponse:
         await service.update_dealer(transaction, dealer_id, body)
         return await queries.get_dealer(transaction, dealer_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, DealerResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, DealerResponse, apply_write
+    )
 
 
 @router.post("/dealers/{dealer_id}/reset-password")
 async def reset_dealer_password(
     transaction: RequestTransaction, idempotency: Idempotency, dealer_id: UUID
 ) -> DealerWithPassword:
-    async def write() -> DealerWithPassword:
+    async def apply_write() -> DealerWithPassword:
         password = await service.reset_dealer_password(transaction, dealer_id)
         dealer = await queries.get_dealer(transaction, dealer_id)
         return DealerWithPassword(**vars(dealer), temporary_password=password)
 
-    return await execute_idempotent_write(transaction, idempotency, None, DealerWithPassword, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, None, DealerWithPassword, apply_write
+    )
 
 
 @router.get("/regions")

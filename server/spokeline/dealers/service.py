@@ -6,20 +6,20 @@ from uuid import UUID
 
 from sqlalchemy import Row, select
 
-from spokeline.activity.service import Activity, FieldChange, diff_fields, record_activities
+from spokeline.activity.service import Activity, diff_fields, record_activities
 from spokeline.auth.accounts import revoke_sessions, set_password
 from spokeline.auth.passwords import generate_readable_secret
-from spokeline.core.database import Transaction
+from spokeline.core.database import StoredRow, Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.labels import resolve_labels
 from spokeline.core.writes import (
     RowValues,
     check_updated_at,
+    find_changed_values,
     insert_rows,
     lock_row,
     lock_rows,
-    merge_edit,
     update_changed_columns,
     update_rows,
 )
@@ -62,35 +62,34 @@ async def create_dealers(transaction: Transaction, dealers: Sequence[DealerCreat
     return [row["id"] for row in rows]
 
 
-def _describe_edit(stored: Row[Any], values: RowValues, changes: list[FieldChange]) -> Activity:
+def _describe_edit(stored: StoredRow, name: str, values: RowValues) -> Activity:
     kind: ActivityKind = "record_updated"
     verb = "updated"
-    if values["status"] != stored.status:
+    if "status" in values:
         kind = "status_changed"
         verb = "suspended" if values["status"] == "suspended" else "reactivated"
-    summary = f"Dealer {values['name']} {verb}"
+    summary, changes = f"Dealer {name} {verb}", diff_fields(stored, values)
     return Activity(kind, summary, "dealer", stored.id, stored.id, field_changes=changes)
 
 
 async def update_dealers(
-    transaction: Transaction, edits: Sequence[tuple[Row[Any], DealerCreate]]
+    transaction: Transaction, edits: Sequence[tuple[StoredRow, DealerCreate]]
 ) -> None:
     """Apply each edit to its locked row of SELECT_STORED_DEALERS."""
     regions = await resolve_labels(transaction, Dealer.region, (edit.region for _, edit in edits))
-    accounts, rows, activities, suspended_account_ids = [], [], [], []
+    accounts, row_edits, activities, suspended_account_ids = [], [], [], []
     for stored, edit in edits:
-        values = merge_edit(stored, edit) | {"region": regions[edit.region]}
-        if changes := diff_fields(stored, values):
-            activities.append(_describe_edit(stored, values, changes))
-        if (email := values.pop("email")) != stored.email:
-            accounts.append({"id": stored.auth_uid, "email": email})
-        if values["status"] == "suspended":
+        if values := find_changed_values(stored, edit, region=regions[edit.region]):
+            activities.append(_describe_edit(stored, edit.name, values))
+        if "email" in values:
+            accounts.append({"id": stored.auth_uid, "email": values.pop("email")})
+        if values.get("status") == "suspended":
             suspended_account_ids.append(stored.auth_uid)
-        rows.append(values | {"id": stored.id})
+        row_edits.append((stored, values))
     await update_rows(transaction, Account, accounts)
-    await update_changed_columns(transaction, Dealer, [stored for stored, _ in edits], rows)
-    await revoke_sessions(transaction, suspended_account_ids)
+    await update_changed_columns(transaction, Dealer, row_edits)
     await record_activities(transaction, activities)
+    await revoke_sessions(transaction, suspended_account_ids)
 
 
 async def update_dealer(transaction: Transaction, dealer_id: UUID, edit: DealerUpdate) -> None:

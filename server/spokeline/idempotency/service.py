@@ -9,10 +9,11 @@ from typing import Annotated
 
 from fastapi import Depends, Header, Request
 from pydantic import BaseModel
-from sqlalchemy import bindparam, select, text, update
+from sqlalchemy import bindparam, select, text
 
 from spokeline.core.database import SchemaT, Transaction
 from spokeline.core.errors import ApiError
+from spokeline.core.writes import update_rows
 from spokeline.models.idempotency import IdempotencyRecord
 
 KEY_LIFETIME = timedelta(hours=24)
@@ -24,18 +25,14 @@ _SECRET_FIELDS = {"temporary_password"}
 # Text, because SQLAlchemy recompiles its ON CONFLICT construct on every execution.
 _CLAIM_KEY = text("""
     INSERT INTO idempotency_records (admin_id, key, request_hash, expires_at)
-    VALUES (:owner_id, :request_key, :request_hash, :expires_at)
+    VALUES (:admin_id, :key, :request_hash, :expires_at)
     ON CONFLICT (admin_id, key) DO UPDATE
     SET request_hash = excluded.request_hash, expires_at = excluded.expires_at
     WHERE idempotency_records.expires_at <= :now
     RETURNING key
 """)
-_MATCHES_KEY = (IdempotencyRecord.admin_id == bindparam("owner_id")) & (
-    IdempotencyRecord.key == bindparam("request_key")
-)
-_SELECT_RECORD = select(IdempotencyRecord).where(_MATCHES_KEY)
-_STORE_RESPONSE = (
-    update(IdempotencyRecord).where(_MATCHES_KEY).values(response_json=bindparam("response"))
+_SELECT_RECORD = select(IdempotencyRecord).where(
+    IdempotencyRecord.admin_id == bindparam("admin_id"), IdempotencyRecord.key == bindparam("key")
 )
 
 
@@ -62,25 +59,26 @@ async def execute_idempotent_write(
     request: IdempotentRequest,
     body: BaseModel | None,
     response_schema: type[SchemaT],
-    write: Callable[[], Awaitable[SchemaT]],
+    apply_write: Callable[[], Awaitable[SchemaT]],
 ) -> SchemaT:
-    """Return `write()`'s result, or the stored result if `request.key` has succeeded before."""
+    """Return the result of `apply_write`, or the stored one if `request.key` has succeeded."""
     if not request.key:
-        return await write()
+        return await apply_write()
 
     # In an edit, an omitted field keeps its value, so it differs from its default.
     body_json = body.model_dump_json(exclude_unset=True) if body else ""
     request_hash = hashlib.sha256(f"{request.path}\n{body_json}".encode()).hexdigest()
-    identity = {"owner_id": transaction.admin_id, "request_key": request.key}
+    identity = {"admin_id": transaction.admin_id, "key": request.key}
     claim = {
         "request_hash": request_hash,
         "now": transaction.now,
         "expires_at": transaction.now + KEY_LIFETIME,
     }
     if await transaction.fetch_optional_row(_CLAIM_KEY, identity | claim):
-        response = await write()
+        response = await apply_write()
         response_json = response.model_dump_json(exclude=_SECRET_FIELDS)
-        await transaction.execute(_STORE_RESPONSE, identity | {"response": response_json})
+        row = identity | {"response_json": response_json}
+        await update_rows(transaction, IdempotencyRecord, [row])
         return response
 
     record = await transaction.fetch_row(_SELECT_RECORD, identity)

@@ -3,13 +3,11 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row
-
 from spokeline.activity.service import Activity, describe_change, record_activities
-from spokeline.core.database import Transaction
+from spokeline.core.database import StoredRow, Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.schemas import MAX_QUANTITY
@@ -33,7 +31,7 @@ class NewItem(NamedTuple):
 class Movement:
     """A stored `item` is a locked row of SELECT_STORED_INVENTORY_ITEMS. `delta` is not 0."""
 
-    item: Row[Any] | NewItem
+    item: StoredRow | NewItem
     delta: int
     reason: MovementReason
     order_id: UUID | None = None

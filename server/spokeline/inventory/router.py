@@ -35,12 +35,12 @@ async def list_inventory_items(
 async def create_inventory_item(
     transaction: RequestTransaction, idempotency: Idempotency, body: InventoryItemCreate
 ) -> InventoryItemResponse:
-    async def write() -> InventoryItemResponse:
+    async def apply_write() -> InventoryItemResponse:
         item_id = await service.create_inventory_item(transaction, body)
         return await queries.get_inventory_item(transaction, item_id)
 
     return await execute_idempotent_write(
-        transaction, idempotency, body, InventoryItemResponse, write
+        transaction, idempotency, body, InventoryItemResponse, apply_write
     )
 
 
@@ -58,12 +58,12 @@ async def update_inventory_item(
     item_id: UUID,
     body: InventoryItemUpdate,
 ) -> InventoryItemResponse:
-    async def write() -> InventoryItemResponse:
+    async def apply_write() -> InventoryItemResponse:
         await service.update_inventory_item(transaction, item_id, body)
         return await queries.get_inventory_item(transaction, item_id)
 
     return await execute_idempotent_write(
-        transaction, idempotency, body, InventoryItemResponse, write
+        transaction, idempotency, body, InventoryItemResponse, apply_write
     )
 
 
@@ -71,12 +71,12 @@ async def update_inventory_item(
 async def adjust_stock(
     transaction: RequestTransaction, idempotency: Idempotency, item_id: UUID, body: StockAdjustment
 ) -> InventoryItemResponse:
-    async def write() -> InventoryItemResponse:
+    async def apply_write() -> InventoryItemResponse:
         await service.adjust_stock(transaction, item_id, body)
         return await queries.get_inventory_item(transaction, item_id)
 
     return await execute_idempotent_write(
-        transaction, idempotency, body, InventoryItemResponse, write
+        transaction, idempotency, body, InventoryItemResponse, apply_write
     )
 
 

@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select, text
+from sqlalchemy import Row, bindparam, select, text
 
 from spokeline.activity.service import Activity, diff_fields, record_activities
-from spokeline.core.database import Transaction
+from spokeline.core.database import StoredRow, Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.writes import (
@@ -33,6 +33,7 @@ from spokeline.models.inventory import InventoryItem
 SELECT_STORED_INVENTORY_ITEMS = select(InventoryItem, Product.name.label("product_name")).join(
     Product, Product.id == InventoryItem.product_id
 )
+_SELECT_PRODUCT_NAME = select(Product.name).where(Product.id == bindparam("id"))
 
 # Text, because SQLAlchemy recompiles its ON CONFLICT construct on every execution.
 _INSERT_MISSING_ITEM = text("""
@@ -44,19 +45,14 @@ _INSERT_MISSING_ITEM = text("""
 
 
 async def create_inventory_items(
-    transaction: Transaction, items: Sequence[InventoryItemCreate]
+    transaction: Transaction, items: Sequence[tuple[InventoryItemCreate, str]]
 ) -> list[UUID]:
-    """Create `items` with their opening stock. The caller has checked that their dealers exist."""
-    products = await transaction.fetch_rows(
-        select(Product.id, Product.name).where(
-            match_ids(Product.id, {item.product_id for item in items})
-        )
-    )
-    product_names: dict[UUID, str] = {row[0]: row[1] for row in products}
+    """Create each item, given with its product's name, and its opening stock.
+
+    The caller has checked that their dealers and products exist.
+    """
     new_items, movements, activities = [], [], []
-    for item in items:
-        if (product_name := product_names.get(item.product_id)) is None:
-            raise FieldError({"productId": "Choose a product from the list."})
+    for item, product_name in items:
         item_id = generate_id()
         new_item = NewItem(
             item_id, item.dealer_id, item.product_id, product_name, item.reorder_level
@@ -76,13 +72,16 @@ async def create_inventory_items(
 
 async def create_inventory_item(transaction: Transaction, item: InventoryItemCreate) -> UUID:
     await lock_referenced_dealer(transaction, item.dealer_id)
-    [item_id] = await create_inventory_items(transaction, [item])
+    product = await transaction.fetch_optional_row(_SELECT_PRODUCT_NAME, {"id": item.product_id})
+    if product is None:
+        raise FieldError({"productId": "Choose a product from the list."})
+    [item_id] = await create_inventory_items(transaction, [(item, product.name)])
     return item_id
 
 
 async def update_inventory_items(
     transaction: Transaction,
-    edits: Sequence[tuple[Row[Any], InventoryItemEdit | InventoryItemCreate]],
+    edits: Sequence[tuple[StoredRow, InventoryItemEdit | InventoryItemCreate]],
 ) -> None:
     """Set the reorder level of each locked row of SELECT_STORED_INVENTORY_ITEMS."""
     rows, activities = [], []

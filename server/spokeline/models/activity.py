@@ -3,13 +3,11 @@ from decimal import Decimal
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text
+from sqlalchemy import Index, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from spokeline.models.accounts import Admin
 from spokeline.models.base import Base, HasId
-from spokeline.models.dealers import Dealer
 
 ActivityKind = Literal[
     "order_created",
@@ -37,7 +35,11 @@ RecordType = Literal[
 
 
 class ActivityEvent(HasId, Base):
-    """`summary` holds no money; the app formats `amount`. An import has no `record_id`."""
+    """`summary` holds no money; the app formats `amount`. An import has no `record_id`.
+
+    It has no foreign keys, whose checks would lock the administrator's row in every write. Dealers
+    and administrators are never deleted.
+    """
 
     __tablename__ = "activity_events"
     __table_args__ = (
@@ -51,8 +53,8 @@ class ActivityEvent(HasId, Base):
     summary: Mapped[str]
     record_type: Mapped[RecordType] = mapped_column(Text)
     record_id: Mapped[UUID | None]
-    dealer_id: Mapped[UUID | None] = mapped_column(ForeignKey(Dealer.id))
-    admin_id: Mapped[UUID | None] = mapped_column(ForeignKey(Admin.id))
+    dealer_id: Mapped[UUID | None]
+    admin_id: Mapped[UUID | None]
     amount: Mapped[Decimal | None]
     field_changes: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     created_at: Mapped[datetime]

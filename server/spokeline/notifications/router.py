@@ -31,12 +31,12 @@ async def list_notifications(
 async def create_notification(
     transaction: RequestTransaction, idempotency: Idempotency, body: NotificationCreate
 ) -> NotificationResponse:
-    async def write() -> NotificationResponse:
+    async def apply_write() -> NotificationResponse:
         notification_id = await service.create_notification(transaction, body)
         return await queries.get_notification(transaction, notification_id)
 
     return await execute_idempotent_write(
-        transaction, idempotency, body, NotificationResponse, write
+        transaction, idempotency, body, NotificationResponse, apply_write
     )
 
 
@@ -67,10 +67,10 @@ async def list_notification_recipients(
 async def cancel_notification(
     transaction: RequestTransaction, idempotency: Idempotency, notification_id: UUID
 ) -> NotificationResponse:
-    async def write() -> NotificationResponse:
+    async def apply_write() -> NotificationResponse:
         await service.cancel_notification(transaction, notification_id)
         return await queries.get_notification(transaction, notification_id)
 
     return await execute_idempotent_write(
-        transaction, idempotency, None, NotificationResponse, write
+        transaction, idempotency, None, NotificationResponse, apply_write
     )

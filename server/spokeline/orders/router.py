@@ -36,11 +36,13 @@ async def list_orders(
 async def create_order(
     transaction: RequestTransaction, idempotency: Idempotency, body: OrderCreate
 ) -> OrderResponse:
-    async def write() -> OrderResponse:
+    async def apply_write() -> OrderResponse:
         order_id = await service.create_order(transaction, body)
         return await queries.get_order(transaction, order_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, OrderResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, OrderResponse, apply_write
+    )
 
 
 @router.post("/orders/preview")
@@ -57,19 +59,23 @@ async def get_order(transaction: RequestTransaction, order_id: UUID) -> OrderRes
 async def update_order(
     transaction: RequestTransaction, idempotency: Idempotency, order_id: UUID, body: OrderUpdate
 ) -> OrderResponse:
-    async def write() -> OrderResponse:
+    async def apply_write() -> OrderResponse:
         await service.update_order(transaction, order_id, body)
         return await queries.get_order(transaction, order_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, OrderResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, OrderResponse, apply_write
+    )
 
 
 @router.post("/orders/{order_id}/transition")
 async def transition_order(
     transaction: RequestTransaction, idempotency: Idempotency, order_id: UUID, body: OrderTransition
 ) -> OrderResponse:
-    async def write() -> OrderResponse:
+    async def apply_write() -> OrderResponse:
         await transitions.transition_order(transaction, order_id, body)
         return await queries.get_order(transaction, order_id)
 
-    return await execute_idempotent_write(transaction, idempotency, body, OrderResponse, write)
+    return await execute_idempotent_write(
+        transaction, idempotency, body, OrderResponse, apply_write
+    )

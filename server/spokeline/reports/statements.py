@@ -112,6 +112,7 @@ def _add_running_balance(
 async def get_statement(
     transaction: Transaction, dealer_id: UUID, period: Period, parameters: PageParameters
 ) -> DealerStatement:
+    await transaction.start_snapshot()
     summary = await transaction.fetch_row(
         select(
             Dealer.code.label("dealer_code"),

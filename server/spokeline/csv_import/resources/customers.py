@@ -1,8 +1,8 @@
 from collections.abc import Sequence
-from typing import Any
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 
+from spokeline.core.database import StoredRow
 from spokeline.core.errors import FieldError
 from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
 from spokeline.csv_import.matching import KeyPart
@@ -46,7 +46,7 @@ class CustomerImporter(DealerOwnedImporter[CustomerCreate]):
     )
 
     def check_record(
-        self, record: CustomerCreate, stored: Row[Any] | None, row_number: int
+        self, record: CustomerCreate, stored: StoredRow | None, row_number: int
     ) -> None:
         if stored is not None:
             try:
@@ -57,5 +57,5 @@ class CustomerImporter(DealerOwnedImporter[CustomerCreate]):
     async def create_records(self, records: Sequence[CustomerCreate]) -> None:
         await create_customers(self.transaction, records)
 
-    async def update_records(self, edits: Sequence[tuple[Row[Any], CustomerCreate]]) -> None:
+    async def update_records(self, edits: Sequence[tuple[StoredRow, CustomerCreate]]) -> None:
         await update_customers(self.transaction, edits)

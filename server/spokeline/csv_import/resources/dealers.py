@@ -1,8 +1,9 @@
 from collections.abc import Sequence
-from typing import Any, get_args
+from typing import get_args
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 
+from spokeline.core.database import StoredRow
 from spokeline.core.errors import FieldError
 from spokeline.core.labels import resolve_labels
 from spokeline.core.writes import RowValues
@@ -64,7 +65,7 @@ class DealerImporter(Importer[DealerCreate]):
         if region := self._regions.get(values.get("region", "")):
             values["region"] = region
 
-    def check_record(self, record: DealerCreate, stored: Row[Any] | None, row_number: int) -> None:
+    def check_record(self, record: DealerCreate, stored: StoredRow | None, row_number: int) -> None:
         email = record.email.lower()
         if stored is not None and stored.email.lower() == email:
             return
@@ -77,5 +78,5 @@ class DealerImporter(Importer[DealerCreate]):
     async def create_records(self, records: Sequence[DealerCreate]) -> None:
         await create_dealers(self.transaction, records)
 
-    async def update_records(self, edits: Sequence[tuple[Row[Any], DealerCreate]]) -> None:
+    async def update_records(self, edits: Sequence[tuple[StoredRow, DealerCreate]]) -> None:
         await update_dealers(self.transaction, edits)

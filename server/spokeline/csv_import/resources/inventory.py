@@ -1,8 +1,8 @@
 from collections.abc import Sequence
-from typing import Any
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 
+from spokeline.core.database import StoredRow
 from spokeline.core.errors import FieldError
 from spokeline.core.writes import RowValues
 from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
@@ -62,20 +62,21 @@ class InventoryImporter(DealerOwnedImporter[InventoryItemCreate]):
         await super().load_references(source, lock=lock)
         skus = source.collect_values("sku")
         self._products = await fetch_references(
-            self.transaction, Product, _SKU_KEY, skus, lock=False
+            self.transaction, Product, _SKU_KEY, skus, Product.name, lock=False
         )
+        self._product_names = {row.id: row.name for row in self._products.values()}
 
     def resolve_references(self, values: RowValues, errors: dict[str, str]) -> None:
         super().resolve_references(values, errors)
         if "sku" not in values:
             return
         if product := self._products.get(values["sku"].lower()):
-            values["product_id"], values["sku"] = product
+            values["product_id"], values["sku"], _ = product
         else:
             errors["sku"] = "No product has this SKU."
 
     def check_record(
-        self, record: InventoryItemCreate, stored: Row[Any] | None, row_number: int
+        self, record: InventoryItemCreate, stored: StoredRow | None, row_number: int
     ) -> None:
         if stored and (record.dealer_id, record.product_id) != (
             stored.dealer_id,
@@ -88,9 +89,10 @@ class InventoryImporter(DealerOwnedImporter[InventoryItemCreate]):
             raise FieldError({WHOLE_ROW: message})
 
     async def create_records(self, records: Sequence[InventoryItemCreate]) -> None:
-        await create_inventory_items(self.transaction, records)
+        items = [(record, self._product_names[record.product_id]) for record in records]
+        await create_inventory_items(self.transaction, items)
 
-    async def update_records(self, edits: Sequence[tuple[Row[Any], InventoryItemCreate]]) -> None:
+    async def update_records(self, edits: Sequence[tuple[StoredRow, InventoryItemCreate]]) -> None:
         level_edits = [
             (stored, edit) for stored, edit in edits if edit.reorder_level != stored.reorder_level
         ]

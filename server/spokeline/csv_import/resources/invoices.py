@@ -1,10 +1,10 @@
 from collections.abc import Sequence
-from typing import Any
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 
 from spokeline.billing.schemas import OpeningInvoiceCreate
 from spokeline.billing.service import check_invoice_dates, create_opening_invoices
+from spokeline.core.database import StoredRow
 from spokeline.core.errors import FieldError
 from spokeline.csv_import.fields import ImportField
 from spokeline.csv_import.matching import KeyPart
@@ -39,7 +39,7 @@ class OpeningInvoiceImporter(DealerOwnedImporter[OpeningInvoiceCreate]):
     select_stored = select(Invoice, Dealer.code.label("dealer_code")).join(Dealer)
 
     def check_record(
-        self, record: OpeningInvoiceCreate, stored: Row[Any] | None, row_number: int
+        self, record: OpeningInvoiceCreate, stored: StoredRow | None, row_number: int
     ) -> None:
         if stored is None:
             check_invoice_dates(record.issue_date, record.due_date, self.transaction.today)
@@ -56,5 +56,5 @@ class OpeningInvoiceImporter(DealerOwnedImporter[OpeningInvoiceCreate]):
     async def create_records(self, records: Sequence[OpeningInvoiceCreate]) -> None:
         await create_opening_invoices(self.transaction, records)
 
-    async def update_records(self, edits: Sequence[tuple[Row[Any], OpeningInvoiceCreate]]) -> None:
-        raise AssertionError("check_record refuses every edit of an invoice")
+    async def update_records(self, edits: Sequence[tuple[StoredRow, OpeningInvoiceCreate]]) -> None:
+        assert not edits, "check_record refuses every edit of an invoice"

@@ -1,9 +1,8 @@
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
 from pydantic import ValidationError
-from sqlalchemy import Row, select
+from sqlalchemy import select
 
 from spokeline.catalog.schemas import BrandCreate, ProductCreate
 from spokeline.catalog.service import (
@@ -13,6 +12,7 @@ from spokeline.catalog.service import (
     create_products,
     update_products,
 )
+from spokeline.core.database import StoredRow
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.labels import get_label_key, resolve_labels
@@ -77,7 +77,9 @@ class ProductImporter(Importer[ProductCreate]):
             self._brands_by_name[key] = (provisional_id, name)
         return self._brands_by_name[key]
 
-    def check_record(self, record: ProductCreate, stored: Row[Any] | None, row_number: int) -> None:
+    def check_record(
+        self, record: ProductCreate, stored: StoredRow | None, row_number: int
+    ) -> None:
         if brand := self._provisional_brands.get(record.brand_id):
             self._new_brands[record.brand_id] = brand
         elif stored is None or stored.brand_id != record.brand_id:
@@ -103,6 +105,6 @@ class ProductImporter(Importer[ProductCreate]):
         await self._create_new_brands(records)
         await create_products(self.transaction, records)
 
-    async def update_records(self, edits: Sequence[tuple[Row[Any], ProductCreate]]) -> None:
+    async def update_records(self, edits: Sequence[tuple[StoredRow, ProductCreate]]) -> None:
         await self._create_new_brands([record for _, record in edits])
         await update_products(self.transaction, edits)
