@@ -1,7 +1,6 @@
-"""The engine, and the transaction that carries a request's connection, time and actor."""
+"""The transaction that carries a request's connection, time and actor."""
 
 import asyncio
-import sys
 from collections import namedtuple
 from collections.abc import AsyncIterator, Iterator, Mapping, Sequence
 from contextlib import asynccontextmanager
@@ -16,22 +15,19 @@ from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import (
-    URL,
     CursorResult,
     Executable,
     Row,
     bindparam,
-    event,
     exc,
     func,
-    make_url,
     select,
 )
-from sqlalchemy.engine.default import DefaultExecutionContext
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from spokeline.config import DatabaseSettings, Settings
 from spokeline.core.clock import Clock
+from spokeline.core.engine import Binding, create_database_engine
 from spokeline.core.errors import NotFoundError
 from spokeline.core.rollups import RollupChanges
 from spokeline.core.write_queue import RowValues, Write, WriteQueue
@@ -42,45 +38,11 @@ FETCH_BATCH_SIZE = 1000
 # A failed or lost connection, a lock timeout, or an exhausted pool.
 DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
-_SESSION_OPTIONS = (
-    "-c timezone=UTC -c lock_timeout=8s -c idle_in_transaction_session_timeout=60s -c jit=off"
-)
 _NOTIFY_CHANGES = select(func.pg_notify(CHANGE_CHANNEL, bindparam("topics")))
 _SELECT_NOTHING = select()
 
 Parameters = Mapping[str, Any]
 SchemaT = TypeVar("SchemaT", bound=BaseModel)
-
-
-def build_driver_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+psycopg")
-
-
-def _execute_prepared(
-    cursor: Any, statement: str, parameters: Parameters, context: DefaultExecutionContext
-) -> bool:
-    """Return True after executing a statement with the `prepare` option, for SQLAlchemy to skip."""
-    if not context.execution_options.get("prepare"):
-        return False
-    cursor.execute(statement, parameters, prepare=True)
-    return True
-
-
-def create_database_engine(database_url: str) -> AsyncEngine:
-    engine = create_async_engine(
-        build_driver_url(database_url),
-        pool_size=16,
-        max_overflow=4,
-        hide_parameters=True,
-        connect_args={
-            "options": _SESSION_OPTIONS,
-            "connect_timeout": 3,
-            # psycopg prepares only on request. None would ignore the request too.
-            "prepare_threshold": sys.maxsize,
-        },
-    )
-    event.listen(engine.sync_engine, "do_execute", _execute_prepared)
-    return engine
 
 
 class StoredRow(Protocol):
@@ -114,7 +76,7 @@ class Transaction:
     connection: AsyncConnection
     now: datetime
     actor: Actor | None
-    is_autocommit: bool = False
+    is_read_only: bool = False
     changed_topics: set[str] = field(default_factory=set)
     rollup_changes: RollupChanges = field(default_factory=RollupChanges)
     # By column, so that `resolve_labels` scans a table once for all of an import's batches.
@@ -142,12 +104,11 @@ class Transaction:
     async def _send_statement(
         self, statement: Executable, parameters: Parameters | None
     ) -> CursorResult[Any]:
-        """Prepare only a statement that takes `parameters`: a fixed lookup or write by key.
-
-        One that is built around its values is planned for them each time, because no generic plan
-        suits every search pattern, filter and date range.
-        """
-        options = {"prepare": parameters is not None}
+        """A statement that takes `parameters` is a fixed lookup or write by key."""
+        binding: Binding = "prepared"
+        if parameters is None:
+            binding = "inline" if self.is_read_only else "unprepared"
+        options = {"binding": binding}
         async with self._statement_lock:
             return await self.connection.execute(statement, parameters, execution_options=options)
 
@@ -177,10 +138,9 @@ class Transaction:
             await self._send_statement(upsert, rows)
 
     async def start_snapshot(self) -> None:
-        """In a read request, make later statements see the same data, so their figures agree."""
-        if self.is_autocommit:
+        """If read-only, make the later statements see the same data, so their figures agree."""
+        if self.is_read_only:
             await self.connection.exec_driver_sql("BEGIN ISOLATION LEVEL REPEATABLE READ")
-            self.is_autocommit = False
 
     async def execute(self, statement: Executable, parameters: Parameters | None = None) -> None:
         await self._execute_statement(statement, parameters)
@@ -223,15 +183,19 @@ def _get_list_adapter(schema: type[SchemaT]) -> TypeAdapter[list[SchemaT]]:
     return TypeAdapter(list[schema])  # type: ignore[valid-type]
 
 
+def convert_to_dicts(rows: Sequence[Row[Any]]) -> list[RowValues]:
+    labels = rows[0]._fields if rows else ()
+    return [dict(zip(labels, row, strict=True)) for row in rows]
+
+
 def convert_rows(schema: type[SchemaT], rows: Sequence[Row[Any]]) -> list[SchemaT]:
     """Build one `schema` instance from each row, matching column labels to field names."""
-    labels = rows[0]._fields if rows else ()
-    items = [dict(zip(labels, row, strict=True)) for row in rows]
-    return _get_list_adapter(schema).validate_python(items, by_alias=False, by_name=True)
+    adapter = _get_list_adapter(schema)
+    return adapter.validate_python(convert_to_dicts(rows), by_alias=False, by_name=True)
 
 
 def convert_row(schema: type[SchemaT], row: Row[Any], **extra_fields: Any) -> SchemaT:
-    return schema.model_validate(row._asdict() | extra_fields)
+    return schema.model_validate(convert_to_dicts([row])[0] | extra_fields)
 
 
 class Database:
@@ -250,11 +214,11 @@ class Database:
 
     @asynccontextmanager
     async def begin(
-        self, *, actor: Actor | None = None, now: datetime | None = None, autocommit: bool = False
+        self, *, actor: Actor | None = None, now: datetime | None = None, read_only: bool = False
     ) -> AsyncIterator[Transaction]:
-        """Commit on success. `autocommit` saves a read the round trips of BEGIN and COMMIT."""
-        async with (self._autocommit_engine if autocommit else self.engine).begin() as connection:
-            transaction = Transaction(self, connection, now or self.clock(), actor, autocommit)
+        """Commit on success. `read_only` uses autocommit, which saves BEGIN and COMMIT."""
+        async with (self._autocommit_engine if read_only else self.engine).begin() as connection:
+            transaction = Transaction(self, connection, now or self.clock(), actor, read_only)
             yield transaction
             await transaction.prepare_commit()
 
@@ -270,7 +234,7 @@ AppDatabase = Annotated[Database, Depends(_get_database)]
 
 async def _open_request_transaction(request: Request) -> AsyncIterator[Transaction]:
     database: Database = request.app.state.database
-    async with database.begin(autocommit=request.method == "GET") as transaction:
+    async with database.begin(read_only=request.method == "GET") as transaction:
         yield transaction
 
 

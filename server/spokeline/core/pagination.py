@@ -17,6 +17,7 @@ from sqlalchemy import (
     Row,
     Select,
     SQLColumnExpression,
+    func,
     literal,
     select,
     tuple_,
@@ -100,17 +101,16 @@ def _select_page(
     return order.sort_statement(statement).limit(parameters.limit + 1)
 
 
-def match_page_ids(
+def select_page_ids(
     conditions: Sequence[ColumnElement[bool]], order: SortOrder, parameters: PageParameters
-) -> ColumnElement[bool]:
-    """Match only the requested page of the rows that meet `conditions`.
+) -> ColumnElement[Any]:
+    """Return an array of the ids on the requested page of the rows that meet `conditions`.
 
     A search examines many more rows than it returns. Selecting only their ids lets it use an
     index-only scan, and leaves the other columns and the joins to the page's rows.
     """
-    id_column = order.columns[-1]
-    ids = select(id_column).where(*conditions).correlate(None)
-    return id_column.in_(_select_page(ids, order, parameters))
+    ids = select(order.columns[-1]).where(*conditions).correlate(None)
+    return func.array(_select_page(ids, order, parameters).scalar_subquery())
 
 
 async def fetch_page_rows(

@@ -2,11 +2,11 @@ import re
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, any_, func, select
 
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction, convert_row
-from spokeline.core.pagination import Page, SortOrder, fetch_page, match_page_ids
+from spokeline.core.pagination import Page, SortOrder, fetch_page, select_page_ids
 from spokeline.core.text_search import match_search_text
 from spokeline.customers.schemas import CustomerListParameters, CustomerResponse
 from spokeline.models.customers import Customer
@@ -66,8 +66,8 @@ async def get_customer(transaction: Transaction, customer_id: UUID) -> CustomerR
 async def list_customers(
     transaction: Transaction, parameters: CustomerListParameters
 ) -> Page[CustomerResponse]:
-    is_on_page = match_page_ids(_match_customers(parameters), _SORT_ORDER, parameters)
-    statement = _SELECT_CUSTOMERS.where(is_on_page)
+    page_ids = select_page_ids(_match_customers(parameters), _SORT_ORDER, parameters)
+    statement = _SELECT_CUSTOMERS.where(Customer.id == any_(page_ids))
     return await fetch_page(transaction, statement, _SORT_ORDER, parameters, CustomerResponse)
 
 

@@ -1,7 +1,8 @@
+from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import ColumnElement, bindparam, func, select
+from sqlalchemy import ColumnElement, any_, bindparam, func, select, union_all
 
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction, convert_row, convert_rows
@@ -12,9 +13,11 @@ from spokeline.core.pagination import (
     decode_cursor,
     fetch_page,
     fetch_page_rows,
+    select_page_ids,
 )
 from spokeline.core.text_search import match_search_text
 from spokeline.inventory.schemas import (
+    MAX_LOW_STOCK_COUNT,
     InventoryItemResponse,
     InventoryListParameters,
     InventoryPage,
@@ -40,8 +43,11 @@ _SELECT_ITEMS = (
     .join(Dealer, Dealer.id == InventoryItem.dealer_id)
 )
 _SELECT_ITEM = _SELECT_ITEMS.where(InventoryItem.id == bindparam("item_id"))
-_COUNT_ITEMS = select(func.count()).select_from(InventoryItem)
-# The products' index supplies the first key, and each product's items are sorted incrementally.
+_SELECT_ITEM_KEYS = select(Product.search_text, InventoryItem.dealer_id, InventoryItem.id).where(
+    Product.id == InventoryItem.product_id
+)
+# Materialized, so that it is hashed once and not probed for each of a product's thousand items.
+_DEALER_KEYS = select(Dealer.id, Dealer.search_text).cte("dealer_keys").prefix_with("MATERIALIZED")
 _ITEM_ORDER = SortOrder([Product.search_text, Dealer.search_text, InventoryItem.id])
 _EXPORT_COLUMNS = (
     "dealer_code",
@@ -85,8 +91,25 @@ def _match_items(parameters: InventoryListParameters) -> list[ColumnElement[bool
 
 async def _count_low_stock(transaction: Transaction, parameters: InventoryListParameters) -> int:
     conditions = _match_items(parameters.model_copy(update={"low_stock": True}))
-    row = await transaction.fetch_row(_COUNT_ITEMS.where(*conditions))
+    items = select(InventoryItem.dealer_id).where(*conditions).limit(MAX_LOW_STOCK_COUNT)
+    row = await transaction.fetch_row(select(func.count()).select_from(items.subquery()))
     return int(row[0])
+
+
+def _select_page_item_ids(parameters: InventoryListParameters) -> ColumnElement[Any]:
+    """No index has _ITEM_ORDER, so sort only the items of the products that the page can reach."""
+    keys = _SELECT_ITEM_KEYS.where(*_match_items(parameters))
+    leading_keys = keys.order_by(Product.search_text).fetch(parameters.limit + 1, with_ties=True)
+    if parameters.cursor:
+        product_key, _, _ = decode_cursor(parameters.cursor, (str, str, UUID))
+        candidates = union_all(
+            keys.where(Product.search_text == product_key),
+            leading_keys.where(Product.search_text > product_key),
+        ).subquery()
+    else:
+        candidates = leading_keys.subquery()
+    order = SortOrder([candidates.c.search_text, _DEALER_KEYS.c.search_text, candidates.c.id])
+    return select_page_ids([_DEALER_KEYS.c.id == candidates.c.dealer_id], order, parameters)
 
 
 async def get_inventory_item(transaction: Transaction, item_id: UUID) -> InventoryItemResponse:
@@ -97,11 +120,7 @@ async def get_inventory_item(transaction: Transaction, item_id: UUID) -> Invento
 async def list_inventory_items(
     transaction: Transaction, parameters: InventoryListParameters
 ) -> InventoryPage:
-    statement = _SELECT_ITEMS.where(*_match_items(parameters))
-    if parameters.cursor:
-        # The keyset condition spans three tables, so no index serves it without this bound.
-        product_key, _, _ = decode_cursor(parameters.cursor, (str, str, UUID))
-        statement = statement.where(Product.search_text >= product_key)
+    statement = _SELECT_ITEMS.where(InventoryItem.id == any_(_select_page_item_ids(parameters)))
     rows, next_cursor = await fetch_page_rows(transaction, statement, _ITEM_ORDER, parameters)
     count = None if parameters.cursor else await _count_low_stock(transaction, parameters)
     return InventoryPage(

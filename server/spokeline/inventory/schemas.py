@@ -8,6 +8,8 @@ from spokeline.core.pagination import ExportableListParameters, Page
 from spokeline.core.schemas import MAX_QUANTITY, BlankAsNone, Note, Quantity, Schema, Timestamp
 from spokeline.models.inventory import MovementReason
 
+MAX_LOW_STOCK_COUNT = 1000
+
 
 class InventoryItemCreate(Schema):
     dealer_id: UUID
@@ -57,7 +59,8 @@ class InventoryItemResponse(Schema):
 
 class InventoryPage(Page[InventoryItemResponse]):
     low_stock_count: int | None = Field(
-        description="On the first page: the matches of the same filters with `lowStock=true`."
+        description="On the first page: the matches of the same filters with `lowStock=true`, "
+        f"counted up to {MAX_LOW_STOCK_COUNT}."
     )
 
 

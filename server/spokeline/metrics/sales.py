@@ -25,6 +25,7 @@ from spokeline.models.orders import Order, OrderLine
 from spokeline.models.rollups import DealerMonthSales, ProductMonthSales
 
 _ONE_DAY = timedelta(days=1)
+_HALF_MONTH = timedelta(days=15)
 
 # Each pair has the same columns. Only a fulfilled order and its lines have `fulfilled_on`.
 _SELECT_DEALER_MONTHS = select(
@@ -74,6 +75,20 @@ def record_sale(
         )
 
 
+def _round_to_month(day: date) -> date:
+    return (day + _HALF_MONTH).replace(day=1)
+
+
+def _sum_days(
+    daily_sales: Select[Any], day: SQLColumnExpression[date | None], start: date, end: date
+) -> Select[Any]:
+    """Select the sales from `start` until `end`, negated if `end` is the earlier date."""
+    key, *sums = daily_sales.selected_columns
+    if end < start:
+        daily_sales = daily_sales.with_only_columns(key, *(-column for column in sums))
+    return daily_sales.where(day >= min(start, end), day < max(start, end))
+
+
 def _sum_period(
     monthly_sales: Select[Any],
     month: SQLColumnExpression[date],
@@ -82,15 +97,16 @@ def _sum_period(
     from_date: date,
     to_date: date,
 ) -> Subquery:
-    """Sum `monthly_sales` over the period's whole months, and `daily_sales` over its other days."""
+    """Sum `monthly_sales` over the nearest whole months, and correct both ends by `daily_sales`."""
     end_date = to_date + _ONE_DAY
-    first_month = ((from_date - _ONE_DAY).replace(day=1) + timedelta(days=31)).replace(day=1)
-    months_start = min(first_month, end_date)
-    months_end = max(end_date.replace(day=1), months_start)
+    months_start, months_end = _round_to_month(from_date), _round_to_month(end_date)
+    corrected_days = abs(months_start - from_date) + abs(months_end - end_date)
+    if corrected_days >= end_date - from_date:
+        months_start = months_end = end_date
     terms = union_all(
         monthly_sales.where(month >= months_start, month < months_end),
-        daily_sales.where(day >= from_date, day < months_start),
-        daily_sales.where(day >= months_end, day < end_date),
+        _sum_days(daily_sales, day, from_date, months_start),
+        _sum_days(daily_sales, day, months_end, end_date),
     ).subquery()
     key, count, *amounts = terms.c
     return (
@@ -100,6 +116,7 @@ def _sum_period(
             *(func.sum(amount).label(amount.name) for amount in amounts),
         )
         .group_by(key)
+        .having(func.sum(count) > 0)
         .subquery()
     )
 

@@ -4,7 +4,7 @@ from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from sqlalchemy import NullPool, create_engine
 
-from spokeline.core.database import build_driver_url
+from spokeline.core.engine import build_driver_url
 
 
 def build_alembic_config(database_url: str) -> Config:

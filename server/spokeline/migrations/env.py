@@ -2,7 +2,7 @@ from alembic import context
 from sqlalchemy import NullPool, create_engine, func, select
 
 from spokeline.config import DatabaseSettings
-from spokeline.core.database import build_driver_url
+from spokeline.core.engine import build_driver_url
 from spokeline.models import metadata
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url

@@ -37,6 +37,7 @@ class Product(HasId, HasTimestamps, Base):
         CheckConstraint("unit_price >= 0 AND tax_rate_pct BETWEEN 0 AND 100", name="price"),
         define_search_index("products"),
         Index(None, "search_text", "id"),
+        Index("ix_products_inactive", "id", postgresql_where=text("NOT active")),
         {"info": {"topic": "products"}},
     )
 

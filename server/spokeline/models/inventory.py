@@ -31,6 +31,7 @@ class InventoryItem(HasId, HasTimestamps, Base):
             info=define_field_error("productId", "This dealer already stocks this product."),
         ),
         CheckConstraint("qty_on_hand >= 0 AND reorder_level >= 0", name="quantities"),
+        Index(None, "product_id", "dealer_id", postgresql_include=["id"]),
         Index(
             "ix_inventory_items_low_stock",
             "product_id",
@@ -41,7 +42,7 @@ class InventoryItem(HasId, HasTimestamps, Base):
     )
 
     dealer_id: Mapped[UUID] = mapped_column(ForeignKey(Dealer.id))
-    product_id: Mapped[UUID] = mapped_column(ForeignKey(Product.id), index=True)
+    product_id: Mapped[UUID] = mapped_column(ForeignKey(Product.id))
     qty_on_hand: Mapped[int]
     reorder_level: Mapped[int]
     # The `created_at` of the newest movement.

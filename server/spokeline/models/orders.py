@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, Text, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from spokeline.core.text_search import define_search_column, define_search_index
@@ -79,7 +79,13 @@ class OrderLine(HasId, Base):
 
     __tablename__ = "order_lines"
     __table_args__ = (
-        UniqueConstraint("order_id", "product_id"),
+        Index(
+            "uq_order_lines_order_id_product_id",
+            "order_id",
+            "product_id",
+            unique=True,
+            postgresql_include=["qty", "unit_price", "line_total"],
+        ),
         CheckConstraint("qty > 0", name="qty"),
         Index(
             "ix_order_lines_sales",

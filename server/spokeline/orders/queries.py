@@ -5,13 +5,13 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import ColumnElement, Date, Select, Text, bindparam, cast, false, func, select
+from sqlalchemy import ColumnElement, Date, Select, Text, any_, bindparam, cast, false, func, select
 
 from spokeline.core.clock import get_day_end, get_day_start
 from spokeline.core.csv_export import export_statement
-from spokeline.core.database import Transaction, convert_row, convert_rows
-from spokeline.core.errors import FieldError
-from spokeline.core.pagination import Page, SortOrder, fetch_page, match_page_ids
+from spokeline.core.database import Transaction, convert_to_dicts
+from spokeline.core.errors import FieldError, NotFoundError
+from spokeline.core.pagination import Page, SortOrder, fetch_page, select_page_ids
 from spokeline.core.text_search import TRIGRAM_LENGTH, get_match_position, match_number_text
 from spokeline.core.writes import match_ids
 from spokeline.customers.queries import match_customer_name
@@ -22,7 +22,6 @@ from spokeline.models.customers import Customer
 from spokeline.models.dealers import Dealer
 from spokeline.models.orders import Order, OrderLine
 from spokeline.orders.schemas import (
-    OrderLineResponse,
     OrderListParameters,
     OrderResponse,
     OrderSummary,
@@ -61,35 +60,44 @@ _SELECT_ORDERS = (
     .join(Dealer, Dealer.id == Order.dealer_id)
     .join(Customer, Customer.id == Order.customer_id)
 )
-_SELECT_ORDER_DETAIL = (
-    _SELECT_ORDERS.add_columns(
-        Customer.phone.label("customer_phone"),
-        Dealer.status.label("dealer_status"),
-        Invoice.id.label("invoice_id"),
-        Invoice.number.label("invoice_number"),
-    )
-    .outerjoin(Invoice, Invoice.order_id == Order.id)
-    .where(Order.id == bindparam("order_id"))
+_SELECT_ORDER_DETAIL = _SELECT_ORDERS.add_columns(
+    Customer.phone.label("customer_phone"),
+    Dealer.status.label("dealer_status"),
+    Invoice.id.label("invoice_id"),
+    Invoice.number.label("invoice_number"),
+).outerjoin(Invoice, Invoice.order_id == Order.id)
+_LINE_COLUMNS = (
+    OrderLine.id.label("line_id"),
+    OrderLine.product_id,
+    OrderLine.product_name,
+    OrderLine.qty,
+    OrderLine.unit_price,
+    OrderLine.tax_rate_pct,
+    OrderLine.line_total,
+    Product.sku,
+    select_qty_on_hand(Order.dealer_id),
 )
-_SELECT_LINES = (
-    select(OrderLine.__table__, Product.sku, select_qty_on_hand(bindparam("dealer_id")))
+# One row for each line. A single statement needs no snapshot for the lines to match the total.
+_SELECT_ORDER_WITH_LINES = (
+    _SELECT_ORDER_DETAIL.add_columns(*_LINE_COLUMNS)
+    .join(OrderLine, OrderLine.order_id == Order.id)
     .join(Product, Product.id == OrderLine.product_id)
-    .where(OrderLine.order_id == bindparam("order_id"))
+    .where(Order.id == bindparam("order_id"))
     .order_by(OrderLine.position)
 )
 
 
 async def get_order(transaction: Transaction, order_id: UUID) -> OrderResponse:
-    order = await transaction.fetch_row(_SELECT_ORDER_DETAIL, {"order_id": order_id})
-    lines = await transaction.fetch_rows(
-        _SELECT_LINES, {"order_id": order_id, "dealer_id": order.dealer_id}
-    )
-    return convert_row(
-        OrderResponse,
-        order,
-        created_on=order.created_at.astimezone(transaction.time_zone).date(),
-        lines=convert_rows(OrderLineResponse, lines),
-        allowed_transitions=ALLOWED_TRANSITIONS[order.status],
+    rows = await transaction.fetch_rows(_SELECT_ORDER_WITH_LINES, {"order_id": order_id})
+    if not rows:
+        raise NotFoundError
+    items = convert_to_dicts(rows)
+    order = items[0]
+    return OrderResponse(
+        **order,
+        created_on=order["created_at"].astimezone(transaction.time_zone).date(),
+        lines=[item | {"id": item["line_id"], "order_id": order_id} for item in items],
+        allowed_transitions=ALLOWED_TRANSITIONS[order["status"]],
     )
 
 
@@ -178,7 +186,7 @@ async def list_orders(
     conditions = await _match_orders(transaction, parameters)
     order = _get_sort_order(parameters)
     if parameters.q:
-        conditions = [match_page_ids(conditions, order, parameters)]
+        conditions = [Order.id == any_(select_page_ids(conditions, order, parameters))]
     statement = _select_summaries(transaction.time_zone).where(*conditions)
     return await fetch_page(transaction, statement, order, parameters, OrderSummary)
 

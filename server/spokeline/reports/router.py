@@ -54,9 +54,7 @@ async def get_valuation_report(
 ) -> DealerValuationReport | ProductValuationReport | StreamingResponse:
     """As of `to`. Rows are dealers, or with `dealerId` that dealer's products."""
     period = resolve_report_period(parameters, transaction.today)
-    table = valuation.build_valuation_table(
-        period.to_date, transaction.time_zone, parameters.dealer_id
-    )
+    table = await valuation.build_valuation_table(transaction, period.to_date, parameters.dealer_id)
     if parameters.dealer_id:
         return await render_report(transaction, table, period, parameters, ProductValuationReport)
     return await render_report(transaction, table, period, parameters, DealerValuationReport)

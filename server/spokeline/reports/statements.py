@@ -23,7 +23,7 @@ from sqlalchemy import (
 
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction, convert_row, convert_rows
-from spokeline.core.pagination import PageParameters, SortOrder, fetch_page_rows
+from spokeline.core.pagination import PageParameters, SortOrder, decode_cursor, fetch_page_rows
 from spokeline.models.billing import Invoice, Payment
 from spokeline.models.dealers import Dealer
 from spokeline.reports.periods import Period
@@ -109,20 +109,40 @@ def _add_running_balance(
     return select(entries, balance.label("balance")).subquery()
 
 
+def _select_last_page_date(dealer_id: UUID, period: Period, limit: int) -> ColumnElement[date]:
+    """Return a date by which invoices alone fill a page that starts on `period.from_date`."""
+    dates = select(Invoice.issue_date).where(
+        Invoice.dealer_id == dealer_id, Invoice.issue_date > period.from_date, _IS_POSTED
+    )
+    last_date = dates.order_by(Invoice.issue_date).offset(limit).limit(1).scalar_subquery()
+    return func.least(last_date, period.to_date)
+
+
 async def get_statement(
     transaction: Transaction, dealer_id: UUID, period: Period, parameters: PageParameters
 ) -> DealerStatement:
+    """The running balance spans only the days of the page, however long `period` is."""
     await transaction.start_snapshot()
+    remaining_period = period
+    if parameters.cursor:
+        cursor_date, _, _ = decode_cursor(parameters.cursor, (date, int, UUID))
+        remaining_period = Period(max(cursor_date, period.from_date), period.to_date)
     summary = await transaction.fetch_row(
         select(
             Dealer.code.label("dealer_code"),
             Dealer.name.label("dealer_name"),
             _calculate_opening_balance(dealer_id, period).label("opening_balance"),
             _calculate_balance(dealer_id, period.to_date).label("closing_balance"),
+            _select_last_page_date(dealer_id, remaining_period, parameters.limit).label("end_date"),
         ).where(Dealer.id == dealer_id)
     )
-    opening_balance = literal(summary.opening_balance)
-    entries = _add_running_balance(_select_entries(dealer_id, period), opening_balance)
+    page_period = Period(remaining_period.from_date, summary.end_date)
+    opening_balance = (
+        _calculate_opening_balance(dealer_id, page_period)
+        if parameters.cursor
+        else literal(summary.opening_balance)
+    )
+    entries = _add_running_balance(_select_entries(dealer_id, page_period), opening_balance)
     rows, next_cursor = await fetch_page_rows(
         transaction, select(entries), _get_sort_order(entries), parameters
     )

@@ -9,7 +9,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import CTE, Label, Select, Text, cast, func, select, true
 
 from spokeline.core.csv_export import CsvRows, create_csv_response
-from spokeline.core.database import Transaction
+from spokeline.core.database import Transaction, convert_to_dicts
 from spokeline.core.errors import FieldError
 from spokeline.core.pagination import SortOrder, fetch_page_rows
 from spokeline.models.catalog import Product
@@ -100,7 +100,7 @@ async def _fetch_report_page(
     summary_row = page_rows[0] if page_rows else await transaction.fetch_row(select(summary))
     return schema(
         **vars(period),
-        items=[row._asdict() for row in page_rows],
+        items=convert_to_dicts(page_rows),
         next_cursor=next_cursor,
         totals={label: getattr(summary_row, f"total_{label}") for label in table.total_labels},
         row_count=summary_row.row_count,

@@ -2,18 +2,23 @@
 
 from datetime import date, datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import BigInteger, Subquery, cast, func, select, union_all
 
 from spokeline.core.clock import get_day_end
+from spokeline.core.database import Transaction
 from spokeline.models.catalog import Product
 from spokeline.models.dealers import Dealer
 from spokeline.models.inventory import InventoryItem, StockMovement
+from spokeline.models.reports import QUANTITY_START_WEEK, WEEK
 from spokeline.reports.tables import DEALER_COLUMNS, PRODUCT_COLUMNS, ReportTable
 
+_SELECT_START_WEEKS = select(
+    func.generate_series(func.min(QUANTITY_START_WEEK), func.max(QUANTITY_START_WEEK), WEEK)
+).where(StockMovement.previous_moved_at.is_not(None))
 
-def _select_quantities(end_time: datetime) -> Subquery:
+
+def _select_quantities(end_time: datetime, start_weeks: list[datetime]) -> Subquery:
     """Return `dealer_id, product_id, qty` at `end_time`, in at most one row for each item.
 
     An item that has not moved since has its current quantity. Any other has the quantity from
@@ -26,16 +31,20 @@ def _select_quantities(end_time: datetime) -> Subquery:
             item.moved_at < end_time
         ),
         select(movement.dealer_id, movement.product_id, qty_before).where(
-            movement.previous_moved_at < end_time, movement.created_at >= end_time
+            QUANTITY_START_WEEK.in_([week for week in start_weeks if week < end_time]),
+            movement.previous_moved_at < end_time,
+            movement.created_at >= end_time,
         ),
     ).subquery()
 
 
-def build_valuation_table(
-    as_of_date: date, time_zone: ZoneInfo, dealer_id: UUID | None
+async def build_valuation_table(
+    transaction: Transaction, as_of_date: date, dealer_id: UUID | None
 ) -> ReportTable:
     """Return a row for each dealer with stock, or for each product in stock at `dealer_id`."""
-    terms = _select_quantities(get_day_end(as_of_date, time_zone))
+    await transaction.start_snapshot()
+    start_weeks = [week for (week,) in await transaction.fetch_rows(_SELECT_START_WEEKS)]
+    terms = _select_quantities(get_day_end(as_of_date, transaction.time_zone), start_weeks)
     qty = cast(func.sum(terms.c.qty), BigInteger).label("qty")
     stock_value = func.sum(Product.unit_price * terms.c.qty).label("stock_value")
     priced_terms = terms.join(Product, Product.id == terms.c.product_id)
