@@ -22,7 +22,7 @@ from spokeline.config import Settings
 from spokeline.core.clock import read_system_clock
 from spokeline.core.logs import configure_logging
 from spokeline.main import create_app
-from spokeline.migrations import upgrade_schema
+from spokeline.migrations.upgrade import upgrade_schema
 
 _PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 

@@ -10,7 +10,6 @@ from typing import Annotated, NoReturn, TypeVar
 import structlog
 import typer
 import uvicorn
-from alembic.util import CommandError
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError, IntegrityError
 
@@ -22,7 +21,7 @@ from spokeline.core.database import Database, Transaction
 from spokeline.core.errors import NotFoundError
 from spokeline.core.logs import configure_logging
 from spokeline.core.validation_messages import describe_validation_error
-from spokeline.migrations import get_database_revision, get_head_revision, upgrade_schema
+from spokeline.migrations.revisions import get_database_revision, get_head_revision
 from spokeline.verification.service import find_differences
 
 GRACEFUL_SHUTDOWN_SECONDS = 30
@@ -106,6 +105,11 @@ def _run_transaction(
 @cli.command("migrate")
 def migrate_schema() -> None:
     """Bring the schema to the newest revision."""
+    # Imported here, because every worker of `serve` imports this module.
+    from alembic.util import CommandError
+
+    from spokeline.migrations.upgrade import upgrade_schema
+
     database_url = _load_settings(DatabaseSettings).database_url
     with _report_database_errors():
         previous_revision = get_database_revision(database_url)

@@ -8,7 +8,7 @@ from sqlalchemy import text
 from spokeline.auth import passwords
 from spokeline.config import Settings
 from spokeline.main import create_app
-from spokeline.migrations import upgrade_schema
+from spokeline.migrations.upgrade import upgrade_schema
 from spokeline.models import metadata
 from tests.support.clients import create_admin_client, create_client
 from tests.support.databases import create_temporary_database

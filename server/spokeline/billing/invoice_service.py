@@ -22,11 +22,13 @@ from spokeline.dealers.service import lock_referenced_dealer
 from spokeline.models.billing import Invoice, InvoiceLine
 from spokeline.models.dealers import Dealer
 
+_SELECT_STORED_INVOICES = select(Invoice)
+
 
 async def _lock_draft(
     transaction: Transaction, invoice_id: UUID, expected_updated_at: datetime | None, verb: str
 ) -> Row[Any]:
-    invoice = await lock_row(transaction, Invoice, select(Invoice), invoice_id)
+    invoice = await lock_row(transaction, Invoice, _SELECT_STORED_INVOICES, invoice_id)
     check_updated_at(invoice, expected_updated_at)
     if invoice.status != "draft":
         raise RuleError("invoice_not_draft", f"Only a draft invoice can be {verb}.")
@@ -133,7 +135,7 @@ async def issue_invoice(
 
 
 async def void_invoice(transaction: Transaction, invoice_id: UUID, reason: str) -> None:
-    invoice = await lock_row(transaction, Invoice, select(Invoice), invoice_id)
+    invoice = await lock_row(transaction, Invoice, _SELECT_STORED_INVOICES, invoice_id)
     if invoice.status == "void":
         raise RuleError("invoice_void", "This invoice is already void.")
     if invoice.paid_amount:

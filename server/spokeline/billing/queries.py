@@ -78,6 +78,11 @@ def _select_invoices(today: date) -> Select[Any]:
     )
 
 
+@lru_cache(maxsize=1)
+def _select_invoice(today: date) -> Select[Any]:
+    return _select_invoices(today).where(Invoice.id == bindparam("invoice_id"))
+
+
 async def _filter_invoices(
     transaction: Transaction, parameters: InvoiceListParameters
 ) -> Select[Any]:
@@ -97,15 +102,19 @@ def _get_sort_order(sort: str) -> SortOrder:
     return SortOrder([sort_columns[sort.lstrip("-")], Invoice.id], descending=sort.startswith("-"))
 
 
-async def _summarize_invoices(transaction: Transaction, dealer_id: UUID | None) -> InvoiceSummary:
+@lru_cache(maxsize=8)
+def _select_summary(today: date, dealer_id: UUID | None) -> Select[Any]:
     due_date, invoice_count, balance = select_balances_by_due_date(dealer_id).c
-    overdue_count = func.sum(invoice_count).filter(is_past_due(due_date, transaction.today))
-    statement = select(
+    overdue_count = func.sum(invoice_count).filter(is_past_due(due_date, today))
+    return select(
         func.coalesce(func.sum(balance), 0).label("outstanding_total"),
         func.coalesce(overdue_count, 0).label("overdue_count"),
-        *build_ageing_columns(balance, due_date, transaction.today),
+        *build_ageing_columns(balance, due_date, today),
     )
-    row = await transaction.fetch_row(statement)
+
+
+async def _summarize_invoices(transaction: Transaction, dealer_id: UUID | None) -> InvoiceSummary:
+    row = await transaction.fetch_row(_select_summary(transaction.today, dealer_id))
     overdue_over_30 = row.overdue_31_to_60 + row.overdue_61_to_90 + row.overdue_over_90
     return convert_row(InvoiceSummary, row, overdue_over_30=overdue_over_30)
 
@@ -113,7 +122,7 @@ async def _summarize_invoices(transaction: Transaction, dealer_id: UUID | None) 
 async def get_invoice(transaction: Transaction, invoice_id: UUID) -> InvoiceResponse:
     await transaction.start_snapshot()
     invoice = await transaction.fetch_row(
-        _select_invoices(transaction.today).where(Invoice.id == invoice_id)
+        _select_invoice(transaction.today), {"invoice_id": invoice_id}
     )
     lines = await transaction.fetch_rows(
         _SELECT_ORDER_LINES if invoice.order_id else _SELECT_MANUAL_LINES,

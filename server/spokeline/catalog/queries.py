@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, bindparam, func, select
 
 from spokeline.catalog.schemas import (
     BrandListParameters,
@@ -25,11 +25,13 @@ IS_ORDERABLE = Product.active & Brand.active
 
 _PRODUCT_COUNT = select(func.count()).where(Product.brand_id == Brand.id).scalar_subquery()
 _SELECT_BRANDS = select(Brand.__table__, _PRODUCT_COUNT.label("product_count"))
+_SELECT_BRAND = _SELECT_BRANDS.where(Brand.id == bindparam("brand_id"))
 _BRAND_ORDER = SortOrder([Brand.search_text, Brand.id])
 
 _SELECT_PRODUCTS = select(
     Product.__table__, Brand.name.label("brand_name"), Brand.active.label("brand_active")
 ).join(Brand, Brand.id == Product.brand_id)
+_SELECT_PRODUCT = _SELECT_PRODUCTS.where(Product.id == bindparam("product_id"))
 _PRODUCT_ORDER = SortOrder([Product.search_text, Product.id])
 _EXPORT_COLUMNS = (
     "sku",
@@ -45,8 +47,8 @@ _EXPORT_COLUMNS = (
 
 
 async def get_brand(transaction: Transaction, brand_id: UUID) -> BrandResponse:
-    statement = _SELECT_BRANDS.where(Brand.id == brand_id)
-    return convert_row(BrandResponse, await transaction.fetch_row(statement))
+    row = await transaction.fetch_row(_SELECT_BRAND, {"brand_id": brand_id})
+    return convert_row(BrandResponse, row)
 
 
 async def list_brands(
@@ -88,8 +90,8 @@ async def _count_products(
 
 
 async def get_product(transaction: Transaction, product_id: UUID) -> ProductResponse:
-    statement = _SELECT_PRODUCTS.where(Product.id == product_id)
-    return convert_row(ProductResponse, await transaction.fetch_row(statement))
+    row = await transaction.fetch_row(_SELECT_PRODUCT, {"product_id": product_id})
+    return convert_row(ProductResponse, row)
 
 
 async def list_products(transaction: Transaction, parameters: ProductListParameters) -> ProductPage:

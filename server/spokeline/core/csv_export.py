@@ -3,12 +3,12 @@
 import csv
 import io
 import re
-from collections.abc import AsyncIterable, AsyncIterator, Iterable, Sequence
+from collections.abc import AsyncIterator, Iterable, Sequence
 from datetime import datetime
 from decimal import Decimal
 from typing import Any
 
-from fastapi.responses import StreamingResponse
+from fastapi.responses import Response, StreamingResponse
 from pydantic.alias_generators import to_camel
 from sqlalchemy import Select
 
@@ -42,18 +42,18 @@ def _encode_rows(rows: CsvRows) -> str:
     return buffer.getvalue()
 
 
-def create_csv_response(
-    file_stem: str, column_labels: Sequence[str], batches: AsyncIterable[CsvRows]
-) -> StreamingResponse:
-    """`file_stem` is ASCII chosen by the server. Headers are `column_labels` in camelCase."""
+def _encode_header(column_labels: Sequence[str]) -> str:
+    return "\ufeff" + _encode_rows([[to_camel(label) for label in column_labels]])
 
-    async def generate_chunks() -> AsyncIterator[str]:
-        yield "\ufeff" + _encode_rows([[to_camel(label) for label in column_labels]])
-        async for batch in batches:
-            yield _encode_rows(batch)
 
-    headers = {"Content-Disposition": f'attachment; filename="{file_stem}.csv"'}
-    return StreamingResponse(generate_chunks(), media_type="text/csv", headers=headers)
+def _build_headers(file_stem: str) -> dict[str, str]:
+    """`file_stem` is ASCII chosen by the server."""
+    return {"Content-Disposition": f'attachment; filename="{file_stem}.csv"'}
+
+
+def create_csv_response(file_stem: str, column_labels: Sequence[str], rows: CsvRows) -> Response:
+    content = _encode_header(column_labels) + _encode_rows(rows)
+    return Response(content, media_type="text/csv", headers=_build_headers(file_stem))
 
 
 def export_statement(
@@ -63,13 +63,15 @@ def export_statement(
     columns = (statement.selected_columns[label] for label in column_labels)
     export_query = statement.with_only_columns(*columns, maintain_column_froms=True)
 
-    async def fetch_batches() -> AsyncIterator[CsvRows]:
+    async def generate_chunks() -> AsyncIterator[str]:
+        yield _encode_header(column_labels)
         # The request's transaction has ended by the time the body is sent.
         async with (
             transaction.database.engine.connect() as connection,
             connection.stream(export_query) as result,
         ):
-            async for batch in result.partitions(FETCH_BATCH_SIZE):
-                yield batch
+            while chunk := _encode_rows(await result.fetchmany(FETCH_BATCH_SIZE)):
+                yield chunk
 
-    return create_csv_response(f"{name}-{transaction.today}", column_labels, fetch_batches())
+    headers = _build_headers(f"{name}-{transaction.today}")
+    return StreamingResponse(generate_chunks(), media_type="text/csv", headers=headers)

@@ -108,7 +108,10 @@ async def lock_rows(
 async def lock_row(
     transaction: Transaction, model: type[DeclarativeBase], statement: Select[Any], row_id: UUID
 ) -> Row[Any]:
-    """Lock the row of `model` whose id is `row_id`, or raise NotFoundError."""
+    """Lock the row of `model` whose id is `row_id`, or raise NotFoundError.
+
+    `statement` is a constant, because its locking form is cached by its identity.
+    """
     return await transaction.fetch_row(_build_row_lock(model, statement), {"row_id": row_id})
 
 

@@ -1,11 +1,10 @@
 """Parses a column of dates in the forms that spreadsheets write."""
 
+import calendar
 import re
 from collections.abc import Collection
 from contextlib import suppress
 from datetime import date, timedelta
-
-from babel.dates import get_day_names, get_month_names
 
 from spokeline.csv_import.conventions import CellError, find_conventions, select_values
 
@@ -13,16 +12,13 @@ _MAX_CELL_LENGTH = 60
 _SERIAL_EPOCH = date(1899, 12, 30)
 _ORDERS = ("day_first", "month_first")
 _TIME_PATTERN = re.compile(r"[t\s,]+\d\d?:\d\d[\d:.,]*\s*([ap]m)?\s*(z|utc|[+-][\d:]+)?$")
+# The names are English, because the server never calls setlocale.
 _MONTH_NUMBERS = {"sept": 9} | {
-    name.lower(): number
-    for width in ("wide", "abbreviated")
-    for number, name in get_month_names(width, locale="en").items()
+    names[number].lower(): number
+    for names in (calendar.month_name, calendar.month_abbr)
+    for number in range(1, 13)
 }
-_WEEKDAY_NAMES = {
-    name.lower()
-    for width in ("wide", "abbreviated")
-    for name in get_day_names(width, locale="en").values()
-}
+_WEEKDAY_NAMES = {name.lower() for name in (*calendar.day_name, *calendar.day_abbr)}
 
 
 def _list_date_parts(text: str) -> dict[str, tuple[str, str, str]]:

@@ -2,7 +2,7 @@ import re
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import ColumnElement, any_, func, select
+from sqlalchemy import ColumnElement, any_, bindparam, func, select
 
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction, convert_row
@@ -29,6 +29,7 @@ _SELECT_CUSTOMERS = select(
     Dealer.code.label("dealer_code"),
     HAS_ORDERS,
 ).join(Dealer, Dealer.id == Customer.dealer_id)
+_SELECT_CUSTOMER = _SELECT_CUSTOMERS.where(Customer.id == bindparam("customer_id"))
 _SORT_ORDER = SortOrder([Customer.search_text, Customer.id])
 _EXPORT_COLUMNS = ("dealer_code", "name", "phone", "email", "city", "id", "updated_at")
 _PHONE_PATTERN = re.compile(r"[0-9\s()\[\]+./-]+")
@@ -59,8 +60,8 @@ def _match_customers(parameters: CustomerListParameters) -> list[ColumnElement[b
 
 
 async def get_customer(transaction: Transaction, customer_id: UUID) -> CustomerResponse:
-    statement = _SELECT_CUSTOMERS.where(Customer.id == customer_id)
-    return convert_row(CustomerResponse, await transaction.fetch_row(statement))
+    row = await transaction.fetch_row(_SELECT_CUSTOMER, {"customer_id": customer_id})
+    return convert_row(CustomerResponse, row)
 
 
 async def list_customers(

@@ -1,4 +1,4 @@
-"""The dashboard's statements depend only on the date, so each is built once a day."""
+"""The dashboard's statements depend only on the date, so the large ones are built once a day."""
 
 from datetime import date, timedelta
 from decimal import Decimal
@@ -116,11 +116,6 @@ def _select_top_dealers(today: date) -> Select[Any]:
     )
 
 
-@lru_cache(maxsize=1)
-def _select_daily_sales(from_date: date, to_date: date) -> Select[Any]:
-    return select(select_sales_by_day(from_date, to_date))
-
-
 async def _get_sales(transaction: Transaction) -> DashboardSales:
     today = transaction.today
     month_start = today.replace(day=1)
@@ -130,7 +125,7 @@ async def _get_sales(transaction: Transaction) -> DashboardSales:
     chart_days = [today - timedelta(days=offset) for offset in reversed(range(CHART_DAY_COUNT))]
 
     # On March 1 the chart starts before February does.
-    statement = _select_daily_sales(min(previous_from, chart_days[0]), today)
+    statement = select_sales_by_day(min(previous_from, chart_days[0]), today)
     rows = await transaction.fetch_rows(statement)
     totals_by_day: dict[date, Decimal] = {row.fulfilled_on: row.sales_total for row in rows}
 

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, bindparam, func, select
 
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction, convert_row, convert_rows
@@ -47,10 +47,16 @@ def _select_dealers(today: date) -> Select[Any]:
             is_over_credit_limit(unpaid_balance).label("over_credit_limit"),
             func.greatest(unpaid_balance - Dealer.credit_limit, 0).label("over_credit_limit_by"),
         )
-        .join(Account, Account.id == Dealer.auth_uid)
+        # PostgreSQL drops the outer joins that a count does not need.
+        .outerjoin(Account, Account.id == Dealer.auth_uid)
         .outerjoin(sales, sales.c.dealer_id == Dealer.id)
         .outerjoin(balances, balances.c.dealer_id == Dealer.id)
     )
+
+
+@lru_cache(maxsize=1)
+def _select_dealer(today: date) -> Select[Any]:
+    return _select_dealers(today).where(Dealer.id == bindparam("dealer_id"))
 
 
 def _filter_dealers(today: date, parameters: DealerListParameters) -> Select[Any]:
@@ -91,8 +97,8 @@ async def _count_dealers(
 
 
 async def get_dealer(transaction: Transaction, dealer_id: UUID) -> DealerResponse:
-    statement = _select_dealers(transaction.today).where(Dealer.id == dealer_id)
-    return convert_row(DealerResponse, await transaction.fetch_row(statement))
+    row = await transaction.fetch_row(_select_dealer(transaction.today), {"dealer_id": dealer_id})
+    return convert_row(DealerResponse, row)
 
 
 async def list_dealers(transaction: Transaction, parameters: DealerListParameters) -> DealerPage:

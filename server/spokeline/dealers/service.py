@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, bindparam, select
 
 from spokeline.activity.service import Activity, diff_fields, record_activities
 from spokeline.auth.accounts import revoke_sessions, set_password
@@ -15,11 +15,11 @@ from spokeline.core.ids import generate_id
 from spokeline.core.labels import resolve_labels
 from spokeline.core.writes import (
     RowValues,
+    add_row_lock,
     check_updated_at,
     find_changed_values,
     insert_rows,
     lock_row,
-    lock_rows,
     update_changed_columns,
     update_rows,
 )
@@ -31,16 +31,19 @@ from spokeline.models.dealers import Dealer
 # The rows that `update_dealers` takes.
 SELECT_STORED_DEALERS = select(Dealer, Account.email).join(Account, Account.id == Dealer.auth_uid)
 
+_SHARE_LOCK_DEALER = add_row_lock(
+    Dealer, select(Dealer).where(Dealer.id == bindparam("dealer_id")), shared=True
+)
+
 
 async def lock_referenced_dealer(
     transaction: Transaction, dealer_id: UUID, *, field: str = "dealerId"
 ) -> Row[Any]:
     """Share-lock the dealer that a request body names, so its status holds until the commit."""
-    statement = select(Dealer).where(Dealer.id == dealer_id)
-    dealers = await lock_rows(transaction, Dealer, statement, shared=True)
-    if not dealers:
+    dealer = await transaction.fetch_optional_row(_SHARE_LOCK_DEALER, {"dealer_id": dealer_id})
+    if dealer is None:
         raise FieldError({field: "Choose a dealer from the list."})
-    return dealers[0]
+    return dealer
 
 
 async def create_dealers(transaction: Transaction, dealers: Sequence[DealerCreate]) -> list[UUID]:
@@ -100,7 +103,7 @@ async def update_dealer(transaction: Transaction, dealer_id: UUID, edit: DealerU
 
 async def issue_temporary_password(transaction: Transaction, dealer_id: UUID) -> str:
     # An edit locks the dealer before its account and sessions, so this must too.
-    dealer = await lock_row(transaction, Dealer, select(Dealer.auth_uid), dealer_id)
+    dealer = await lock_row(transaction, Dealer, SELECT_STORED_DEALERS, dealer_id)
     password = generate_readable_secret()
     await set_password(transaction, dealer.auth_uid, password)
     return password

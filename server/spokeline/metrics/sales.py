@@ -22,7 +22,7 @@ from sqlalchemy import (
 
 from spokeline.core.database import Transaction
 from spokeline.models.orders import Order, OrderLine
-from spokeline.models.rollups import DealerMonthSales, ProductMonthSales
+from spokeline.models.rollups import DaySales, DealerMonthSales, ProductMonthSales
 
 _ONE_DAY = timedelta(days=1)
 _HALF_MONTH = timedelta(days=15)
@@ -56,6 +56,7 @@ def record_sale(
     transaction: Transaction, order: Row[Any], lines: Sequence[Row[Any]], fulfilled_on: date
 ) -> None:
     month = fulfilled_on.replace(day=1)
+    transaction.rollup_changes.add_row(DaySales, fulfilled_on=fulfilled_on, sales_total=order.total)
     transaction.rollup_changes.add_row(
         DealerMonthSales,
         month=month,
@@ -121,14 +122,9 @@ def _sum_period(
     )
 
 
-def select_sales_by_day(from_date: date, to_date: date) -> Subquery:
+def select_sales_by_day(from_date: date, to_date: date) -> Select[Any]:
     """Return `fulfilled_on, sales_total` for each day with sales."""
-    return (
-        select(Order.fulfilled_on, func.sum(Order.total).label("sales_total"))
-        .where(Order.fulfilled_on.between(from_date, to_date))
-        .group_by(Order.fulfilled_on)
-        .subquery("daily_sales")
-    )
+    return select(DaySales).where(DaySales.fulfilled_on.between(from_date, to_date))
 
 
 def select_month_to_date_sales(today: date) -> Subquery:

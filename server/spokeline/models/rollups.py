@@ -36,6 +36,13 @@ class ProductMonthSales(Base):
     sales_total: Mapped[_Sum]
 
 
+class DaySales(Base):
+    __tablename__ = "day_sales"
+
+    fulfilled_on: Mapped[date] = mapped_column(primary_key=True)
+    sales_total: Mapped[_Sum]
+
+
 class DealerBalance(Base):
     __tablename__ = "dealer_balances"
 

@@ -18,6 +18,8 @@ from spokeline.models.notifications import Notification, NotificationRecipient
 from spokeline.notifications.audience import get_empty_audience_error, resolve_recipient_ids
 from spokeline.notifications.schemas import AudienceSelection, NotificationCreate
 
+_SELECT_NOTIFICATIONS = select(Notification)
+
 
 async def _record_event(
     transaction: Transaction, kind: ActivityKind, notification_id: UUID, title: str, verb: str
@@ -100,7 +102,7 @@ async def send_scheduled_notification(transaction: Transaction, notification: Ro
 
 
 async def cancel_notification(transaction: Transaction, notification_id: UUID) -> None:
-    stored = await lock_row(transaction, Notification, select(Notification), notification_id)
+    stored = await lock_row(transaction, Notification, _SELECT_NOTIFICATIONS, notification_id)
     if stored.status != "scheduled":
         raise RuleError(
             "notification_not_scheduled", "Only a scheduled notification can be cancelled."

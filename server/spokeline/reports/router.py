@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from fastapi.responses import StreamingResponse
+from fastapi.responses import Response
 
 from spokeline.core.csv_export import CSV_RESPONSES
 from spokeline.core.database import RequestTransaction
@@ -29,7 +29,7 @@ ReportQuery = Annotated[ReportParameters, Query()]
 @router.get("/reports/sales-by-dealer", response_model=DealerSalesReport, responses=CSV_RESPONSES)
 async def get_dealer_sales_report(
     transaction: RequestTransaction, parameters: ReportQuery
-) -> DealerSalesReport | StreamingResponse:
+) -> DealerSalesReport | Response:
     period = resolve_report_period(parameters, transaction.today)
     table = sales.build_dealer_sales_table(period, parameters.dealer_id)
     return await render_report(transaction, table, period, parameters, DealerSalesReport)
@@ -38,7 +38,7 @@ async def get_dealer_sales_report(
 @router.get("/reports/sales-by-product", response_model=ProductSalesReport, responses=CSV_RESPONSES)
 async def get_product_sales_report(
     transaction: RequestTransaction, parameters: ReportQuery
-) -> ProductSalesReport | StreamingResponse:
+) -> ProductSalesReport | Response:
     period = resolve_report_period(parameters, transaction.today)
     table = sales.build_product_sales_table(period, parameters.dealer_id)
     return await render_report(transaction, table, period, parameters, ProductSalesReport)
@@ -51,7 +51,7 @@ async def get_product_sales_report(
 )
 async def get_valuation_report(
     transaction: RequestTransaction, parameters: ReportQuery
-) -> DealerValuationReport | ProductValuationReport | StreamingResponse:
+) -> DealerValuationReport | ProductValuationReport | Response:
     """As of `to`. Rows are dealers, or with `dealerId` that dealer's products."""
     period = resolve_report_period(parameters, transaction.today)
     table = await valuation.build_valuation_table(transaction, period.to_date, parameters.dealer_id)
@@ -65,7 +65,7 @@ async def get_valuation_report(
 )
 async def get_receivables_report(
     transaction: RequestTransaction, parameters: ReportQuery
-) -> ReceivablesReport | StreamingResponse:
+) -> ReceivablesReport | Response:
     """As of `to`."""
     period = resolve_report_period(parameters, transaction.today)
     table = receivables.build_receivables_table(
@@ -91,7 +91,7 @@ async def get_dealer_statement(
     transaction: RequestTransaction,
     dealer_id: UUID,
     parameters: Annotated[PagedPeriodParameters, Query()],
-) -> DealerStatement | StreamingResponse:
+) -> DealerStatement | Response:
     period = resolve_period(parameters, transaction.today)
     if parameters.format == "csv":
         return await statements.export_dealer_statement(transaction, dealer_id, period)

@@ -1,14 +1,13 @@
 """Sorts, pages, totals, charts and exports a report. Each request aggregates its rows once."""
 
-from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Any, TypeVar
 
-from fastapi.responses import StreamingResponse
+from fastapi.responses import Response
 from pydantic.alias_generators import to_camel
 from sqlalchemy import CTE, Label, Select, Text, cast, func, select, true
 
-from spokeline.core.csv_export import CsvRows, create_csv_response
+from spokeline.core.csv_export import create_csv_response
 from spokeline.core.database import Transaction, convert_to_dicts
 from spokeline.core.errors import FieldError
 from spokeline.core.pagination import SortOrder, fetch_page_rows
@@ -110,25 +109,21 @@ async def _fetch_report_page(
 
 async def _export_report(
     transaction: Transaction, table: ReportTable, sort: str | None
-) -> StreamingResponse:
+) -> Response:
     """A report has at most one row for each dealer or product, so its rows fit in memory."""
     rows = table.statement.cte("report_rows")
     _, code_column, name_column, _, *figures = rows.c
     columns = [name_column, code_column, *figures]
+    labels = [column.name for column in columns]
     statement = _get_sort_order(table, rows, sort).sort_statement(select(*columns))
     export_rows = await transaction.fetch_rows(statement)
 
     def sum_figure(label: str) -> Any:
-        python_type = rows.c[label].type.python_type
-        return sum((getattr(row, label) for row in export_rows), python_type(0))
+        index = labels.index(label)
+        return sum((row[index] for row in export_rows), rows.c[label].type.python_type(0))
 
     totals = [sum_figure(item.name) if item.name in table.total_labels else "" for item in figures]
-
-    async def generate_batches() -> AsyncIterator[CsvRows]:
-        yield [*export_rows, ["Total", "", *totals]]
-
-    labels = [column.name for column in columns]
-    return create_csv_response(table.file_stem, labels, generate_batches())
+    return create_csv_response(table.file_stem, labels, [*export_rows, ["Total", "", *totals]])
 
 
 async def render_report(
@@ -137,7 +132,7 @@ async def render_report(
     period: Period,
     parameters: ReportParameters,
     schema: type[ReportT],
-) -> ReportT | StreamingResponse:
+) -> ReportT | Response:
     if parameters.format == "csv":
         return await _export_report(transaction, table, parameters.sort)
     return await _fetch_report_page(transaction, table, period, parameters, schema)

@@ -31,6 +31,13 @@ PRODUCT_MONTH_SALES = _compare_rollup(
        FROM order_lines WHERE fulfilled_on IS NOT NULL GROUP BY 1, 2""",
 )
 
+DAY_SALES = _compare_rollup(
+    "day_sales",
+    "fulfilled_on",
+    "sales_total",
+    "SELECT fulfilled_on, sum(total) FROM orders WHERE status = 'fulfilled' GROUP BY 1",
+)
+
 DEALER_BALANCES = _compare_rollup(
     "dealer_balances",
     "dealer_id",
@@ -75,6 +82,7 @@ ITEM_MOVEMENT_TIMES = """
 ROLLUP_CHECKS = (
     DEALER_MONTH_SALES,
     PRODUCT_MONTH_SALES,
+    DAY_SALES,
     DEALER_BALANCES,
     DUE_DATE_BALANCES,
     MOVEMENT_COPIES,

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import update
 
-from spokeline.migrations import get_database_revision, get_head_revision
+from spokeline.migrations.revisions import get_database_revision, get_head_revision
 from spokeline.models.inventory import InventoryItem
 from tests.support.auth import ADMIN_EMAIL, NEW_PASSWORD, get_error_code, get_me, sign_in
 from tests.support.databases import create_temporary_database

@@ -1,6 +1,6 @@
 from alembic import command
 
-from spokeline.migrations import build_alembic_config
+from spokeline.migrations.upgrade import build_alembic_config
 
 
 def test_models_match_the_migrations(settings):

@@ -3,12 +3,8 @@ import re
 import pytest
 from alembic import command
 
-from spokeline.migrations import (
-    build_alembic_config,
-    get_database_revision,
-    get_head_revision,
-    upgrade_schema,
-)
+from spokeline.migrations.revisions import get_database_revision, get_head_revision
+from spokeline.migrations.upgrade import build_alembic_config, upgrade_schema
 from tests.support.databases import create_temporary_database
 from tests.support.processes import run_command
 from tests.upgrades.dump_files import DUMP_DIRECTORY, list_stored_columns, read_rows, restore_dump

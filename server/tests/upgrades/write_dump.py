@@ -14,7 +14,8 @@ from sqlalchemy import update
 from spokeline.config import Settings
 from spokeline.core.logs import configure_logging
 from spokeline.main import create_app
-from spokeline.migrations import get_head_revision, upgrade_schema
+from spokeline.migrations.revisions import get_head_revision
+from spokeline.migrations.upgrade import upgrade_schema
 from spokeline.models.accounts import Account
 from tests.support.auth import post_forgot
 from tests.support.billing import post_payment, post_reversal, post_void

@@ -1,4 +1,4 @@
-"""Speed up the stock list, two reports and the activity log"""
+"""Speed up the dashboard, the stock list, two reports and the activity log"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -8,6 +8,17 @@ down_revision = "0002"
 
 
 def upgrade() -> None:
+    op.create_table(
+        "day_sales",
+        sa.Column("fulfilled_on", sa.Date(), nullable=False),
+        sa.Column("sales_total", sa.Numeric(20, 2), nullable=False),
+        sa.PrimaryKeyConstraint("fulfilled_on", name="pk_day_sales"),
+    )
+    op.execute("""
+        INSERT INTO day_sales
+        SELECT fulfilled_on, sum(total) FROM orders WHERE fulfilled_on IS NOT NULL GROUP BY 1
+    """)
+
     op.drop_constraint("fk_activity_events_dealer_id", "activity_events")
     op.drop_constraint("fk_activity_events_admin_id", "activity_events")
 
