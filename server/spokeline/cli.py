@@ -152,16 +152,27 @@ def create_admin(
     typer.echo(f"Created administrator {admin.email}.")
 
 
-@cli.command("deactivate-admin")
-def deactivate_admin(email: EmailOption) -> None:
-    """Refuse an administrator's requests from now on."""
+def _set_admin_active(email: str, *, active: bool) -> None:
     settings = _load_settings(DatabaseSettings)
     _check_schema(settings)
     try:
-        _run_transaction(settings, partial(accounts.deactivate_admin, email=email))
+        _run_transaction(settings, partial(accounts.set_admin_active, email=email, active=active))
     except NotFoundError:
         _exit_with_error(f"No administrator has the email {email}.")
+
+
+@cli.command("deactivate-admin")
+def deactivate_admin(email: EmailOption) -> None:
+    """Refuse an administrator's requests from now on."""
+    _set_admin_active(email, active=False)
     typer.echo(f"Deactivated administrator {email}.")
+
+
+@cli.command("reactivate-admin")
+def reactivate_admin(email: EmailOption) -> None:
+    """Let a deactivated administrator sign in again."""
+    _set_admin_active(email, active=True)
+    typer.echo(f"Reactivated administrator {email}.")
 
 
 @cli.command("verify-data")

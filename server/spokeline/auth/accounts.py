@@ -30,20 +30,26 @@ async def create_admin(transaction: Transaction, *, email: str, name: str, passw
     return admin
 
 
-async def deactivate_admin(transaction: Transaction, email: str) -> None:
-    """Keep the admin's sessions, so that the next request gets 403 and the app clears its cache."""
+async def set_admin_active(transaction: Transaction, email: str, *, active: bool) -> None:
+    """Deactivation keeps the sessions, so that the next request gets 403 and clears the app.
+
+    Reactivation ends them, so that no token from before the deactivation works again.
+    """
     statement = select(Admin).join(Account).where(MATCHES_EMAIL).params(account_email=email)
     admins = await lock_rows(transaction, Admin, statement)
     if not admins:
         raise NotFoundError
     [admin] = admins
-    if admin.active:
-        await update_rows(transaction, Admin, [{"id": admin.id, "active": False}])
-        summary = f"Administrator {admin.name} deactivated"
-        changes = [describe_change("active", True, False)]
-        activity = Activity("status_changed", summary, "admin", admin.id, field_changes=changes)
-        await record_activities(transaction, [activity])
-        transaction.changed_topics.add(ACCESS_TOPIC)
+    if admin.active == active:
+        return
+    await update_rows(transaction, Admin, [{"id": admin.id, "active": active}])
+    summary = f"Administrator {admin.name} {'reactivated' if active else 'deactivated'}"
+    changes = [describe_change("active", admin.active, active)]
+    activity = Activity("status_changed", summary, "admin", admin.id, field_changes=changes)
+    await record_activities(transaction, [activity])
+    transaction.changed_topics.add(ACCESS_TOPIC)
+    if active:
+        await revoke_sessions(transaction, [admin.auth_uid])
 
 
 async def delete_sessions(transaction: Transaction, *conditions: ColumnElement[bool]) -> None:

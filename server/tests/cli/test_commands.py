@@ -71,6 +71,22 @@ async def test_deactivated_admin_gets_403_on_the_next_request(settings, client):
     assert get_error_code(await client.get("/me")) == (403, "not_admin")
 
 
+@pytest.fixture
+def reactivated_admin(settings, client):
+    for command in ("deactivate-admin", "reactivate-admin"):
+        run_command(command, "--email", ADMIN_EMAIL, DATABASE_URL=settings.database_url)
+
+
+async def test_reactivated_admin_can_sign_in_again(reactivated_admin, anonymous_client):
+    response = await get_me(anonymous_client, await sign_in(anonymous_client))
+
+    assert response.status_code == 200
+
+
+async def test_reactivation_does_not_revive_an_earlier_session(reactivated_admin, client):
+    assert get_error_code(await client.get("/me")) == (401, "token_expired")
+
+
 async def test_deactivate_admin_refuses_a_dealer_email(settings, dealer):
     arguments = ["deactivate-admin", "--email", dealer["email"]]
 

@@ -1,5 +1,7 @@
 from alembic import command
+from alembic.script import ScriptDirectory
 
+from spokeline.migrations.revisions import get_head_revision
 from spokeline.migrations.upgrade import build_alembic_config
 
 
@@ -11,3 +13,9 @@ def test_models_match_the_migrations(settings):
     command.check(config)
 
     assert messages == ["No new upgrade operations detected."]
+
+
+def test_head_revision_from_file_names_equals_that_of_alembic():
+    scripts = ScriptDirectory.from_config(build_alembic_config(""))
+
+    assert get_head_revision() == scripts.get_current_head()

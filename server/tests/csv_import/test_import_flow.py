@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import func, select
 
+from spokeline.csv_import.service import BATCH_SIZE
 from spokeline.models.activity import ActivityEvent
 from spokeline.models.idempotency import IdempotencyRecord
 from tests.support.factories import create_product
@@ -132,6 +133,38 @@ async def test_import_larger_than_a_batch_creates_each_row_and_brand_once(client
 
     assert get_counts(await import_file(client, "products", content)) == (0, 0, 2101, 0)
     assert await list_values(client, "/brands", "productCount") == [2101]
+
+
+async def test_invalid_row_after_written_batches_rolls_them_back(client):
+    valid_rows = "".join(f"S{index},Nut,Trek,Parts,1,5\n" for index in range(2 * BATCH_SIZE))
+
+    response = await post_import(client, "products", f"{VALID_FILE}{valid_rows}B2,,Trek,Parts,1,5")
+
+    assert read_json(response, 422)["errorCount"] == 1
+    assert await list_items(client, "/products") == []
+
+
+async def test_key_repeated_in_a_later_batch_is_a_row_error(client):
+    valid_rows = "".join(f"S{index},Nut,Trek,Parts,1,5\n" for index in range(2 * BATCH_SIZE))
+    content = f"{VALID_FILE}{valid_rows}a1,Bolt,Trek,Parts,2,5"
+
+    result = await import_file(client, "products", content, skipInvalidRows=True)
+
+    assert get_row_errors(result) == {
+        (2 * BATCH_SIZE + 3, "sku"): "Row 2 is for the same product. Keep only one."
+    }
+
+
+async def test_rows_that_change_different_columns_keep_their_other_values(client):
+    await import_file(client, "products", VALID_FILE + "B2,Nut,Trek,Parts,2.50,5\n")
+
+    await import_file(client, "products", "sku,name,unitPrice\nA1,Axle,\nB2,,9.00\n")
+
+    products = await list_items(client, "/products")
+    assert [(item["name"], item["unitPrice"]) for item in products] == [
+        ("Axle", "1.50"),
+        ("Nut", "9.00"),
+    ]
 
 
 async def test_dry_run_stores_neither_records_nor_its_idempotency_key(client, database):

@@ -4,13 +4,14 @@ from tests.support.races import run_concurrently
 from tests.support.responses import get_field_errors, list_values, read_json
 
 
-async def test_concurrent_dealers_with_one_code_create_only_the_first(client, database):
-    first_response, second_response = await run_concurrently(
+async def test_concurrent_dealers_with_one_code_create_only_one(client, database):
+    responses = await run_concurrently(
         database,
         *(client.post("/dealers", json=build_dealer_body(code="NRT01")) for _ in range(2)),
     )
-    assert get_field_errors(second_response) == {"code": "Another dealer already uses this code."}
-    assert await list_values(client, "/dealers", "id") == [read_json(first_response, 201)["id"]]
+    accepted, refused = sorted(responses, key=lambda response: response.status_code)
+    assert get_field_errors(refused) == {"code": "Another dealer already uses this code."}
+    assert await list_values(client, "/dealers", "id") == [read_json(accepted, 201)["id"]]
 
 
 async def test_password_reset_during_a_suspension_with_a_new_code_does_not_deadlock(

@@ -1,3 +1,4 @@
+from spokeline.inventory import queries
 from tests.support.factories import (
     create_dealer,
     create_inventory_item,
@@ -46,6 +47,14 @@ async def test_low_stock_count_follows_the_dealer_filter(client, dealer, product
     await update_record(client, "/inventory", item, reorderLevel=5)
     await create_inventory_item(client, await create_dealer(client), product, qtyOnHand=0)
     assert (await get_json(client, "/inventory", dealerId=dealer["id"]))["lowStockCount"] == 1
+
+
+async def test_low_stock_count_stops_at_its_maximum(client, dealer, monkeypatch):
+    monkeypatch.setattr(queries, "MAX_LOW_STOCK_COUNT", 2)
+    for _ in range(3):
+        await create_inventory_item(client, dealer, await create_product(client), qtyOnHand=0)
+
+    assert (await get_json(client, "/inventory"))["lowStockCount"] == 2
 
 
 async def test_export_has_the_import_columns(client, dealer, item):

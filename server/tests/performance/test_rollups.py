@@ -22,6 +22,9 @@ SALES_BY_DATE = {
     "2027-05-01": 8,
     "2027-05-31": 16,
     "2027-06-01": 32,
+    "2027-06-10": 64,
+    "2027-06-20": 128,
+    "2027-07-20": 256,
 }
 
 
@@ -44,6 +47,17 @@ async def test_range_across_month_boundaries_counts_each_sale_once(
             totals = await get_report_totals(client, report_type, **period)
             expected_total = sum(SALES_BY_DATE[day] for day in days if from_date <= day <= to_date)
             assert totals["salesTotal"] == f"{expected_total}.00", period
+
+
+async def test_product_sold_only_outside_the_range_of_a_rounded_month_is_omitted(
+    client, clock, dealer
+):
+    clock.set_time("2027-04-02T18:00Z")
+    await create_sale(client, dealer, "5.00")
+
+    period = {"from": "2027-04-03", "to": "2027-04-30"}
+
+    assert (await get_json(client, "/reports/sales-by-product", **period))["items"] == []
 
 
 async def test_fully_paid_due_date_is_not_the_oldest_overdue(client, dealer):

@@ -2,7 +2,7 @@ import re
 
 import httpx2
 
-from spokeline.auth.accounts import deactivate_admin
+from spokeline.auth.accounts import set_admin_active
 from spokeline.auth.reset_mail import send_reset_mails
 from tests.support.clients import ADMIN_PASSWORD
 from tests.support.responses import read_json
@@ -65,4 +65,4 @@ async def request_code(app, client):
 
 async def deactivate_test_admin(database):
     async with database.begin() as transaction:
-        await deactivate_admin(transaction, ADMIN_EMAIL)
+        await set_admin_active(transaction, ADMIN_EMAIL, active=False)

@@ -28,7 +28,7 @@ async def run_concurrently(database, *coroutines, blocked_table="activity_events
 
     Writes to `blocked_table` wait until every coroutine is blocked on a lock or done, so none
     commits before the others have started. Every business write inserts into the default table.
-    The coroutines start in argument order, so the first one takes its locks first.
+    The coroutines start in argument order, so the first one takes its row locks first.
     """
     tasks = []
     async with await psycopg.AsyncConnection.connect(database.settings.database_url) as connection:

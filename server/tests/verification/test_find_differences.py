@@ -41,6 +41,7 @@ EXPECTED_MESSAGES = {
     "DELETE FROM notification_recipients": "recipient_count is 1, it has 0 recipients",
     "UPDATE dealer_month_sales SET order_count = 2": "dealer_month_sales: the row is",
     "UPDATE product_month_sales SET month = '2027-01-01'": "product_month_sales: the row is NULL",
+    "UPDATE day_sales SET sales_total = 1": "day_sales: the row is",
     "UPDATE dealer_balances SET unpaid_balance = 1": "dealer_balances: the row is",
     "DELETE FROM due_date_balances": "due_date_balances: the row is NULL",
     "UPDATE stock_movements SET previous_moved_at = NULL": "previous_moved_at contradicts item",
