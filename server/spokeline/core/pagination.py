@@ -13,7 +13,6 @@ from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import (
     ColumnElement,
-    Label,
     Row,
     Select,
     SQLColumnExpression,
@@ -87,7 +86,7 @@ def encode_cursor(values: Sequence[Any]) -> str:
     return base64.urlsafe_b64encode(to_json(values)).decode()
 
 
-def _select_page(
+def _limit_to_page(
     statement: Select[Any], order: SortOrder, parameters: PageParameters
 ) -> Select[Any]:
     """Select the page's rows and one more, which shows whether a next page exists."""
@@ -110,22 +109,31 @@ def select_page_ids(
     index-only scan, and leaves the other columns and the joins to the page's rows.
     """
     ids = select(order.columns[-1]).where(*conditions).correlate(None)
-    return func.array(_select_page(ids, order, parameters).scalar_subquery())
+    return func.array(_limit_to_page(ids, order, parameters).scalar_subquery())
+
+
+def select_page(
+    statement: Select[Any], order: SortOrder, parameters: PageParameters
+) -> Select[Any]:
+    """Select the rows that `split_page` takes."""
+    keys = (column.label(f"sort_key_{index}") for index, column in enumerate(order.columns))
+    return _limit_to_page(statement.add_columns(*keys), order, parameters)
+
+
+def split_page(
+    rows: Sequence[Row[Any]], order: SortOrder, parameters: PageParameters
+) -> tuple[Sequence[Row[Any]], str | None]:
+    """Return the page's rows and the cursor of the next page."""
+    if len(rows) <= parameters.limit:
+        return rows, None
+    return rows[:-1], encode_cursor(rows[-2][-len(order.columns) :])
 
 
 async def fetch_page_rows(
     transaction: Transaction, statement: Select[Any], order: SortOrder, parameters: PageParameters
 ) -> tuple[Sequence[Row[Any]], str | None]:
-    """Return one page of `statement`'s rows and the cursor of the next page."""
-    keys: list[Label[Any]] = [
-        column.label(f"sort_key_{index}") for index, column in enumerate(order.columns)
-    ]
-    rows = await transaction.fetch_rows(
-        _select_page(statement.add_columns(*keys), order, parameters)
-    )
-    if len(rows) <= parameters.limit:
-        return rows, None
-    return rows[:-1], encode_cursor(rows[-2][-len(keys) :])
+    rows = await transaction.fetch_rows(select_page(statement, order, parameters))
+    return split_page(rows, order, parameters)
 
 
 async def fetch_page(

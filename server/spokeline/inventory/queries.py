@@ -1,8 +1,9 @@
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import ColumnElement, any_, bindparam, func, select, union_all
+from sqlalchemy import ColumnElement, Select, any_, bindparam, func, select, union_all
 
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction, convert_row, convert_rows
@@ -12,8 +13,9 @@ from spokeline.core.pagination import (
     SortOrder,
     decode_cursor,
     fetch_page,
-    fetch_page_rows,
+    select_page,
     select_page_ids,
+    split_page,
 )
 from spokeline.core.text_search import match_search_text
 from spokeline.inventory.schemas import (
@@ -89,14 +91,15 @@ def _match_items(parameters: InventoryListParameters) -> list[ColumnElement[bool
     return conditions
 
 
-async def _count_low_stock(transaction: Transaction, parameters: InventoryListParameters) -> int:
+@lru_cache(maxsize=16)
+def _select_low_stock_count(parameters: InventoryListParameters) -> Select[Any]:
     conditions = _match_items(parameters.model_copy(update={"low_stock": True}))
     items = select(InventoryItem.dealer_id).where(*conditions).limit(MAX_LOW_STOCK_COUNT)
-    row = await transaction.fetch_row(select(func.count()).select_from(items.subquery()))
-    return int(row[0])
+    return select(func.count()).select_from(items.subquery())
 
 
-def _select_page_item_ids(parameters: InventoryListParameters) -> ColumnElement[Any]:
+@lru_cache(maxsize=16)
+def _select_item_page(parameters: InventoryListParameters) -> Select[Any]:
     """No index has _ITEM_ORDER, so sort only the items of the products that the page can reach."""
     keys = _SELECT_ITEM_KEYS.where(*_match_items(parameters))
     leading_keys = keys.order_by(Product.search_text).fetch(parameters.limit + 1, with_ties=True)
@@ -109,7 +112,9 @@ def _select_page_item_ids(parameters: InventoryListParameters) -> ColumnElement[
     else:
         candidates = leading_keys.subquery()
     order = SortOrder([candidates.c.search_text, _DEALER_KEYS.c.search_text, candidates.c.id])
-    return select_page_ids([_DEALER_KEYS.c.id == candidates.c.dealer_id], order, parameters)
+    page_ids = select_page_ids([_DEALER_KEYS.c.id == candidates.c.dealer_id], order, parameters)
+    statement = _SELECT_ITEMS.where(InventoryItem.id == any_(page_ids))
+    return select_page(statement, _ITEM_ORDER, parameters)
 
 
 async def get_inventory_item(transaction: Transaction, item_id: UUID) -> InventoryItemResponse:
@@ -120,9 +125,11 @@ async def get_inventory_item(transaction: Transaction, item_id: UUID) -> Invento
 async def list_inventory_items(
     transaction: Transaction, parameters: InventoryListParameters
 ) -> InventoryPage:
-    statement = _SELECT_ITEMS.where(InventoryItem.id == any_(_select_page_item_ids(parameters)))
-    rows, next_cursor = await fetch_page_rows(transaction, statement, _ITEM_ORDER, parameters)
-    count = None if parameters.cursor else await _count_low_stock(transaction, parameters)
+    rows = await transaction.fetch_rows(_select_item_page(parameters))
+    rows, next_cursor = split_page(rows, _ITEM_ORDER, parameters)
+    count = None
+    if not parameters.cursor:
+        [count] = await transaction.fetch_row(_select_low_stock_count(parameters))
     return InventoryPage(
         items=convert_rows(InventoryItemResponse, rows),
         next_cursor=next_cursor,

@@ -1,10 +1,11 @@
-from spokeline.inventory import queries
+from spokeline.inventory.schemas import MAX_LOW_STOCK_COUNT
 from tests.support.factories import (
     create_dealer,
     create_inventory_item,
     create_product,
     update_record,
 )
+from tests.support.imports import import_file
 from tests.support.reports import list_all_items
 from tests.support.responses import get_csv_rows, get_json, list_items
 
@@ -49,12 +50,15 @@ async def test_low_stock_count_follows_the_dealer_filter(client, dealer, product
     assert (await get_json(client, "/inventory", dealerId=dealer["id"]))["lowStockCount"] == 1
 
 
-async def test_low_stock_count_stops_at_its_maximum(client, dealer, monkeypatch):
-    monkeypatch.setattr(queries, "MAX_LOW_STOCK_COUNT", 2)
-    for _ in range(3):
-        await create_inventory_item(client, dealer, await create_product(client), qtyOnHand=0)
+async def test_low_stock_count_stops_at_its_maximum(client, dealer):
+    skus = [f"S{index}" for index in range(MAX_LOW_STOCK_COUNT + 1)]
+    product_values = {"brand": "Trek", "category": "Parts", "unitPrice": 1, "taxRatePct": 0}
+    content = "\n".join(["sku,name", *(f"{sku},Nut" for sku in skus)])
+    await import_file(client, "products", content, defaultValues=product_values)
+    stock_values = {"dealerCode": dealer["code"], "qtyOnHand": 0, "reorderLevel": 1}
+    await import_file(client, "inventory", content, defaultValues=stock_values)
 
-    assert (await get_json(client, "/inventory"))["lowStockCount"] == 2
+    assert (await get_json(client, "/inventory"))["lowStockCount"] == MAX_LOW_STOCK_COUNT
 
 
 async def test_export_has_the_import_columns(client, dealer, item):
