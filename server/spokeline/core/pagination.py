@@ -13,6 +13,7 @@ from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import (
     ColumnElement,
+    Label,
     Row,
     Select,
     SQLColumnExpression,
@@ -116,7 +117,9 @@ def select_page(
     statement: Select[Any], order: SortOrder, parameters: PageParameters
 ) -> Select[Any]:
     """Select the rows that `split_page` takes."""
-    keys = (column.label(f"sort_key_{index}") for index, column in enumerate(order.columns))
+    keys: list[Label[Any]] = [
+        column.label(f"sort_key_{index}") for index, column in enumerate(order.columns)
+    ]
     return _limit_to_page(statement.add_columns(*keys), order, parameters)
 
 
