@@ -23,7 +23,7 @@ from sqlalchemy import (
     func,
     select,
 )
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncTransaction
 
 from spokeline.config import DatabaseSettings, Settings
 from spokeline.core.clock import Clock
@@ -136,6 +136,13 @@ class Transaction:
         await self.flush_writes()
         for upsert, rows in self.rollup_changes.build_statements():
             await self._send_statement(upsert, rows)
+
+    @asynccontextmanager
+    async def open_savepoint(self) -> AsyncIterator[AsyncTransaction]:
+        """For locks only. Rolling back undoes no queued write, topic or rollup change."""
+        await self.flush_writes()
+        async with self.connection.begin_nested() as savepoint:
+            yield savepoint
 
     async def start_snapshot(self) -> None:
         """If read-only, make the later statements see the same data, so their figures agree."""

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from spokeline.billing import allocation
 from tests.support.billing import build_payment_body, post_dealer_payment, post_reversal
 from tests.support.factories import create_dealer, create_invoice
 from tests.support.responses import get_field_errors, list_items, list_values, read_json
@@ -29,6 +30,21 @@ async def test_payment_settles_the_oldest_due_date_first(client, dealer, invoice
         ("INV-000002", "100.00"),
         ("INV-000001", "50.00"),
     ]
+
+
+@pytest.mark.parametrize(
+    ("amount", "expected_allocations"),
+    [
+        ("100", [("INV-000002", "100.00")]),
+        ("101", [("INV-000002", "100.00"), ("INV-000001", "1.00")]),
+    ],
+)
+async def test_allocation_is_the_same_within_and_beyond_the_invoices_locked_first(
+    client, dealer, invoices, monkeypatch, amount, expected_allocations
+):
+    monkeypatch.setattr(allocation, "OLDEST_INVOICE_COUNT", 1)
+    receipt = read_json(await post_dealer_payment(client, dealer, amount), 201)
+    assert summarize_allocations(receipt["payments"]) == expected_allocations
 
 
 async def test_payment_over_two_invoices_has_one_receipt(client, dealer, invoices):
