@@ -73,7 +73,7 @@ def allocate_amount(invoices: Sequence[Row[Any]], amount: Decimal) -> list[Alloc
     return allocations
 
 
-async def _lock_invoices(
+async def _lock_covering_invoices(
     transaction: Transaction, statement: Select[Any], amount: Decimal
 ) -> Sequence[Row[Any]]:
     """Lock the oldest invoices of `statement` if they cover `amount`, or else all of them."""
@@ -114,7 +114,7 @@ async def fetch_payable_invoices(
     elif selected_ids or request.amount is None:
         invoices = await lock_rows(transaction, Invoice, statement)
     else:
-        invoices = await _lock_invoices(transaction, statement, request.amount)
+        invoices = await _lock_covering_invoices(transaction, statement, request.amount)
     if len(invoices) < len(selected_ids):
         raise FieldError({"invoiceIds": "Choose only this dealer's unpaid invoices."})
     check_payment_date(invoices, request.paid_on, transaction.today)

@@ -119,6 +119,8 @@ class Transaction:
         return await self._send_statement(statement, parameters)
 
     async def queue_write(self, write: Write, rows: Sequence[RowValues]) -> None:
+        if self.is_read_only:
+            raise RuntimeError(f"cannot {write.kind} {write.table.name} in a read-only transaction")
         if self._write_queue.conflicts_with(write):
             await self.flush_writes()
         self._write_queue.add_write(write, rows, self.now)
@@ -139,7 +141,10 @@ class Transaction:
 
     @asynccontextmanager
     async def open_savepoint(self) -> AsyncIterator[AsyncTransaction]:
-        """For locks only. Rolling back undoes no queued write, topic or rollup change."""
+        """For locks only. Rolling back undoes no queued write, topic or rollup change.
+
+        It also makes psycopg discard the connection's prepared statements.
+        """
         await self.flush_writes()
         async with self.connection.begin_nested() as savepoint:
             yield savepoint
@@ -160,7 +165,8 @@ class Transaction:
     async def fetch_many_rows(self, statement: Executable) -> list[StoredRow]:
         """Fetch through a server-side cursor, so that other requests run between the batches.
 
-        The rows are named tuples, whose attributes are 25 times faster to read than a Row's.
+        The rows are named tuples, whose attributes are 25 times faster to read than a Row's. A
+        cursor needs a transaction that is not read-only, and no `flush_writes` in progress.
         """
         await self.flush_writes()
         rows: list[StoredRow] = []

@@ -63,7 +63,8 @@ def _build_write(write: Write, index: int) -> Insert | Update:
 @lru_cache(maxsize=512)
 def _attach_writes(statement: Select[Any], writes: tuple[Write, ...]) -> Select[Any]:
     ctes = [_build_write(write, index).cte() for index, write in enumerate(writes)]
-    # PostgreSQL runs the last one first. The order only decides which of two duplicates it names.
+    # PostgreSQL runs the last one first, though it promises no order. The order decides only which
+    # of two duplicates is reported, and whether an insert can take a key that an update frees.
     return statement.add_cte(*reversed(ctes))
 
 

@@ -76,7 +76,7 @@ def record_sale(
         )
 
 
-def _round_to_month(day: date) -> date:
+def _round_to_month_start(day: date) -> date:
     return (day + _HALF_MONTH).replace(day=1)
 
 
@@ -100,7 +100,7 @@ def _sum_period(
 ) -> Subquery:
     """Sum `monthly_sales` over the nearest whole months, and correct both ends by `daily_sales`."""
     end_date = to_date + _ONE_DAY
-    months_start, months_end = _round_to_month(from_date), _round_to_month(end_date)
+    months_start, months_end = _round_to_month_start(from_date), _round_to_month_start(end_date)
     corrected_days = abs(months_start - from_date) + abs(months_end - end_date)
     if corrected_days >= end_date - from_date:
         months_start = months_end = end_date
@@ -117,6 +117,7 @@ def _sum_period(
             *(func.sum(amount).label(amount.name) for amount in amounts),
         )
         .group_by(key)
+        # Drops a key whose sales the negated days cancel out.
         .having(func.sum(count) > 0)
         .subquery()
     )

@@ -5,11 +5,13 @@ from sqlalchemy import DateTime, Index, func, text
 from spokeline.models.billing import Invoice
 from spokeline.models.inventory import StockMovement
 
-WEEK = text("'7 days'::interval")
 # A quantity was current at an instant if it began in an earlier week and ended later. For each
 # such week that is one index range, where `created_at` alone would scan every later movement.
 QUANTITY_START_WEEK = func.date_bin(
-    WEEK, StockMovement.previous_moved_at, text("to_timestamp(0)"), type_=DateTime(timezone=True)
+    text("'7 days'::interval"),
+    StockMovement.previous_moved_at,
+    text("to_timestamp(0)"),
+    type_=DateTime(timezone=True),
 )
 
 Index(

@@ -109,7 +109,7 @@ def _add_running_balance(
     return select(entries, balance.label("balance")).subquery()
 
 
-def _select_last_page_date(dealer_id: UUID, period: Period, limit: int) -> ColumnElement[date]:
+def _select_page_end_date(dealer_id: UUID, period: Period, limit: int) -> ColumnElement[date]:
     """Return a date by which invoices alone fill a page that starts on `period.from_date`."""
     dates = select(Invoice.issue_date).where(
         Invoice.dealer_id == dealer_id, Invoice.issue_date > period.from_date, _IS_POSTED
@@ -133,7 +133,7 @@ async def get_statement(
             Dealer.name.label("dealer_name"),
             _calculate_opening_balance(dealer_id, period).label("opening_balance"),
             _calculate_balance(dealer_id, period.to_date).label("closing_balance"),
-            _select_last_page_date(dealer_id, remaining_period, parameters.limit).label("end_date"),
+            _select_page_end_date(dealer_id, remaining_period, parameters.limit).label("end_date"),
         ).where(Dealer.id == dealer_id)
     )
     page_period = Period(remaining_period.from_date, summary.end_date)

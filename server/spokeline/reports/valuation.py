@@ -3,18 +3,20 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Subquery, cast, func, select, union_all
+from sqlalchemy import BigInteger, Subquery, cast, func, select, text, union_all
 
 from spokeline.core.clock import get_day_end
 from spokeline.core.database import Transaction
 from spokeline.models.catalog import Product
 from spokeline.models.dealers import Dealer
 from spokeline.models.inventory import InventoryItem, StockMovement
-from spokeline.models.reports import QUANTITY_START_WEEK, WEEK
+from spokeline.models.reports import QUANTITY_START_WEEK
 from spokeline.reports.tables import DEALER_COLUMNS, PRODUCT_COLUMNS, ReportTable
 
+# In hours, like the bins. Days would follow the daylight saving time of the session's zone.
+_WEEK = text("interval '168 hours'")
 _SELECT_START_WEEKS = select(
-    func.generate_series(func.min(QUANTITY_START_WEEK), func.max(QUANTITY_START_WEEK), WEEK)
+    func.generate_series(func.min(QUANTITY_START_WEEK), func.max(QUANTITY_START_WEEK), _WEEK)
 ).where(StockMovement.previous_moved_at.is_not(None))
 
 

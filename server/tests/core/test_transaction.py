@@ -35,6 +35,22 @@ async def test_update_applies_to_a_row_whose_insert_is_queued(database):
         assert await transaction.fetch_rows(SELECT_NAMES) == [("Giant",)]
 
 
+async def test_insert_can_take_the_name_that_a_queued_update_frees(database):
+    brand = build_brand("Trek")
+    async with database.begin() as transaction:
+        await insert_rows(transaction, Brand, [brand])
+        await update_rows(transaction, Brand, [brand | {"name": "Giant"}])
+        await insert_rows(transaction, Brand, [build_brand("Trek")])
+
+        assert await transaction.fetch_rows(SELECT_NAMES) == [("Giant",), ("Trek",)]
+
+
+async def test_read_only_transaction_refuses_a_write(database):
+    async with database.begin(read_only=True) as transaction:
+        with pytest.raises(RuntimeError, match="cannot insert brands"):
+            await insert_rows(transaction, Brand, [build_brand("Trek")])
+
+
 async def test_commit_raises_the_error_of_a_queued_write(database):
     with pytest.raises(IntegrityError):
         await insert_brands(database, "Trek", "TREK")

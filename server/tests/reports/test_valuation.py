@@ -26,6 +26,26 @@ async def test_quantity_is_that_of_the_end_of_the_business_day(
     assert totals == {"qty": expected_qty, "stockValue": f"{expected_qty * 100}.00"}
 
 
+@pytest.fixture
+async def daylight_saving_session(database, monkeypatch):
+    """PGTZ overrides the time zone that the server sets for its connections."""
+    monkeypatch.setenv("PGTZ", "Europe/London")
+    await database.engine.dispose()
+    yield
+    await database.engine.dispose()
+
+
+async def test_past_quantity_ignores_the_time_zone_of_the_database_session(
+    daylight_saving_session, client, clock, dealer
+):
+    item = await create_inventory_item(client, dealer, await create_product(client), qtyOnHand=5)
+    for _ in range(2):
+        clock.advance_time(days=20)
+        await adjust_stock(client, item, 1)
+    totals = await get_report_totals(client, "inventory-valuation", to="2027-04-20")
+    assert totals["qty"] == 6
+
+
 async def test_past_quantity_is_valued_at_the_current_price_before_tax(client, clock, dealer):
     product = await create_product(client)
     await create_inventory_item(client, dealer, product, qtyOnHand=5)
