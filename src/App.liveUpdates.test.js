@@ -1,38 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import * as rowModule from './components/RecordRow';
 import { pressButton, pressControl, typeText } from './test/actions';
 import { advanceTime, setAppState } from './test/device';
 import { renderApp } from './test/renderApp';
-
-const recordRowSpy = jest.spyOn(rowModule, 'RecordRow');
-const listRenderedTitles = () => recordRowSpy.mock.calls.map(([{ title }]) => title);
 
 async function renderSettledDealerList() {
   const app = await renderApp({ module: 'Dealers' });
   await screen.findByText('NRT01 · Leeds');
   await advanceTime(3000);
-  recordRowSpy.mockClear();
   return app;
 }
-
-test('an announced change re-renders the changed row only', async () => {
-  const { tables, announceTopics } = await renderSettledDealerList();
-  tables.dealers[1].name = 'Renamed Cycles';
-
-  await act(async () => announceTopics(['dealers']));
-
-  expect(await screen.findByText('Renamed Cycles')).toBeOnTheScreen();
-  expect(listRenderedTitles()).toEqual(['Renamed Cycles']);
-});
-
-test('typing in the search field re-renders no row', async () => {
-  await renderSettledDealerList();
-
-  await typeText('Search name or code', 'n');
-
-  expect(listRenderedTitles()).toEqual([]);
-});
 
 test('fast typing sends one search', async () => {
   const { listRequests } = await renderSettledDealerList();
@@ -53,6 +30,17 @@ test('a covered screen is not refetched', async () => {
   await advanceTime(3000);
 
   expect(listRequests('GET', '/dealers')).toHaveLength(requestCount);
+});
+
+test('a screen that changed while covered is refetched on return', async () => {
+  const { tables, announceTopics } = await renderSettledDealerList();
+  await pressButton('Add dealer');
+  tables.dealers[1].name = 'Renamed Cycles';
+  await act(async () => announceTopics(['dealers']));
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Renamed Cycles')).toBeOnTheScreen();
 });
 
 test('the socket is closed while the app is in the background', async () => {

@@ -6,7 +6,7 @@ import { fillNewDealerForm } from './test/dealerForm';
 import { advanceTime, setAppState, setConnectivity } from './test/device';
 import { renderApp, renderSignedOutApp } from './test/renderApp';
 
-test('check 11: offline, a list that was only prefetched shows under the banner', async () => {
+test('offline, a list that was only prefetched shows under the banner', async () => {
   await renderApp();
   await advanceTime(1000);
 

@@ -20,7 +20,7 @@ async function signOut() {
   await pressControl('menuitem', 'Sign out');
 }
 
-test('check 2: an account that is not an administrator stays on Sign In', async () => {
+test('an account that is not an administrator stays on Sign In', async () => {
   await renderSignedOutApp();
 
   await submitSignIn(FAKE_LOGINS.dealer);
@@ -36,7 +36,7 @@ test('a wrong password shows the server’s message', async () => {
   expect(await screen.findByText('Wrong email or password.')).toBeOnTheScreen();
 });
 
-test('check 12: 15 minutes in the background show Sign In with the email and reason', async () => {
+test('15 minutes in the background show Sign In with the email and reason', async () => {
   await renderApp({ module: 'Dealers' });
 
   await spendInBackground(15);

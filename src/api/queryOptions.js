@@ -1,5 +1,8 @@
 const TRANSIENT_LIFETIME_MS = 60_000;
 
+// The API's maximum. A refetch reads the loaded pages one after another, so they should be few.
+const NEXT_PAGE_SIZE = 200;
+
 const buildQueryKey = ({ url, params = {}, data = null }) => [url, params, data];
 
 /** Returns the TanStack Query options that read `request` through `api`. */
@@ -15,8 +18,10 @@ export function buildQueryOptions(api, request) {
     return { ...options, queryFn: ({ signal }) => api.send(request, { signal }) };
   return {
     ...options,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.send({ ...request, params: { ...request.params, cursor } }, { signal }),
+    queryFn: ({ pageParam: cursor, signal }) => {
+      const pageParams = cursor && { cursor, limit: NEXT_PAGE_SIZE };
+      return api.send({ ...request, params: { ...request.params, ...pageParams } }, { signal });
+    },
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
   };

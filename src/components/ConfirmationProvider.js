@@ -12,7 +12,7 @@ export function ConfirmationProvider({ children }) {
   // Sheets remount after a session timeout, so the dialog must too, or it would be beneath them.
   const isDialogShown = useSession().isSignedIn && pending !== null;
 
-  const confirm = useCallback((question) => {
+  const askConfirmation = useCallback((question) => {
     Keyboard.dismiss();
     return new Promise((resolve) => setPending({ question, resolve }));
   }, []);
@@ -23,7 +23,7 @@ export function ConfirmationProvider({ children }) {
   }
 
   return (
-    <ConfirmationContext value={confirm}>
+    <ConfirmationContext value={askConfirmation}>
       <OverlayHost>
         {children}
         {isDialogShown && <ConfirmationDialog {...pending.question} onAnswer={answerQuestion} />}

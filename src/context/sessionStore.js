@@ -17,6 +17,7 @@ export function createSessionStore({ apiUrl, apiAdapter, deleteExportedFiles }) 
   const listeners = new Set();
   let state = { isSignedIn: false, admin: null, cache: null, endReason: null };
   let lastActivityAt = 0;
+  let profileRefresh = null;
 
   function updateState(changes) {
     state = { ...state, ...changes };
@@ -85,8 +86,17 @@ export function createSessionStore({ apiUrl, apiAdapter, deleteExportedFiles }) 
       return true;
     },
 
-    /** Reads the profile and the business date again. On failure the last values stay. */
-    refreshAdmin: () => api.send(getProfile()).then(updateAdmin, () => {}),
+    /**
+     * Reads the profile and the business date again. Concurrent callers share one request, and on
+     * failure the last values stay.
+     */
+    refreshAdmin() {
+      profileRefresh ??= api
+        .send(getProfile())
+        .then(updateAdmin, () => {})
+        .finally(() => (profileRefresh = null));
+      return profileRefresh;
+    },
   };
 
   return {

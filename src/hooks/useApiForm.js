@@ -24,7 +24,7 @@ export function useApiForm(options) {
   const { record, getValues, buildRequest, reloadRequest, fieldNames, successMessage } = options;
   const { api } = useSession();
   const form = useFormFields(getValues(record), fieldNames);
-  const { write, isSaving } = useWrite();
+  const { sendWrite, isSaving } = useWrite();
   const isSavedRef = useRef(false);
 
   function finishSave(notifyCaller) {
@@ -35,15 +35,15 @@ export function useApiForm(options) {
   }
 
   /** `intent` reaches `buildRequest`, for a form with more than one button. */
-  function submit(intent) {
+  function submitValues(intent) {
     if (isSavedRef.current) return;
     form.clearRejection();
-    write(buildRequest(form.getValues(), intent), {
+    sendWrite(buildRequest(form.getValues(), intent), {
       successMessage,
       onSuccess: finishSave((result) => options.onSuccess(result, intent)),
       onAlreadySaved: finishSave(options.onAlreadySaved),
       onRejected: form.showRejection,
-      onRetry: () => submit(intent),
+      onRetry: () => submitValues(intent),
     });
   }
 
@@ -55,7 +55,7 @@ export function useApiForm(options) {
   }
 
   /** Shows the other administrator's changes in every field that this one has not edited. */
-  async function reload() {
+  async function reloadRecord() {
     try {
       const latestValues = getValues(await api.send(reloadRequest));
       const mergedValues = { ...latestValues, ...collectEdits() };
@@ -63,9 +63,9 @@ export function useApiForm(options) {
       form.reset(mergedValues, { keepDefaultValues: true });
       form.clearRejection();
     } catch (error) {
-      showRequestErrorToast(error, reload);
+      showRequestErrorToast(error, reloadRecord);
     }
   }
 
-  return { ...form, submit, reload, isSaving, isSaved: () => isSavedRef.current };
+  return { ...form, submitValues, reloadRecord, isSaving, isSaved: () => isSavedRef.current };
 }

@@ -1,7 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
-import { hashKey, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import {
+  hashKey,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
+import { refetchIfStale } from '../api/queryCache';
 import { buildQueryOptions } from '../api/queryOptions';
 import { useIsOnline } from '../context/ConnectivityContext';
 import { useSession } from '../context/SessionContext';
@@ -9,14 +16,22 @@ import { useDebouncedValue } from './useDebouncedValue';
 
 const NO_REQUEST = { method: 'GET', url: '', topics: [] };
 
-/** A covered screen keeps its data but does not refetch until it is on screen again. */
+/**
+ * A covered screen keeps its data but does not refetch until it is on screen again. `enabled` reads
+ * the focus on demand, because `useIsFocused` would re-render the whole screen as it is covered.
+ */
 function useQueryOptions(request, isVisible = true) {
   const { api, isSignedIn } = useSession();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const options = buildQueryOptions(api, request || NO_REQUEST);
+  const handleFocus = useEffectEvent(() => refetchIfStale(queryClient, options.queryKey));
+
+  useEffect(() => navigation.addListener('focus', () => handleFocus()), [navigation]);
+
   return {
-    ...buildQueryOptions(api, request || NO_REQUEST),
-    enabled: Boolean(request),
-    subscribed: isFocused && isVisible && isSignedIn,
+    ...options,
+    enabled: () => Boolean(request) && isVisible && isSignedIn && navigation.isFocused(),
   };
 }
 
@@ -64,6 +79,9 @@ export function usePagedQuery(request) {
   return { query, items, firstPage: pages?.[0], filterKey };
 }
 
-export function loadNextPage(query) {
-  if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+/** Waits for a running refetch, which `fetchNextPage` would cancel, leaving the loaded rows stale. */
+export async function loadNextPage(query) {
+  if (!query.hasNextPage || query.isFetchingNextPage) return;
+  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+  query.fetchNextPage({ cancelRefetch: false });
 }

@@ -2,11 +2,11 @@ import { useConfirm } from '../context/ConfirmationContext';
 
 /** Returns a function that resolves with whether `form` may close, asking if input would be lost. */
 export function useConfirmDiscard(form) {
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   return async () =>
     !form.isDirty ||
     form.isSaved() ||
-    confirm({
+    askConfirmation({
       title: 'Discard your changes?',
       message: 'What you entered has not been saved.',
       confirmLabel: 'Discard',

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
@@ -13,6 +13,11 @@ export function useFormFields(defaultValues, fieldNames = {}) {
   const methods = useForm({ defaultValues });
   const [fields] = useState(() => new Map());
   const [rejection, setRejection] = useState(null);
+  const { control, clearErrors } = methods;
+  const stableForm = useMemo(
+    () => ({ control, clearErrors, fields }),
+    [control, clearErrors, fields],
+  );
 
   function findFieldName(apiPath) {
     // A field that holds a record, such as `dealer`, shows the errors of `dealerId`.
@@ -24,6 +29,9 @@ export function useFormFields(defaultValues, fieldNames = {}) {
     ...methods,
     fields,
     isDirty: methods.formState.isDirty,
+
+    /** The members that `useField` needs, in an object that keeps its identity, for `memo`. */
+    stableForm,
 
     /** `{ isConflict, message, fieldNames }`; `message` is whatever no field could show. */
     rejection,
@@ -53,7 +61,17 @@ export function useField(form, name) {
   const { field, fieldState } = useController({ control: form.control, name });
   const viewRef = useRef(null);
   const inputRef = useRef(null);
-  const { fields } = form;
+  const { fields, clearErrors } = form;
+  const { onChange } = field;
+  const hasError = Boolean(fieldState.error);
+
+  const setValue = useCallback(
+    (value) => {
+      if (hasError) clearErrors(name);
+      onChange(value);
+    },
+    [clearErrors, hasError, name, onChange],
+  );
 
   useEffect(() => {
     fields.set(name, { viewRef, inputRef });
@@ -65,11 +83,7 @@ export function useField(form, name) {
     error: fieldState.error?.message,
     viewRef,
     inputRef,
-
-    setValue(value) {
-      if (fieldState.error) form.clearErrors(name);
-      field.onChange(value);
-    },
+    setValue,
 
     focusNextInput() {
       const inputs = [...fields.values()].map((entry) => entry.inputRef.current).filter(Boolean);

@@ -39,7 +39,7 @@ export function useWrite() {
   }
 
   function reportError(error, request, options) {
-    const { onAlreadySaved, onRejected, onRetry = () => write(request, options) } = options;
+    const { onAlreadySaved, onRejected, onRetry = () => sendWrite(request, options) } = options;
     if (error.code === 'idempotency_key_reused') {
       completeWrite('Your earlier attempt was already saved.', () =>
         onAlreadySaved?.(error.recordId),
@@ -54,7 +54,7 @@ export function useWrite() {
   }
 
   /** @param {WriteOptions} [options] */
-  async function write(request, options = {}) {
+  async function sendWrite(request, options = {}) {
     const { successMessage, onSuccess, onUploadProgress } = options;
     const attempt = attemptRef.current;
     if (attempt.isInFlight) return;
@@ -79,5 +79,5 @@ export function useWrite() {
     }
   }
 
-  return { write, isSaving };
+  return { sendWrite, isSaving };
 }

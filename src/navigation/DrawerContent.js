@@ -1,5 +1,6 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import LogOut from 'lucide-react-native/icons/log-out';
+import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +17,7 @@ import { useApiQuery } from '../hooks/useApiQuery';
 import { useNumberFormat } from '../hooks/useNumberFormat';
 import { joinDetails } from '../utils/text';
 import { DrawerItem } from './DrawerItem';
+import { DRAWER_SCREENS } from './modules';
 
 const getModuleCounts = (dashboard) => ({
   Inventory: dashboard.lowStockCount,
@@ -23,7 +25,8 @@ const getModuleCounts = (dashboard) => ({
   Billing: dashboard.overdueInvoiceCount,
 });
 
-export function DrawerContent({ state, navigation }) {
+/** Memoized, because the navigator renders it again whenever a screen opens or closes. */
+export const DrawerContent = memo(function DrawerContent({ selectedName, navigation }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { admin, signOut } = useSession();
@@ -52,12 +55,12 @@ export function DrawerContent({ state, navigation }) {
         </Column>
       </Row>
       <Column role="menu" style={styles.modules}>
-        {state.routeNames.map((name, index) => (
+        {Object.keys(DRAWER_SCREENS).map((name) => (
           <DrawerItem
             key={name}
             {...MODULES[name]}
             count={counts[name] ? formatNumber(counts[name]) : undefined}
-            isSelected={index === state.index}
+            isSelected={name === selectedName}
             onPress={() => openModule(name)}
           />
         ))}
@@ -65,7 +68,7 @@ export function DrawerContent({ state, navigation }) {
       <DrawerItem title="Sign out" icon={LogOut} isOutlined onPress={signOut} />
     </ScrollView>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.md },

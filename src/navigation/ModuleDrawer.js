@@ -2,11 +2,16 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useWindowDimensions } from 'react-native';
 
 import { sizes } from '../constants/theme';
+import { renderScreenLayout } from '../context/FirstFrameContext';
 import { useTheme } from '../context/ThemeContext';
 import { DrawerContent } from './DrawerContent';
 import { DRAWER_SCREENS } from './modules';
 
 const Drawer = createDrawerNavigator();
+
+const renderDrawerContent = ({ state, navigation }) => (
+  <DrawerContent selectedName={state.routes[state.index].name} navigation={navigation} />
+);
 
 export function ModuleDrawer() {
   const { colors } = useTheme();
@@ -14,7 +19,8 @@ export function ModuleDrawer() {
 
   return (
     <Drawer.Navigator
-      drawerContent={(props) => <DrawerContent {...props} />}
+      drawerContent={renderDrawerContent}
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',

@@ -20,11 +20,11 @@ beforeEach(() => {
 afterEach(() => expect(contractViolations.splice(0)).toEqual([]));
 
 /** Renders the whole app, signed out, on the fake API. */
-export async function renderSignedOutApp({ isEmpty, arrange } = {}) {
+export async function renderSignedOutApp({ isEmpty, prepareApi } = {}) {
   const onReply = (...exchange) => contractViolations.push(...listContractViolations(...exchange));
   const fakeApi = createFakeApi({ isEmpty, onReply });
   const deviceServices = createDeviceServices();
-  arrange?.(fakeApi);
+  prepareApi?.(fakeApi);
   render(
     <App
       apiUrl="https://api.example.com"
@@ -45,7 +45,7 @@ export async function renderSignedOutApp({ isEmpty, arrange } = {}) {
  * @param {object} [options]
  * @param {string} [options.module] The title of the module to open.
  * @param {boolean} [options.isEmpty]
- * @param {(fakeApi: object) => void} [options.arrange] Changes tables or switches beforehand.
+ * @param {(fakeApi: object) => void} [options.prepareApi] Changes tables or switches beforehand.
  */
 export async function renderApp({ module, ...options } = {}) {
   const app = await renderSignedOutApp(options);

@@ -21,9 +21,12 @@ export function showErrorToast(message, action) {
 }
 
 /** Shows an ApiError, with Retry if the same request may succeed later. */
-export function showRequestErrorToast(error, retry) {
+export function showRequestErrorToast(error, onRetry) {
   if (error.isSilent) return;
-  showErrorToast(error.message, error.isRetryable ? { label: 'Retry', onPress: retry } : undefined);
+  showErrorToast(
+    error.message,
+    error.isRetryable ? { label: 'Retry', onPress: onRetry } : undefined,
+  );
 }
 
 export const hideToast = () => Toast.hide();

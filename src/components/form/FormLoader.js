@@ -1,24 +1,10 @@
 import { useState } from 'react';
 
-import { sizes } from '../../constants/theme';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { Card } from '../Card';
-import { Column } from '../Column';
 import { QueryFallback } from '../QueryFallback';
 import { Screen } from '../screen/Screen';
 import { ScrollBody } from '../screen/ScrollBody';
-import { SkeletonBlock } from '../SkeletonBlock';
-
-const skeleton = (
-  <Card gap="xl" accessible role="progressbar" aria-label="Loading">
-    {['30%', '20%', '35%', '25%'].map((width) => (
-      <Column key={width} gap="sm">
-        <SkeletonBlock width={width} />
-        <SkeletonBlock height={sizes.control} />
-      </Column>
-    ))}
-  </Card>
-);
+import { FormSkeleton } from './FormSkeleton';
 
 /**
  * Renders `children(record)` once `request` has been read, or at once without a `request`.
@@ -31,9 +17,9 @@ export function FormLoader({ title, request, children }) {
 
   if (record || !request) return children(record);
   return (
-    <Screen title={title} isForm>
+    <Screen title={title} skeleton={<FormSkeleton />} isForm>
       <ScrollBody>
-        <QueryFallback query={query} skeleton={skeleton} />
+        <QueryFallback query={query} skeleton={<FormSkeleton />} />
       </ScrollBody>
     </Screen>
   );

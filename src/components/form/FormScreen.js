@@ -9,6 +9,7 @@ import { useScrollToError } from '../../hooks/useScrollToError';
 import { Column } from '../Column';
 import { Screen } from '../screen/Screen';
 import { FormNotice } from './FormNotice';
+import { FormSkeleton } from './FormSkeleton';
 import { SubmitButton } from './SubmitButton';
 
 /** The screen of a `useApiForm`. `actions` replaces the single button labelled `submitLabel`. */
@@ -31,7 +32,7 @@ export function FormScreen({ form, submitLabel, actions, children, ...screenProp
   );
 
   return (
-    <Screen isForm footer={footer} {...screenProps}>
+    <Screen isForm skeleton={<FormSkeleton />} footer={footer} {...screenProps}>
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + sizes.footerClearance}

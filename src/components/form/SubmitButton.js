@@ -2,6 +2,11 @@ import { Button } from '../Button';
 
 export function SubmitButton({ form, ...props }) {
   return (
-    <Button needsConnection isLoading={form.isSaving} onPress={() => form.submit()} {...props} />
+    <Button
+      needsConnection
+      isLoading={form.isSaving}
+      onPress={() => form.submitValues()}
+      {...props}
+    />
   );
 }

@@ -6,8 +6,18 @@ import { radii, sizes, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { AppText } from '../AppText';
 
+function RowContent({ row: Row, item, rowProps }) {
+  return <Row item={item} {...rowProps} />;
+}
+
+// A refetch that inserts a record gives every later one a new identity, so compare by value.
+const MemoizedRow = memo(
+  RowContent,
+  (previous, next) => replaceEqualDeep(previous, next) === previous,
+);
+
 /** One row as a slice of its card, under its section's title if it starts one. */
-function Cell({ item, row: Row, rowProps, sectionTitle, tableHeader, isFirst, isLast }) {
+export function ListCell({ sectionTitle, tableHeader, isFirst, isLast, ...contentProps }) {
   const styles = useStyles();
   return (
     <View style={styles.cell}>
@@ -18,20 +28,11 @@ function Cell({ item, row: Row, rowProps, sectionTitle, tableHeader, isFirst, is
       )}
       <View style={[styles.slice, isFirst && styles.first, isLast ? styles.last : styles.divided]}>
         {tableHeader}
-        <Row item={item} {...rowProps} />
+        <MemoizedRow {...contentProps} />
       </View>
     </View>
   );
 }
-
-// A refetch that inserts a record gives every later one a new identity, so compare by value.
-export const ListCell = memo(Cell, (previous, next) => {
-  const { tableHeader: previousHeader, ...previousProps } = previous;
-  const { tableHeader: nextHeader, ...nextProps } = next;
-  return (
-    previousHeader === nextHeader && replaceEqualDeep(previousProps, nextProps) === previousProps
-  );
-});
 
 const useStyles = createThemedStyles((colors) => ({
   cell: { paddingHorizontal: spacing.lg },

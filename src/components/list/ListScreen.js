@@ -9,6 +9,7 @@ import { Notice } from '../Notice';
 import { HeaderMenu } from '../screen/HeaderMenu';
 import { Screen } from '../screen/Screen';
 import { Toolbar } from '../screen/Toolbar';
+import { SkeletonRows } from '../SkeletonRows';
 import { StateMessage } from '../StateMessage';
 import { FloatingButton } from './FloatingButton';
 import { ListSearchBar } from './ListSearchBar';
@@ -37,6 +38,7 @@ export function ListScreen({
   chips,
   header,
   empty,
+  skeleton = <SkeletonRows />,
   createAction,
   importResource,
   isExportable,
@@ -83,6 +85,8 @@ export function ListScreen({
       title={title}
       query={list.query}
       headerActions={<HeaderMenu title={title} actions={actions} />}
+      skeleton={skeleton}
+      hasToolbar
       isBlank={isEmpty}
     >
       {(segments || !isEmpty) && (
@@ -99,7 +103,13 @@ export function ListScreen({
           {isExporting && <Notice tone="blue" icon={Share} message="Preparing the file…" />}
         </Toolbar>
       )}
-      <PagedList list={list} header={!isEmpty && header} emptyState={emptyState} {...listProps} />
+      <PagedList
+        list={list}
+        header={!isEmpty && header}
+        emptyState={emptyState}
+        skeleton={skeleton}
+        {...listProps}
+      />
       {createAction && !isEmpty && <FloatingButton {...createAction} />}
       {children}
     </Screen>

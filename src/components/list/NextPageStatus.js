@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native-paper';
 
+import { loadNextPage } from '../../hooks/useApiQuery';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 
@@ -13,5 +14,5 @@ export function NextPageStatus({ query }) {
     );
   }
   if (query.isFetchingNextPage) return <ActivityIndicator aria-label="Loading more" />;
-  return <Button variant="text" label="Load more" onPress={() => query.fetchNextPage()} />;
+  return <Button variant="text" label="Load more" onPress={() => loadNextPage(query)} />;
 }

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme';
+import { useBusiness } from '../../context/SessionContext';
 import { loadNextPage } from '../../hooks/useApiQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { formatRelativeDay } from '../../utils/dates';
 import { QueryFallback } from '../QueryFallback';
 import { ScrollBody } from '../screen/ScrollBody';
 import { SkeletonRows } from '../SkeletonRows';
@@ -23,7 +25,7 @@ const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.lg };
  * @param {object} [props.rowProps] Compared by value; its functions must keep their identity.
  * @param {React.ReactNode} [props.header] Scrolls with the rows.
  * @param {React.ReactNode} [props.tableHeader] The first slice of the card.
- * @param {(item: object) => string} [props.getSectionTitle] Starts a card when it changes.
+ * @param {(item: object) => string} [props.getSectionDay] Each day has its own titled card.
  * @param {React.ReactNode} props.emptyState
  */
 export function PagedList({
@@ -32,12 +34,13 @@ export function PagedList({
   rowProps,
   header,
   tableHeader,
-  getSectionTitle,
+  getSectionDay,
   getItemKey = (item) => item.id,
   emptyState,
   skeleton = <SkeletonRows />,
 }) {
   const insets = useSafeAreaInsets();
+  const { currentDate } = useBusiness();
   const refreshControl = useRefreshControl();
 
   if (!items?.length) {
@@ -50,15 +53,15 @@ export function PagedList({
   }
 
   function renderCell({ item, index }) {
-    const title = getSectionTitle?.(item);
-    const isBoundary = (neighbour) => !neighbour || getSectionTitle?.(neighbour) !== title;
+    const day = getSectionDay?.(item);
+    const isBoundary = (neighbour) => !neighbour || getSectionDay?.(neighbour) !== day;
     const isFirst = isBoundary(items[index - 1]);
     return (
       <ListCell
         item={item}
         row={row}
         rowProps={rowProps}
-        sectionTitle={isFirst ? title : undefined}
+        sectionTitle={isFirst && day ? formatRelativeDay(day, currentDate) : undefined}
         tableHeader={index === 0 ? tableHeader : undefined}
         isFirst={isFirst}
         isLast={isBoundary(items[index + 1])}

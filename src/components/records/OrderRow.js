@@ -13,7 +13,8 @@ export function OrderRow({ item: order, hidesDealer, hidesCustomer }) {
   const navigation = useNavigation();
   const { currentDate } = useBusiness();
   const { formatMoney } = useNumberFormat();
-  const createdDay = formatRelativeDay(order.createdOn, currentDate);
+  const createdDay =
+    (hidesDealer || hidesCustomer) && formatRelativeDay(order.createdOn, currentDate);
   const subtitle = joinDetails(order.number, hidesDealer ? createdDay : order.dealerName);
 
   return (

@@ -29,7 +29,7 @@ export function ProductPicker(props) {
       searchPlaceholder="Search name or SKU"
       emptyMessage="Add a product first, in Products."
       buildRequest={listProducts}
-      describeRecord={describeProduct}
+      describeItem={describeProduct}
       {...props}
     />
   );

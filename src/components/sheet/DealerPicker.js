@@ -21,7 +21,7 @@ export function DealerPicker(props) {
       searchPlaceholder="Search name or code"
       emptyMessage="Add a dealer first, in Dealers."
       buildRequest={listDealers}
-      describeRecord={describeDealer}
+      describeItem={describeDealer}
       {...props}
     />
   );

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { PickerSheet } from './PickerSheet';
 
+const describeLabel = (label) => ({ title: label });
+
 /** Chooses one of the labels in use, such as a region, or with `canAdd` a new one. */
-export function LabelPicker({ request, selectedIds, canAdd, onSelect, onClose, ...sheetProps }) {
+export function LabelPicker({ request, canAdd, ...sheetProps }) {
   const [searchText, setSearchText] = useState('');
   const query = useApiQuery(request);
   const typedLabel = searchText.trim();
@@ -12,29 +14,21 @@ export function LabelPicker({ request, selectedIds, canAdd, onSelect, onClose, .
   const matches = query.data?.items.filter((label) => label.toLowerCase().includes(typedKey));
   const isNewLabel = typedKey !== '' && !matches?.some((label) => label.toLowerCase() === typedKey);
 
-  function selectLabel(label) {
-    onClose();
-    onSelect(label);
+  function addLabel() {
+    sheetProps.onClose();
+    sheetProps.onSelect(typedLabel);
   }
 
   return (
     <PickerSheet
       query={query}
-      options={matches?.map((label) => ({
-        id: label,
-        title: label,
-        isSelected: selectedIds.includes(label),
-        onPress: () => selectLabel(label),
-      }))}
+      items={matches}
+      describeItem={describeLabel}
       searchText={searchText}
       onSearchTextChange={setSearchText}
       searchPlaceholder={canAdd ? 'Search or add' : 'Search'}
       emptyMessage={canAdd ? 'Type a name above to add the first one.' : undefined}
-      createAction={
-        canAdd &&
-        isNewLabel && { label: `Add “${typedLabel}”`, onPress: () => selectLabel(typedLabel) }
-      }
-      onClose={onClose}
+      createAction={canAdd && isNewLabel && { label: `Add “${typedLabel}”`, onPress: addLabel }}
       {...sheetProps}
     />
   );

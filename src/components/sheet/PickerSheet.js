@@ -1,33 +1,43 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { Button } from '../Button';
 import { Column } from '../Column';
 import { Divider } from '../Divider';
-import { Icon } from '../Icon';
 import { QueryFallback } from '../QueryFallback';
-import { RecordRow } from '../RecordRow';
 import { SkeletonRows } from '../SkeletonRows';
 import { StateMessage } from '../StateMessage';
+import { PickerOption } from './PickerOption';
 import { PickerSearchField } from './PickerSearchField';
 import { Sheet } from './Sheet';
 import { SheetHeader } from './SheetHeader';
 
 const VISIBLE_OPTION_COUNT = 14;
 
+/** An item is a record or a label. */
+const getItemId = (item) => item.id ?? item;
+
 /**
- * A tall sheet of searchable options, each with `id`, `isSelected` and the props of a RecordRow.
- * `options` is undefined until `query` has data.
+ * A tall sheet of searchable options.
+ *
+ * @param {object} props
+ * @param {Array<object | string>} [props.items] Undefined until `query` has data.
+ * @param {(item: object | string) => object} props.describeItem Returns the props of its RecordRow.
+ * @param {string[]} [props.selectedIds]
+ * @param {boolean} [props.isMultiple] Stays open after a choice, until Done.
  */
 export function PickerSheet({
   title,
   query,
-  options,
+  items,
+  describeItem,
+  selectedIds = [],
+  isMultiple,
   searchText,
   onSearchTextChange,
   searchPlaceholder = 'Search',
@@ -35,22 +45,29 @@ export function PickerSheet({
   headerAction,
   createAction,
   onEndReached,
+  onSelect,
   onClose,
 }) {
   const insets = useSafeAreaInsets();
 
-  function renderOption({ item: { id, isSelected, trailing, ...rowProps } }) {
-    return (
-      <RecordRow
-        {...rowProps}
-        aria-selected={isSelected}
-        trailing={isSelected ? <Icon source={Check} color="link" /> : trailing}
-        style={styles.option}
-      />
-    );
-  }
+  const selectItem = useCallback(
+    (item) => {
+      if (!isMultiple) onClose();
+      onSelect(item);
+    },
+    [isMultiple, onClose, onSelect],
+  );
 
-  const emptyState = options ? (
+  const renderOption = ({ item }) => (
+    <PickerOption
+      item={item}
+      describeItem={describeItem}
+      isSelected={selectedIds.includes(getItemId(item))}
+      onPress={selectItem}
+    />
+  );
+
+  const emptyState = items ? (
     <StateMessage
       icon={SearchX}
       title={searchText ? 'No matches' : 'Nothing to choose yet'}
@@ -64,7 +81,10 @@ export function PickerSheet({
   return (
     <Sheet label={title} onClose={onClose} isTall>
       <Column gap="md" style={styles.header}>
-        <SheetHeader title={title} action={headerAction} />
+        <SheetHeader
+          title={title}
+          action={isMultiple ? { label: 'Done', onPress: onClose } : headerAction}
+        />
         <PickerSearchField
           placeholder={searchPlaceholder}
           initialText={searchText}
@@ -73,9 +93,9 @@ export function PickerSheet({
         {createAction && <Button variant="tinted" icon={Plus} isCompact {...createAction} />}
       </Column>
       <BottomSheetFlatList
-        data={options}
+        data={items}
         initialNumToRender={VISIBLE_OPTION_COUNT}
-        keyExtractor={(option) => option.id}
+        keyExtractor={getItemId}
         renderItem={renderOption}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={emptyState}
@@ -89,5 +109,4 @@ export function PickerSheet({
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  option: { minHeight: sizes.header },
 });

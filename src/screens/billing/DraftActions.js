@@ -11,12 +11,12 @@ import { buildIssueQuestion } from './issueQuestion';
 
 export function DraftActions({ invoice }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const { write, isSaving } = useWrite();
+  const askConfirmation = useConfirm();
+  const { sendWrite, isSaving } = useWrite();
 
   async function issueDraft() {
-    if (!(await confirm(buildIssueQuestion(invoice)))) return;
-    write(issueInvoice(invoice.id, invoice.updatedAt), {
+    if (!(await askConfirmation(buildIssueQuestion(invoice)))) return;
+    sendWrite(issueInvoice(invoice.id, invoice.updatedAt), {
       successMessage: ({ number }) => `${number} issued`,
     });
   }

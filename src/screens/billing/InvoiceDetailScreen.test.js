@@ -69,9 +69,9 @@ test('a voided invoice shows its reason and takes no payment', async () => {
 });
 
 test('reversing one part of a receipt warns that all of it is reversed', async () => {
-  const arrange = ({ tables }) =>
+  const prepareApi = ({ tables }) =>
     Object.assign(tables.payments[0], { receiptPartCount: 3, receiptAmount: '7500.00' });
-  await openInvoice(/^INV-000934 ·/, { arrange });
+  await openInvoice(/^INV-000934 ·/, { prepareApi });
   await pressText('Mar 24 · TRX-88213');
 
   await pressButton('Reverse payment');

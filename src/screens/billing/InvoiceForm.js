@@ -20,7 +20,7 @@ import { buildIssueQuestion } from './issueQuestion';
 
 export function InvoiceForm({ title, invoice, initialDealer }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const business = useBusiness();
   const { formatCount } = useNumberFormat();
   const [submittedStatus, setSubmittedStatus] = useState(null);
@@ -44,10 +44,11 @@ export function InvoiceForm({ title, invoice, initialDealer }) {
     // Without a dealer nothing can be issued, and the server's field errors are the next step.
     if (status === 'issued' && values.dealer) {
       const body = buildInvoiceBody(values, business);
-      if (!(await confirm(buildIssueQuestion({ ...body, dealerName: values.dealer.name })))) return;
+      if (!(await askConfirmation(buildIssueQuestion({ ...body, dealerName: values.dealer.name }))))
+        return;
     }
     setSubmittedStatus(status);
-    form.submit(status);
+    form.submitValues(status);
   }
 
   const getButtonProps = (status) => ({

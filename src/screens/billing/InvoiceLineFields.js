@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { AmountField } from '../../components/form/AmountField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { FormSection } from '../../components/form/FormSection';
@@ -6,13 +8,19 @@ import { TextField } from '../../components/form/TextField';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 
-export function InvoiceLineFields({ form, index, lineTotal, onRemove }) {
+/** Memoized, so that typing in one line renders no other. `onRemove` gets `index`. */
+export const InvoiceLineFields = memo(function InvoiceLineFields({
+  form,
+  index,
+  lineTotal,
+  onRemove,
+}) {
   const { formatMoney } = useNumberFormat();
   const path = `lines.${index}`;
   const removeAction = onRemove && {
     label: 'Remove',
     'aria-label': `Remove line ${index + 1}`,
-    onPress: onRemove,
+    onPress: () => onRemove(index),
   };
 
   return (
@@ -32,4 +40,4 @@ export function InvoiceLineFields({ form, index, lineTotal, onRemove }) {
       <KeyValueRow label="Line total" value={lineTotal ? formatMoney(lineTotal) : '—'} isNumeric />
     </FormSection>
   );
-}
+});

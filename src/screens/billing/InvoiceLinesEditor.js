@@ -21,10 +21,10 @@ export function InvoiceLinesEditor({ form }) {
       {fields.map(({ id }, index) => (
         <InvoiceLineFields
           key={id}
-          form={form}
+          form={form.stableForm}
           index={index}
           lineTotal={totals?.lineTotals[index]}
-          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          onRemove={fields.length > 1 ? remove : undefined}
         />
       ))}
       <Button

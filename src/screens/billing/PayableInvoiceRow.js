@@ -1,5 +1,6 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import { memo } from 'react';
 
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -9,7 +10,13 @@ import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { formatShortDay } from '../../utils/dates';
 import { getInvoiceName } from '../../utils/invoices';
 
-export function PayableInvoiceRow({ invoice, allocation, isChecked, onPress }) {
+/** Memoized, so that typing the amount renders only the rows whose `allocation` changes. */
+export const PayableInvoiceRow = memo(function PayableInvoiceRow({
+  invoice,
+  allocation,
+  isChecked,
+  onToggle,
+}) {
   const { currentDate } = useBusiness();
   const { formatMoney } = useNumberFormat();
 
@@ -36,7 +43,7 @@ export function PayableInvoiceRow({ invoice, allocation, isChecked, onPress }) {
       subtitle={`${invoice.overdue ? 'Was due' : 'Due'} ${formatShortDay(invoice.dueDate, currentDate)}`}
       value={formatMoney(invoice.balance)}
       trailing={allocation && renderAllocation(allocation)}
-      onPress={onPress}
+      onPress={() => onToggle(invoice.id)}
     />
   );
-}
+});

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { AppText } from '../../components/AppText';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { NextPageStatus } from '../../components/list/NextPageStatus';
@@ -16,6 +18,14 @@ export function PayableInvoicesField({ form, dealer, allocations }) {
   const { query, items } = usePagedQuery(listSortedInvoices({ ...UNPAID_INVOICES_VIEW, dealer }));
   const hasSelection = invoiceIds.length > 0;
 
+  const toggleInvoice = useCallback(
+    (invoiceId) => {
+      const otherIds = invoiceIds.filter((id) => id !== invoiceId);
+      setValue(invoiceIds.includes(invoiceId) ? otherIds : [...otherIds, invoiceId]);
+    },
+    [invoiceIds, setValue],
+  );
+
   function describeSelection() {
     if (items?.length === 0) return `${dealer.name} has no unpaid invoices.`;
     return hasSelection
@@ -24,15 +34,13 @@ export function PayableInvoicesField({ form, dealer, allocations }) {
   }
 
   function renderInvoice(invoice) {
-    const isChecked = invoiceIds.includes(invoice.id);
-    const otherIds = invoiceIds.filter((id) => id !== invoice.id);
     return (
       <PayableInvoiceRow
         key={invoice.id}
         invoice={invoice}
         allocation={allocations?.find(({ invoiceId }) => invoiceId === invoice.id)}
-        isChecked={isChecked}
-        onPress={() => setValue(isChecked ? otherIds : [...otherIds, invoice.id])}
+        isChecked={invoiceIds.includes(invoice.id)}
+        onToggle={toggleInvoice}
       />
     );
   }

@@ -5,9 +5,7 @@ import { listPayments } from '../../api/billing';
 import { ChipRow } from '../../components/ChipRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { SkeletonRows } from '../../components/SkeletonRows';
-import { useBusiness } from '../../context/SessionContext';
 import { useFilteredList } from '../../hooks/useFilteredList';
-import { formatRelativeDay } from '../../utils/dates';
 import { BillingFilterFields } from './BillingFilterFields';
 import { PAYMENT_METHODS } from './paymentMethods';
 import { PaymentRow } from './PaymentRow';
@@ -27,7 +25,6 @@ const EMPTY_STATE = {
 };
 
 export function PaymentListScreen({ navigation }) {
-  const { currentDate } = useBusiness();
   const list = useFilteredList(listPayments, DEFAULT_FILTERS);
   const [openPayment, setOpenPayment] = useState(null);
   const { dealer } = list.filters;
@@ -41,7 +38,7 @@ export function PaymentListScreen({ navigation }) {
       chips={<ChipRow options={METHOD_CHIPS} values={list.filters} onChange={list.updateFilters} />}
       row={PaymentRow}
       rowProps={{ onPress: setOpenPayment }}
-      getSectionTitle={(payment) => formatRelativeDay(payment.paidOn, currentDate)}
+      getSectionDay={(payment) => payment.paidOn}
       skeleton={<SkeletonRows hasLeading />}
       empty={EMPTY_STATE}
       createAction={{

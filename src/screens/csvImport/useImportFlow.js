@@ -19,7 +19,7 @@ export function useImportFlow(resource) {
   const { pickCsvFile } = useDeviceServices();
   const form = useFormFields({});
   const { sendDryRun, isChecking } = useDryRun();
-  const { write, isSaving } = useWrite();
+  const { sendWrite, isSaving } = useWrite();
   const [state, setState] = useState({ step: 'file' });
   const [uploadFraction, setUploadFraction] = useState(0);
   const updateState = (changes) => setState((current) => ({ ...current, ...changes }));
@@ -64,7 +64,7 @@ export function useImportFlow(resource) {
   function startImport() {
     const options = { ...state.options, skipInvalidRows: state.report.errorCount > 0 };
     setUploadFraction(0);
-    write(importFile(resource, state.file.formDataPart, options), {
+    sendWrite(importFile(resource, state.file.formDataPart, options), {
       successMessage: `${state.file.name} imported`,
       onSuccess: (report) => updateState({ step: 'result', report }),
       // In both cases the stored records have changed since the preview.

@@ -6,8 +6,6 @@ import { FloatingButton } from '../../components/list/FloatingButton';
 import { HeaderButton } from '../../components/screen/HeaderButton';
 import { HeaderMenu } from '../../components/screen/HeaderMenu';
 import { Screen } from '../../components/screen/Screen';
-import { useBusiness } from '../../context/SessionContext';
-import { getCurrentMonth } from '../../utils/periods';
 import { DealerHeader } from './DealerHeader';
 import { DealerOverviewTab } from './DealerOverviewTab';
 import { DealerRecordsTab } from './DealerRecordsTab';
@@ -18,12 +16,10 @@ import { useDealerActions } from './useDealerActions';
 const TABS = ['Overview', 'Activity', 'Inventory', 'Invoices'];
 
 /** `query` is the dealer's read, and has data. */
-export function DealerDetail({ query }) {
+export function DealerDetail({ query, performanceCard }) {
   const dealer = query.data;
   const navigation = useNavigation();
-  const { currentDate } = useBusiness();
   const [tab, setTab] = useState('Overview');
-  const [period, setPeriod] = useState(() => getCurrentMonth(currentDate));
   const [credentials, setCredentials] = useState(null);
   const actions = useDealerActions(dealer, { onPasswordReset: setCredentials });
   const { createOrder, addStock, recordPayment, createInvoice, openStatement, resetPassword } =
@@ -66,8 +62,7 @@ export function DealerDetail({ query }) {
           dealer={dealer}
           header={header}
           actions={actions}
-          period={period}
-          onPeriodChange={setPeriod}
+          performanceCard={performanceCard}
         />
       ) : (
         <DealerRecordsTab key={tab} tab={tab} dealer={dealer} header={header} />

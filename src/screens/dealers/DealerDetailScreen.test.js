@@ -10,8 +10,8 @@ const [northgate] = DEALERS;
 const DEALER_URL = `/dealers/${northgate.id}`;
 
 async function renderDealer(overrides) {
-  const arrange = ({ tables }) => Object.assign(tables.dealers[0], overrides);
-  const app = await renderApp({ module: 'Dealers', arrange });
+  const prepareApi = ({ tables }) => Object.assign(tables.dealers[0], overrides);
+  const app = await renderApp({ module: 'Dealers', prepareApi });
   await pressButton(/NRT01/);
   await screen.findByText('Average order');
   return app;
@@ -22,6 +22,16 @@ test('the overview shows attainment and the credit warning', async () => {
 
   expect(screen.getByText('107% of the $45,000 monthly target')).toBeOnTheScreen();
   expect(screen.getByText('Over credit limit by $2,350.00')).toBeOnTheScreen();
+});
+
+test('the performance is requested before the dealer has arrived', async () => {
+  const { switches, listRequests } = await renderApp({ module: 'Dealers' });
+  await screen.findByText('NRT01 · Leeds');
+  switches.delayMs = 5000;
+
+  await pressButton(/NRT01/);
+
+  expect(listRequests('GET', `${DEALER_URL}/performance`)).toHaveLength(1);
 });
 
 test('attainment is a dash without a target', async () => {

@@ -35,7 +35,7 @@ const NEW_DEALER = {
 
 export function DealerForm({ title, dealer }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const [createdDealer, setCreatedDealer] = useState(null);
 
   const form = useApiForm({
@@ -52,7 +52,7 @@ export function DealerForm({ title, dealer }) {
 
   async function submitDealer() {
     const isSuspending = dealer?.status === 'active' && form.getValues('status') === 'suspended';
-    if (!isSuspending || (await confirm(buildSuspendQuestion(dealer)))) form.submit();
+    if (!isSuspending || (await askConfirmation(buildSuspendQuestion(dealer)))) form.submitValues();
   }
 
   const submitLabel = dealer ? 'Save changes' : 'Create dealer';

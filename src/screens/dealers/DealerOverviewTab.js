@@ -10,10 +10,9 @@ import { Tile } from '../../components/Tile';
 import { MODULES } from '../../constants/modules';
 import { sizes } from '../../constants/theme';
 import { CreditCard } from './CreditCard';
-import { PerformanceCard } from './PerformanceCard';
 import { ProfileCard } from './ProfileCard';
 
-export function DealerOverviewTab({ dealer, header, actions, period, onPeriodChange }) {
+export function DealerOverviewTab({ dealer, header, actions, performanceCard }) {
   const navigation = useNavigation();
   const { icon: passwordIcon, ...resetPasswordAction } = actions.resetPassword;
 
@@ -38,7 +37,7 @@ export function DealerOverviewTab({ dealer, header, actions, period, onPeriodCha
             action={resetPasswordAction}
           />
         )}
-        <PerformanceCard dealer={dealer} period={period} onPeriodChange={onPeriodChange} />
+        {performanceCard}
         <CreditCard dealer={dealer} onOpenStatement={actions.openStatement.onPress} />
         <ProfileCard dealer={dealer} />
         <RowCard>

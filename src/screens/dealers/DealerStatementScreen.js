@@ -31,7 +31,12 @@ export function DealerStatementScreen({ route }) {
   const list = usePagedQuery(request);
 
   return (
-    <Screen title="Statement" query={list.query} footer={<ExportButton request={request} />}>
+    <Screen
+      title="Statement"
+      query={list.query}
+      footer={<ExportButton request={request} />}
+      hasToolbar
+    >
       <Toolbar>
         <Row>
           <Column isFlexible>

@@ -1,4 +1,3 @@
-import { getDealerPerformance } from '../../api/dealers';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
@@ -7,7 +6,6 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Row } from '../../components/Row';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { sizes, spacing } from '../../constants/theme';
-import { useApiQuery } from '../../hooks/useApiQuery';
 import { PerformanceFigures } from './PerformanceFigures';
 
 const skeleton = (
@@ -19,8 +17,8 @@ const skeleton = (
   </Column>
 );
 
-export function PerformanceCard({ dealer, period, onPeriodChange }) {
-  const query = useApiQuery(getDealerPerformance(dealer.id, period));
+/** `query` reads the dealer's performance in `period`. */
+export function PerformanceCard({ dealer, query, period, onPeriodChange }) {
   return (
     <Card gap="xs">
       <Row isSpread isWrapping>

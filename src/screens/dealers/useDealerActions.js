@@ -25,7 +25,7 @@ const buildResetQuestion = (dealer) => ({
  */
 export function useDealerActions(dealer, { onPasswordReset }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   // Each write keeps its own idempotency key.
   const statusWrite = useWrite();
   const passwordWrite = useWrite();
@@ -39,16 +39,16 @@ export function useDealerActions(dealer, { onPasswordReset }) {
   });
 
   async function toggleStatus() {
-    if (isActive && !(await confirm(buildSuspendQuestion(dealer)))) return;
+    if (isActive && !(await askConfirmation(buildSuspendQuestion(dealer)))) return;
     const status = isActive ? 'suspended' : 'active';
-    statusWrite.write(saveDealer(dealer.id, { ...dealer, status }), {
+    statusWrite.sendWrite(saveDealer(dealer.id, { ...dealer, status }), {
       successMessage: isActive ? 'Dealer suspended' : 'Dealer reactivated',
     });
   }
 
   async function resetPassword() {
-    if (dealer.hasPassword && !(await confirm(buildResetQuestion(dealer)))) return;
-    passwordWrite.write(resetDealerPassword(dealer.id), { onSuccess: onPasswordReset });
+    if (dealer.hasPassword && !(await askConfirmation(buildResetQuestion(dealer)))) return;
+    passwordWrite.sendWrite(resetDealerPassword(dealer.id), { onSuccess: onPasswordReset });
   }
 
   return {

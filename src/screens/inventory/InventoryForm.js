@@ -42,7 +42,7 @@ export function InventoryForm({ initialValues, addedItems, onAddAnother }) {
         form={form}
         label="Save and add another"
         variant="secondary"
-        onPress={() => form.submit('addAnother')}
+        onPress={() => form.submitValues('addAnother')}
       />
       {isBatchComplete ? (
         <Button label="Done" onPress={() => navigation.goBack()} />

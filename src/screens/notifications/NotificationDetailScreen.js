@@ -18,22 +18,22 @@ import { RecipientRow } from './RecipientRow';
 
 export function NotificationDetailScreen({ navigation, route }) {
   const { notificationId } = route.params;
-  const confirm = useConfirm();
-  const { write, isSaving } = useWrite();
+  const askConfirmation = useConfirm();
+  const { sendWrite, isSaving } = useWrite();
   const query = useApiQuery(getNotification(notificationId));
   const recipients = usePagedQuery(listRecipients(notificationId));
   const notification = query.data;
   const isScheduled = notification?.status === 'scheduled';
 
   async function confirmCancellation() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: `Cancel “${notification.title}”?`,
       message: 'It will not be sent to any dealer.',
       confirmLabel: 'Cancel notification',
       cancelLabel: 'Keep it scheduled',
     });
     if (!isConfirmed) return;
-    write(cancelNotification(notificationId), { successMessage: 'Notification cancelled' });
+    sendWrite(cancelNotification(notificationId), { successMessage: 'Notification cancelled' });
   }
 
   function reuseMessage() {

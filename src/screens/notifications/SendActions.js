@@ -15,24 +15,24 @@ const DEFAULT_SEND_HOUR = 9;
 
 /** Submits `form`; the intent of a scheduled notification is its ISO timestamp. */
 export function SendActions({ form, recipientCount }) {
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const { formatCount, formatNumber } = useNumberFormat();
   const [isScheduling, setIsScheduling] = useState(false);
   const [sendTime, setSendTime] = useState(() => setHours(startOfTomorrow(), DEFAULT_SEND_HOUR));
 
   async function confirmSending() {
     const title = form.getValues('title').trim();
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: `Send to ${formatCount(recipientCount, 'dealer')}?`,
       message: `${title ? `“${title}”` : 'This'} is posted to the dealer app now and cannot be recalled.`,
       confirmLabel: 'Send now',
     });
-    if (isConfirmed) form.submit();
+    if (isConfirmed) form.submitValues();
   }
 
   function submitSchedule() {
     setIsScheduling(false);
-    form.submit(sendTime.toISOString());
+    form.submitValues(sendTime.toISOString());
   }
 
   return (

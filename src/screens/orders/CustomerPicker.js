@@ -33,7 +33,7 @@ export function CustomerPicker({ dealer, ...pickerProps }) {
       emptyMessage={`${dealer.name} has no customers yet.`}
       buildRequest={listCustomers}
       filters={{ dealer }}
-      describeRecord={describeCustomer}
+      describeItem={describeCustomer}
       getCreateAction={(searchText) => ({
         label: 'New customer',
         needsConnection: true,

@@ -17,18 +17,19 @@ const buildCancelQuestion = ({ number, type, customerName }) => ({
 
 /** One button for each of the order's `allowedTransitions`. */
 export function OrderActions({ order, onFulfil }) {
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const confirmation = useWrite();
   const cancellation = useWrite();
   const { id, type, allowedTransitions, updatedAt } = order;
 
-  const sendTransition = ({ write }, status) =>
-    write(transitionOrder(id, { status, updatedAt }), {
+  const sendTransition = ({ sendWrite }, status) =>
+    sendWrite(transitionOrder(id, { status, updatedAt }), {
       successMessage: `${ORDER_TYPE_LABELS[type]} ${status}`,
     });
 
   async function cancelOrder() {
-    if (await confirm(buildCancelQuestion(order))) sendTransition(cancellation, 'cancelled');
+    if (await askConfirmation(buildCancelQuestion(order)))
+      sendTransition(cancellation, 'cancelled');
   }
 
   return (

@@ -27,8 +27,8 @@ async function openNewOrder() {
 }
 
 async function editOrder(lineCount) {
-  const arrange = ({ tables }) => (tables.orders[0].lines = buildLines(lineCount));
-  const app = await renderApp({ module: 'Orders & Bookings', arrange });
+  const prepareApi = ({ tables }) => (tables.orders[0].lines = buildLines(lineCount));
+  const app = await renderApp({ module: 'Orders & Bookings', prepareApi });
   await pressButton(new RegExp(PENDING_ORDER.number));
   await pressButton('Edit order');
   await screen.findByLabelText('Quantity of Part 0');

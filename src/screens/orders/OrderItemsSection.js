@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
 import { Notice } from '../../components/Notice';
@@ -11,13 +10,7 @@ import { OrderLineFields } from './OrderLineFields';
 
 /** The lines of the order form. `preview` is the debounced query of their totals. */
 export function OrderItemsSection({ form, dealer, preview }) {
-  const { control, fields, clearErrors } = form;
-  const { fields: lines, append, remove } = useFieldArray({ control, name: 'lines' });
-  // `form` is a new object on each render; these are the members that a field uses.
-  const lineForm = useMemo(
-    () => ({ control, fields, clearErrors }),
-    [control, fields, clearErrors],
-  );
+  const { fields: lines, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
   const productIds = lines.map(({ product }) => product.id);
   const pricedLines = new Map(preview.data?.lines.map((line) => [line.productId, line]));
 
@@ -33,7 +26,7 @@ export function OrderItemsSection({ form, dealer, preview }) {
     return (
       <OrderLineFields
         key={id}
-        form={lineForm}
+        form={form.stableForm}
         index={index}
         product={product}
         unitPrice={unitPrice}

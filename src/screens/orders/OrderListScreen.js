@@ -9,7 +9,6 @@ import { MODULES } from '../../constants/modules';
 import { useBusiness } from '../../context/SessionContext';
 import { usePagedQuery } from '../../hooks/useApiQuery';
 import { useFilteredList } from '../../hooks/useFilteredList';
-import { formatRelativeDay } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { DueBookingsNotice } from './DueBookingsNotice';
 import { OrderFilterFields } from './OrderFilterFields';
@@ -93,7 +92,7 @@ export function OrderListScreen({ navigation, route }) {
       chips={chips}
       header={dueNotice}
       row={OrderRow}
-      getSectionTitle={(order) => formatRelativeDay(order[dayKey], currentDate)}
+      getSectionDay={(order) => order[dayKey]}
       empty={{
         icon: MODULES.Orders.icon,
         title: `No ${newType}s yet — add your first ${newType}`,

@@ -5,7 +5,7 @@ import { useBusiness } from '../../context/SessionContext';
 import { usePagedQuery } from '../../hooks/useApiQuery';
 import { buildDueBookingsRequest } from './orderFilters';
 
-/** Returns the oldest other due booking, if `order` was itself due while its screen was open. */
+/** Returns the oldest other due booking, once `order` has stopped being due on this screen. */
 export function useNextDueBooking(order) {
   const { currentDate } = useBusiness();
   const [wasDue, setWasDue] = useState(false);
@@ -15,6 +15,6 @@ export function useNextDueBooking(order) {
     OPEN_ORDER_STATUSES.includes(order.status);
   if (isDue && !wasDue) setWasDue(true);
 
-  const { items } = usePagedQuery(wasDue && buildDueBookingsRequest(currentDate));
+  const { items } = usePagedQuery(wasDue && !isDue && buildDueBookingsRequest(currentDate));
   return items?.find(({ id }) => id !== order.id);
 }

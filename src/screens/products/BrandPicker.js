@@ -10,7 +10,7 @@ const describeBrand = ({ name, active }) => ({
 
 /** With `canAdd`, a name that is not listed can be saved as a brand and chosen in one step. */
 export function BrandPicker({ canAdd, onSelect, ...pickerProps }) {
-  const { write, isSaving } = useWrite();
+  const { sendWrite, isSaving } = useWrite();
 
   function getCreateAction(name, brands) {
     const isListed = brands?.some((brand) => brand.name.toLowerCase() === name.toLowerCase());
@@ -19,7 +19,7 @@ export function BrandPicker({ canAdd, onSelect, ...pickerProps }) {
       label: `Add “${name}”`,
       needsConnection: true,
       isLoading: isSaving,
-      onPress: () => write(saveBrand(null, { name }), { onSuccess: onSelect }),
+      onPress: () => sendWrite(saveBrand(null, { name }), { onSuccess: onSelect }),
     };
   }
 
@@ -29,7 +29,7 @@ export function BrandPicker({ canAdd, onSelect, ...pickerProps }) {
       searchPlaceholder={canAdd ? 'Search or add' : 'Search'}
       emptyMessage={canAdd ? 'Type a name above to add a brand.' : undefined}
       buildRequest={listBrands}
-      describeRecord={describeBrand}
+      describeItem={describeBrand}
       getCreateAction={getCreateAction}
       onSelect={onSelect}
       {...pickerProps}

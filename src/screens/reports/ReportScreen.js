@@ -43,7 +43,7 @@ export function ReportScreen({ route }) {
   );
 
   return (
-    <Screen title="Reports" query={list.query} footer={exportButton}>
+    <Screen title="Reports" query={list.query} footer={exportButton} hasToolbar>
       <Toolbar>
         <Select
           label="Report"

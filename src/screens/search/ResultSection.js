@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { RecordRow } from '../../components/RecordRow';
 import { getRecordRoute } from '../../components/records/recordRoutes';
 import { RowCard } from '../../components/RowCard';
 import { Section } from '../../components/Section';
-import { useNumberFormat } from '../../hooks/useNumberFormat';
+import { ResultRow } from './ResultRow';
 
 // The server returns at most this many matches in a group, so a full group may have more.
 const MAX_GROUP_SIZE = 5;
@@ -12,8 +11,7 @@ const MAX_GROUP_SIZE = 5;
 /** `group` is an entry of RESULT_GROUPS. */
 export function ResultSection({ group, matches, q }) {
   const navigation = useNavigation();
-  const { formatMoney } = useNumberFormat();
-  const { title, recordType, listParams, describeMatch } = group;
+  const { title, recordType, listParams } = group;
   const [listRouteName] = getRecordRoute(recordType, null);
   const seeAllAction = matches.length === MAX_GROUP_SIZE && {
     label: 'See all',
@@ -25,11 +23,7 @@ export function ResultSection({ group, matches, q }) {
     <Section title={title} action={seeAllAction}>
       <RowCard>
         {matches.map((match) => (
-          <RecordRow
-            key={match.id}
-            {...describeMatch(match, formatMoney)}
-            onPress={() => navigation.push(...getRecordRoute(recordType, match.id))}
-          />
+          <ResultRow key={match.id} group={group} match={match} />
         ))}
       </RowCard>
     </Section>

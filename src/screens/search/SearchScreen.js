@@ -5,13 +5,14 @@ import { Screen } from '../../components/screen/Screen';
 import { ScrollBody } from '../../components/screen/ScrollBody';
 import { Toolbar } from '../../components/screen/Toolbar';
 import { SearchField } from '../../components/SearchField';
+import { SkeletonRows } from '../../components/SkeletonRows';
 import { SearchResultList } from './SearchResultList';
 
 export function SearchScreen() {
   const [searchText, setSearchText] = useState('');
 
   return (
-    <Screen title="Search">
+    <Screen title="Search" skeleton={<SkeletonRows rowCount={2} hasLeading />}>
       <Toolbar>
         <SearchField
           placeholder="Name, code, phone or number"

@@ -40,12 +40,12 @@ test('a match opens its record', async () => {
 });
 
 test('See all on a full group opens its list with the search text', async () => {
-  function arrange({ tables: { dealers } }) {
+  function prepareApi({ tables: { dealers } }) {
     for (let index = 0; index < 5; index += 1) {
       dealers.push({ ...dealers[0], id: buildId(92, index), code: `ZZZ0${index}` });
     }
   }
-  await renderSearch({ arrange });
+  await renderSearch({ prepareApi });
   await typeText(SEARCH_LABEL, 'zzz');
 
   await pressButton('See all matching dealers');

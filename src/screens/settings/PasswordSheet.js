@@ -22,7 +22,7 @@ export function PasswordSheet({ onClose }) {
       onClose={onClose}
     >
       <PasswordField form={form} name="currentPassword" label="Current password" />
-      <NewPasswordField form={form} onSubmit={form.submit} />
+      <NewPasswordField form={form} onSubmit={form.submitValues} />
     </FormSheet>
   );
 }

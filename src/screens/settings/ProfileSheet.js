@@ -35,7 +35,7 @@ export function ProfileSheet({ onClose }) {
         kind="name"
         autoComplete="name"
         enterKeyHint="done"
-        onSubmitEditing={() => form.submit()}
+        onSubmitEditing={() => form.submitValues()}
       />
     </FormSheet>
   );
