@@ -74,6 +74,28 @@ test('an unreachable server leaves the cached rows on screen', async () => {
   expect(screen.getByText('NRT01 · Leeds')).toBeOnTheScreen();
 });
 
+test('a failed first load shows its error state and no toast', async () => {
+  const { switches } = await renderApp({ module: 'Dealers' });
+  await advanceTime(1000);
+  switches.isUnreachable = true;
+
+  await pressControl('radio', 'Suspended 1');
+
+  expect(await screen.findByText('This could not be loaded')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('a read that times out offers Retry', async () => {
+  const { switches } = await renderApp({ module: 'Dealers' });
+  await advanceTime(1000);
+  switches.delayMs = 60_000;
+
+  await pressControl('radio', 'Suspended 1');
+  await advanceTime(10_000);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
 test('the cache survives a restart of the app', async () => {
   await renderApp();
   await advanceTime(3000);

@@ -62,7 +62,11 @@ function createQueryClient() {
   const queryClient = new QueryClient({
     queryCache: new QueryCache({
       onError(error, query) {
-        if (error.isRetryable && query.isActive()) showRequestErrorToast(error, retryFailedQueries);
+        // A failed first load shows its own error state. A timeout always offers Retry in a toast.
+        const needsToast = error.code === 'timeout' || query.state.data !== undefined;
+        if (needsToast && error.isRetryable && query.isActive()) {
+          showRequestErrorToast(error, retryFailedQueries);
+        }
       },
     }),
     defaultOptions: {

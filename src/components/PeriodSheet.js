@@ -1,19 +1,17 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { useBusiness } from '../context/SessionContext';
 import { useFormFields } from '../hooks/useFormFields';
 import { shiftDay } from '../utils/dates';
-import { findPeriodPreset, listPeriodPresets } from '../utils/periods';
+import { listPeriodPresets } from '../utils/periods';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Chip } from './Chip';
 import { Column } from './Column';
 import { Divider } from './Divider';
 import { DateField } from './form/DateField';
 import { FieldRow } from './form/FieldRow';
-import { Row } from './Row';
+import { PeriodPresetChips } from './PeriodPresetChips';
 import { Sheet } from './sheet/Sheet';
 import { SheetBody } from './sheet/SheetBody';
 import { SheetHeader } from './sheet/SheetHeader';
@@ -27,7 +25,6 @@ export function PeriodSheet({ period, maxDayCount, headerAction, onSelect, onClo
   const form = useFormFields({ from: period.from, to: period.to });
   const { from, to } = useWatch({ control: form.control });
   const { setValue } = form;
-  const selectedLabel = findPeriodPreset({ from, to }, currentDate)?.label;
   const limitDay = maxDayCount ? shiftDay(from, maxDayCount - 1) : currentDate;
   const latestEndDay = limitDay < currentDate ? limitDay : currentDate;
 
@@ -45,16 +42,11 @@ export function PeriodSheet({ period, maxDayCount, headerAction, onSelect, onClo
     <Sheet label="Period" onClose={onClose}>
       <SheetBody>
         <SheetHeader title="Period" action={headerAction} />
-        <Row isWrapping role="radiogroup" style={styles.presets}>
-          {listPeriodPresets(currentDate).map((preset) => (
-            <Chip
-              key={preset.label}
-              label={preset.label}
-              isSelected={preset.label === selectedLabel}
-              onPress={() => selectPeriod(preset.period)}
-            />
-          ))}
-        </Row>
+        <PeriodPresetChips
+          presets={listPeriodPresets(currentDate)}
+          period={{ from, to }}
+          onSelect={selectPeriod}
+        />
         <Divider />
         <Column>
           <AppText variant="section" role="heading">
@@ -71,5 +63,3 @@ export function PeriodSheet({ period, maxDayCount, headerAction, onSelect, onClo
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ presets: { rowGap: 0 } });

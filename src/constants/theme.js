@@ -1,6 +1,7 @@
 /** Every colour, space, radius, size and type style of the app. LOOK.md explains their use. */
 
 const lightColors = {
+  transparent: 'transparent',
   brand: '#DC2626',
   brandDeep: '#B91C1C',
   brandShade: '#991B1B',

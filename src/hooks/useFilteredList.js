@@ -2,8 +2,8 @@ import { useRoute } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { usePagedQuery } from './useApiQuery';
 import { useDebouncedValue } from './useDebouncedValue';
+import { usePagedQuery } from './usePagedQuery';
 
 /**
  * The search text, filters and pages of a list screen. The route's params are the initial filters,

@@ -1,5 +1,5 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
 /**
@@ -52,44 +52,6 @@ export function useFormFields(defaultValues, fieldNames = {}) {
     clearRejection() {
       methods.clearErrors();
       setRejection(null);
-    },
-  };
-}
-
-/** Registers a field of `form`. Attach `viewRef` to its frame and `inputRef` to a text input. */
-export function useField(form, name) {
-  const { field, fieldState } = useController({ control: form.control, name });
-  const viewRef = useRef(null);
-  const inputRef = useRef(null);
-  const { fields, clearErrors } = form;
-  const { onChange } = field;
-  const hasError = Boolean(fieldState.error);
-
-  const setValue = useCallback(
-    (value) => {
-      if (hasError) clearErrors(name);
-      onChange(value);
-    },
-    [clearErrors, hasError, name, onChange],
-  );
-
-  useEffect(() => {
-    fields.set(name, { viewRef, inputRef });
-    return () => fields.delete(name);
-  }, [fields, name]);
-
-  return {
-    value: field.value,
-    error: fieldState.error?.message,
-    viewRef,
-    inputRef,
-    setValue,
-
-    focusNextInput() {
-      const inputs = [...fields.values()].map((entry) => entry.inputRef.current).filter(Boolean);
-      const nextInput = inputs[inputs.indexOf(inputRef.current) + 1];
-      if (nextInput) nextInput.focus();
-      else inputRef.current.blur();
     },
   };
 }

@@ -28,6 +28,9 @@ export function createNumberFormatters({ locale, currency, currencyDisplay }) {
     formatWholeMoney: (amount) => wholeFormat.format(Number(amount)),
     formatPercentage: (percentage) => `${formatNumber(percentage)}%`,
 
+    /** Rounds down, so that 100% means that the target is met. */
+    formatAttainment: (attainmentPct) => `${formatNumber(Math.floor(attainmentPct))}%`,
+
     /** Formats a chart label, such as $48.2k. */
     formatCompactMoney(amount) {
       const unit = COMPACT_UNITS.find(({ threshold }) => Math.abs(amount) >= threshold);

@@ -33,10 +33,18 @@ export const listPeriodPresets = (currentDate) => [
   { label: 'This year', period: { from: `${currentDate.slice(0, 4)}-01-01`, to: currentDate } },
 ];
 
+/** The presets of a Filter sheet. Its month is whole, because a booking's date may be ahead. */
+export const listFilterPresets = (currentDate) => [
+  { label: 'Today', period: { from: currentDate, to: currentDate } },
+  buildMonthPreset(currentDate, 0, 'This month'),
+  buildMonthPreset(currentDate, 1, 'Last month'),
+];
+
 /** Returns the first preset that equals `{ from, to }`. In January, the month equals the year. */
-export const findPeriodPreset = ({ from, to }, currentDate) =>
-  listPeriodPresets(currentDate).find(({ period }) => period.from === from && period.to === to);
+export const findPreset = (presets, { from, to }) =>
+  presets.find(({ period }) => period.from === from && period.to === to);
 
 /** Returns the label of the preset that equals `period`, or else its date range. */
 export const formatPeriod = (period, currentDate) =>
-  findPeriodPreset(period, currentDate)?.label ?? formatDayRange(period.from, period.to);
+  findPreset(listPeriodPresets(currentDate), period)?.label ??
+  formatDayRange(period.from, period.to);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useBusiness } from '../../context/SessionContext';
-import { useField } from '../../hooks/useFormFields';
+import { useField } from '../../hooks/useField';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { parseAmount } from '../../utils/money';
 import { AppText } from '../AppText';

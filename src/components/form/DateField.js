@@ -2,7 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useField } from '../../hooks/useFormFields';
+import { useField } from '../../hooks/useField';
 import { convertToDay, formatDay, parseDay } from '../../utils/dates';
 import { TextLink } from '../TextLink';
 import { FieldFrame } from './FieldFrame';

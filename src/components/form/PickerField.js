@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useField } from '../../hooks/useFormFields';
+import { useField } from '../../hooks/useField';
 import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { fonts, radii, sizes } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { useField } from '../../hooks/useFormFields';
+import { useField } from '../../hooks/useField';
 import { Column } from '../Column';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';

@@ -1,4 +1,4 @@
-import { useField } from '../../hooks/useFormFields';
+import { useField } from '../../hooks/useField';
 import { SegmentedControl } from '../SegmentedControl';
 import { FieldFrame } from './FieldFrame';
 

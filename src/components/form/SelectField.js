@@ -1,4 +1,4 @@
-import { useField } from '../../hooks/useFormFields';
+import { useField } from '../../hooks/useField';
 import { FieldFrame } from './FieldFrame';
 import { Select } from './Select';
 

@@ -3,7 +3,7 @@ import { Switch } from 'react-native-paper';
 
 import { sizes } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
-import { useField } from '../../hooks/useFormFields';
+import { useField } from '../../hooks/useField';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { Row } from '../Row';

@@ -1,15 +1,33 @@
 import { useWatch } from 'react-hook-form';
 
+import { useBusiness } from '../../context/SessionContext';
+import { listFilterPresets } from '../../utils/periods';
+import { Column } from '../Column';
 import { DateField } from '../form/DateField';
 import { FieldRow } from '../form/FieldRow';
+import { PeriodPresetChips } from '../PeriodPresetChips';
 
-/** The `from` and `to` filters of a Filter sheet. Each limits the other. */
+/** The `from` and `to` filters of a Filter sheet, with their presets. Each limits the other. */
 export function DateFilterFields({ form }) {
+  const { currentDate } = useBusiness();
   const [from, to] = useWatch({ control: form.control, name: ['from', 'to'] });
+
+  function selectPeriod(period) {
+    form.setValue('from', period.from);
+    form.setValue('to', period.to);
+  }
+
   return (
-    <FieldRow>
-      <DateField form={form} name="from" label="From" emptyLabel="Any date" maximum={to} />
-      <DateField form={form} name="to" label="To" emptyLabel="Any date" minimum={from} />
-    </FieldRow>
+    <Column gap="sm">
+      <FieldRow>
+        <DateField form={form} name="from" label="From" emptyLabel="Any date" maximum={to} />
+        <DateField form={form} name="to" label="To" emptyLabel="Any date" minimum={from} />
+      </FieldRow>
+      <PeriodPresetChips
+        presets={listFilterPresets(currentDate)}
+        period={{ from, to }}
+        onSelect={selectPeriod}
+      />
+    </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native-paper';
 
-import { loadNextPage } from '../../hooks/useApiQuery';
+import { loadNextPage } from '../../hooks/usePagedQuery';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 

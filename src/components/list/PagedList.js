@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme';
 import { useBusiness } from '../../context/SessionContext';
-import { loadNextPage } from '../../hooks/useApiQuery';
+import { loadNextPage } from '../../hooks/usePagedQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { formatRelativeDay } from '../../utils/dates';
 import { QueryFallback } from '../QueryFallback';

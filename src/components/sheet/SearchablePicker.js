@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { loadNextPage, usePagedQuery } from '../../hooks/useApiQuery';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { loadNextPage, usePagedQuery } from '../../hooks/usePagedQuery';
 import { PickerSheet } from './PickerSheet';
 
 /**

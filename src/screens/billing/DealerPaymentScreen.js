@@ -8,7 +8,7 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { DealerPicker } from '../../components/sheet/DealerPicker';
 import { useBusiness } from '../../context/SessionContext';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useDebouncedQuery } from '../../hooks/useApiQuery';
+import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { AllocationNotice } from './AllocationNotice';
 import { PayableInvoicesField } from './PayableInvoicesField';

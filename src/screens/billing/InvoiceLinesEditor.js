@@ -5,7 +5,7 @@ import { previewInvoice } from '../../api/billing';
 import { Button } from '../../components/Button';
 import { TotalsRows } from '../../components/records/TotalsRows';
 import { RowCard } from '../../components/RowCard';
-import { useDebouncedQuery } from '../../hooks/useApiQuery';
+import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
 import { buildPreviewLine, createLine } from './invoiceFormValues';
 import { InvoiceLineFields } from './InvoiceLineFields';
 

@@ -7,8 +7,8 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { RowCard } from '../../components/RowCard';
 import { Section } from '../../components/Section';
 import { SkeletonRows } from '../../components/SkeletonRows';
-import { usePagedQuery } from '../../hooks/useApiQuery';
-import { useField } from '../../hooks/useFormFields';
+import { useField } from '../../hooks/useField';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listSortedInvoices, UNPAID_INVOICES_VIEW } from './invoiceViews';
 import { PayableInvoiceRow } from './PayableInvoiceRow';
 

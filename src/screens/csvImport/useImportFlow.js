@@ -85,7 +85,6 @@ export function useImportFlow(resource) {
     ...state,
     form: { ...form, isSaved: () => isFinished },
     isFinished,
-    isChecking,
     isSaving,
     isBusy: isChecking || isSaving,
     uploadFraction,

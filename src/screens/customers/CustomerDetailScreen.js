@@ -17,7 +17,8 @@ import { Section } from '../../components/Section';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { StateMessage } from '../../components/StateMessage';
 import { MODULES } from '../../constants/modules';
-import { useApiQuery, usePagedQuery } from '../../hooks/useApiQuery';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { CustomerContactCard } from './CustomerContactCard';
 
 export function CustomerDetailScreen({ navigation, route }) {

@@ -10,5 +10,5 @@ export const customersModule = {
     CustomerDetail: CustomerDetailScreen,
     CustomerForm: CustomerFormScreen,
   },
-  listPrefetchRequests: () => [listCustomers({})],
+  listPrefetchRequests: () => [listCustomers()],
 };

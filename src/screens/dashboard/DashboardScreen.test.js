@@ -9,14 +9,21 @@ import { renderApp, renderSignedOutApp } from '../../test/renderApp';
 const CACHE_WRITE_DELAY_MS = 2000;
 const RESPONSE_DELAY_MS = 4000;
 
-test('one request fills the sales figures and the change against last month', async () => {
+test('one request fills the dashboard', async () => {
   const { listRequests } = await renderApp();
+
+  await screen.findByText('$436,280');
+
+  expect(listRequests('GET', '/dashboard')).toHaveLength(1);
+});
+
+test('the sales card shows the figures and their change against last month', async () => {
+  await renderApp();
 
   expect(await screen.findByText('$436,280')).toBeOnTheScreen();
   expect(screen.getByText('$24,150')).toBeOnTheScreen();
   expect(screen.getByText('+12.4%')).toBeOnTheScreen();
   expect(screen.getByText('vs Feb 1–24')).toBeOnTheScreen();
-  expect(listRequests('GET', '/dashboard')).toHaveLength(1);
 });
 
 test('the chart has a text summary', async () => {
@@ -25,9 +32,14 @@ test('the chart has a text summary', async () => {
   expect(await screen.findByLabelText(/30 days. Highest: \$24,150 on Mar 24/)).toBeOnTheScreen();
 });
 
-test('an empty network shows zeros and leads to the dealer form', async () => {
+test('an empty network shows zeros', async () => {
   await renderApp({ isEmpty: true });
+
   expect(await screen.findByLabelText('Unpaid invoices: $0')).toBeOnTheScreen();
+});
+
+test('an empty network leads to the dealer form', async () => {
+  await renderApp({ isEmpty: true });
 
   await pressButton('Add your first dealer');
 

@@ -12,8 +12,8 @@ const OVERHANG = spacing.sm;
 const HORIZONTAL_INSET = 2 * (spacing.lg + spacing.lg - OVERHANG);
 
 const buildChartTheme = (colors) => ({
-  background: 'transparent',
-  plotBackground: 'transparent',
+  background: colors.transparent,
+  plotBackground: colors.transparent,
   grid: colors.divider,
   axis: colors.divider,
   text: colors.textSecondary,

@@ -11,11 +11,9 @@ import { useNumberFormat } from '../../hooks/useNumberFormat';
 
 export function TopDealerRow({ item: { dealerId, dealerName, salesTotal, attainmentPct }, rank }) {
   const navigation = useNavigation();
-  const { formatPercentage, formatWholeMoney } = useNumberFormat();
+  const { formatAttainment, formatWholeMoney } = useNumberFormat();
   const attainment =
-    attainmentPct === null
-      ? 'No target'
-      : `${formatPercentage(Math.floor(attainmentPct))} of target`;
+    attainmentPct === null ? 'No target' : `${formatAttainment(attainmentPct)} of target`;
 
   return (
     <RowFrame onPress={() => navigation.push('DealerDetail', { dealerId })}>

@@ -17,10 +17,15 @@ async function renderDealer(overrides) {
   return app;
 }
 
-test('the overview shows attainment and the credit warning', async () => {
+test('the overview shows attainment', async () => {
   await renderDealer();
 
   expect(screen.getByText('107% of the $45,000 monthly target')).toBeOnTheScreen();
+});
+
+test('a dealer over the credit limit has a warning', async () => {
+  await renderDealer();
+
   expect(screen.getByText('Over credit limit by $2,350.00')).toBeOnTheScreen();
 });
 

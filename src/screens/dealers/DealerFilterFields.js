@@ -1,8 +1,7 @@
-import { listRegions } from '../../api/dealers';
 import { PickerField } from '../../components/form/PickerField';
 import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
-import { LabelPicker } from '../../components/sheet/LabelPicker';
+import { RegionPicker } from '../../components/sheet/RegionPicker';
 import { DEALER_SORTS } from './dealerSorts';
 
 export function DealerFilterFields({ form }) {
@@ -13,9 +12,7 @@ export function DealerFilterFields({ form }) {
         name="region"
         label="Region"
         emptyLabel="All regions"
-        picker={LabelPicker}
-        title="Choose a region"
-        request={listRegions()}
+        picker={RegionPicker}
       />
       <SelectField form={form} name="sort" label="Sort by" options={DEALER_SORTS} />
       <SwitchField form={form} name="overCreditLimit" label="Over credit limit" offValue={null} />

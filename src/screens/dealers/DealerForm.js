@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { getDealer, listRegions, saveDealer } from '../../api/dealers';
+import { getDealer, saveDealer } from '../../api/dealers';
 import { AmountField } from '../../components/form/AmountField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -10,16 +10,17 @@ import { PickerField } from '../../components/form/PickerField';
 import { SelectField } from '../../components/form/SelectField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
-import { LabelPicker } from '../../components/sheet/LabelPicker';
+import { RegionPicker } from '../../components/sheet/RegionPicker';
+import { STATUSES } from '../../constants/statuses';
 import { useConfirm } from '../../context/ConfirmationContext';
 import { useApiForm } from '../../hooks/useApiForm';
 import { buildSuspendQuestion } from './suspendQuestion';
 import { TemporaryPasswordSheet } from './TemporaryPasswordSheet';
 
-const STATUS_OPTIONS = [
-  { value: 'active', label: 'Active' },
-  { value: 'suspended', label: 'Suspended' },
-];
+const STATUS_OPTIONS = ['active', 'suspended'].map((value) => ({
+  value,
+  label: STATUSES[value].label,
+}));
 
 const NEW_DEALER = {
   name: '',
@@ -75,15 +76,7 @@ export function DealerForm({ title, dealer }) {
         />
         <FieldRow>
           <TextField form={form} name="city" label="City" kind="name" />
-          <PickerField
-            form={form}
-            name="region"
-            label="Region"
-            picker={LabelPicker}
-            title="Choose a region"
-            request={listRegions()}
-            canAdd
-          />
+          <PickerField form={form} name="region" label="Region" picker={RegionPicker} canAdd />
         </FieldRow>
       </FormSection>
       <FormSection title="Contact">

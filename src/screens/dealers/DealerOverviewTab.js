@@ -9,7 +9,7 @@ import { ScrollBody } from '../../components/screen/ScrollBody';
 import { Tile } from '../../components/Tile';
 import { MODULES } from '../../constants/modules';
 import { sizes } from '../../constants/theme';
-import { CreditCard } from './CreditCard';
+import { CreditLimitCard } from './CreditLimitCard';
 import { ProfileCard } from './ProfileCard';
 
 export function DealerOverviewTab({ dealer, header, actions, performanceCard }) {
@@ -38,7 +38,7 @@ export function DealerOverviewTab({ dealer, header, actions, performanceCard }) 
           />
         )}
         {performanceCard}
-        <CreditCard dealer={dealer} onOpenStatement={actions.openStatement.onPress} />
+        <CreditLimitCard dealer={dealer} onOpenStatement={actions.openStatement.onPress} />
         <ProfileCard dealer={dealer} />
         <RowCard>
           {renderListLink(MODULES.Orders, 'OrderList', { type: null })}

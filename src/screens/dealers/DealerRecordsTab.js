@@ -8,7 +8,7 @@ import { InventoryTableHeader } from '../../components/records/InventoryTableHea
 import { InvoiceRow } from '../../components/records/InvoiceRow';
 import { StateMessage } from '../../components/StateMessage';
 import { MODULES } from '../../constants/modules';
-import { usePagedQuery } from '../../hooks/useApiQuery';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 
 const LISTS_BY_TAB = {
   Activity: {

@@ -12,7 +12,7 @@ import { Screen } from '../../components/screen/Screen';
 import { Toolbar } from '../../components/screen/Toolbar';
 import { StateMessage } from '../../components/StateMessage';
 import { useBusiness } from '../../context/SessionContext';
-import { usePagedQuery } from '../../hooks/useApiQuery';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { getCurrentMonth } from '../../utils/periods';
 import { StatementRow } from './StatementRow';
 import { StatementSummaryCard } from './StatementSummaryCard';

@@ -15,11 +15,11 @@ import { buildSalesFilters } from '../../utils/salesFilters';
 /** The figures open the fulfilled orders that they count. */
 export function PerformanceFigures({ dealer, performance }) {
   const navigation = useNavigation();
-  const { formatMoney, formatNumber, formatPercentage, formatWholeMoney } = useNumberFormat();
+  const { formatMoney, formatNumber, formatAttainment, formatWholeMoney } = useNumberFormat();
   const { from, to, attainmentPct, salesTargetMonthly } = performance;
   const hasTarget = attainmentPct !== null;
   const attainment = hasTarget
-    ? `${formatPercentage(Math.floor(attainmentPct))} of the ${formatWholeMoney(salesTargetMonthly)} monthly target`
+    ? `${formatAttainment(attainmentPct)} of the ${formatWholeMoney(salesTargetMonthly)} monthly target`
     : '— of the monthly target (none set)';
 
   const openOrders = () =>

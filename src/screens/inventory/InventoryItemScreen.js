@@ -4,14 +4,13 @@ import { useState } from 'react';
 import { getInventoryItem, listStockMovements } from '../../api/inventory';
 import { Button } from '../../components/Button';
 import { PagedList } from '../../components/list/PagedList';
-import { QueryFallback } from '../../components/QueryFallback';
-import { DetailSkeleton } from '../../components/screen/DetailSkeleton';
+import { DetailScreen } from '../../components/screen/DetailScreen';
 import { Screen } from '../../components/screen/Screen';
-import { ScrollBody } from '../../components/screen/ScrollBody';
 import { Section } from '../../components/Section';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { StateMessage } from '../../components/StateMessage';
-import { useApiQuery, usePagedQuery } from '../../hooks/useApiQuery';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { InventoryItemSummary } from './InventoryItemSummary';
 import { StockAdjustmentSheet } from './StockAdjustmentSheet';
 import { StockMovementRow } from './StockMovementRow';
@@ -31,33 +30,27 @@ export function InventoryItemScreen({ route }) {
   const movements = usePagedQuery(listStockMovements(itemId));
   const [isAdjusting, setIsAdjusting] = useState(false);
   const item = query.data;
+  if (!item) return <DetailScreen title="Stock" query={query} />;
+
+  const header = (
+    <>
+      <InventoryItemSummary item={item} />
+      <Section title="History" />
+    </>
+  );
+  const footer = (
+    <Button label="Adjust stock" needsConnection onPress={() => setIsAdjusting(true)} />
+  );
 
   return (
-    <Screen
-      title="Stock"
-      query={query}
-      footer={
-        item && <Button label="Adjust stock" needsConnection onPress={() => setIsAdjusting(true)} />
-      }
-    >
-      {item ? (
-        <PagedList
-          list={movements}
-          header={
-            <>
-              <InventoryItemSummary item={item} />
-              <Section title="History" />
-            </>
-          }
-          row={StockMovementRow}
-          skeleton={<SkeletonRows rowCount={4} />}
-          emptyState={emptyHistory}
-        />
-      ) : (
-        <ScrollBody>
-          <QueryFallback query={query} skeleton={<DetailSkeleton />} />
-        </ScrollBody>
-      )}
+    <Screen title="Stock" query={query} footer={footer}>
+      <PagedList
+        list={movements}
+        header={header}
+        row={StockMovementRow}
+        skeleton={<SkeletonRows rowCount={4} />}
+        emptyState={emptyHistory}
+      />
       {isAdjusting && <StockAdjustmentSheet item={item} onClose={() => setIsAdjusting(false)} />}
     </Screen>
   );

@@ -10,7 +10,7 @@ import { PickerButton } from '../../components/form/PickerButton';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { DealerPicker } from '../../components/sheet/DealerPicker';
-import { useField } from '../../hooks/useFormFields';
+import { useField } from '../../hooks/useField';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 
 /** The value is a list of `{ id, name }`. */

@@ -1,6 +1,5 @@
 import { useWatch } from 'react-hook-form';
 
-import { listRegions } from '../../api/dealers';
 import { createNotification, previewNotification } from '../../api/notifications';
 import { AppText } from '../../components/AppText';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -8,9 +7,9 @@ import { FormSection } from '../../components/form/FormSection';
 import { PickerField } from '../../components/form/PickerField';
 import { SegmentedField } from '../../components/form/SegmentedField';
 import { TextField } from '../../components/form/TextField';
-import { LabelPicker } from '../../components/sheet/LabelPicker';
+import { RegionPicker } from '../../components/sheet/RegionPicker';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useDebouncedQuery } from '../../hooks/useApiQuery';
+import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { ChosenDealersField } from './ChosenDealersField';
 import { DELIVERY_NOTE } from './descriptions';
@@ -100,14 +99,7 @@ export function NotificationFormScreen({ navigation, route }) {
           options={AUDIENCE_OPTIONS}
         />
         {selection.audience === 'region' && (
-          <PickerField
-            form={form}
-            name="region"
-            label="Region"
-            picker={LabelPicker}
-            title="Choose a region"
-            request={listRegions()}
-          />
+          <PickerField form={form} name="region" label="Region" picker={RegionPicker} />
         )}
         {selection.audience === 'selected' && (
           <ChosenDealersField form={form} name="dealers" label="Dealers" />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { ProductPicker } from '../../components/records/ProductPicker';
-import { useField } from '../../hooks/useFormFields';
+import { useField } from '../../hooks/useField';
 import { ADD_PRODUCT_FIELD } from './orderFormValues';
 
 export function AddProductField({ form, dealer, selectedIds, onAdd }) {

@@ -15,13 +15,20 @@ async function openOrder({ id, number }) {
   return { ...app, listTransitions };
 }
 
-test('confirming sends updatedAt and replaces Edit with Fulfil', async () => {
-  const { listTransitions } = await openOrder(PENDING_ORDER);
+test('confirming replaces Edit with Fulfil', async () => {
+  await openOrder(PENDING_ORDER);
 
   await pressButton('Confirm order');
 
   expect(await screen.findByRole('button', { name: 'Fulfil order' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Edit order' })).toBeNull();
+});
+
+test('confirming sends the version that is on screen', async () => {
+  const { listTransitions } = await openOrder(PENDING_ORDER);
+
+  await pressButton('Confirm order');
+
   expect(listTransitions()).toEqual([{ status: 'confirmed', updatedAt: PENDING_ORDER.updatedAt }]);
 });
 
@@ -34,14 +41,22 @@ test('declining the cancellation dialog sends nothing', async () => {
   expect(listTransitions()).toEqual([]);
 });
 
-test('fulfilling on a past day sends that day and links the invoice', async () => {
+test('a fulfilled order links its invoice', async () => {
+  await openOrder(CONFIRMED_ORDER);
+  await pressButton('Fulfil order');
+
+  await pressButton('Fulfil and invoice');
+
+  expect(await screen.findByRole('button', { name: /INV-000912/ })).toBeOnTheScreen();
+});
+
+test('fulfilling on a past day sends that day', async () => {
   const { listTransitions } = await openOrder(CONFIRMED_ORDER);
   await pressButton('Fulfil order');
   await pickDate('Fulfilled on', '2027-03-20');
 
   await pressButton('Fulfil and invoice');
 
-  expect(await screen.findByRole('button', { name: /INV-000912/ })).toBeOnTheScreen();
   expect(listTransitions()).toEqual([
     { status: 'fulfilled', fulfilledOn: '2027-03-20', updatedAt: CONFIRMED_ORDER.updatedAt },
   ]);

@@ -8,7 +8,7 @@ import { PickerField } from '../../components/form/PickerField';
 import { SegmentedField } from '../../components/form/SegmentedField';
 import { DealerPicker } from '../../components/sheet/DealerPicker';
 import { useBusiness } from '../../context/SessionContext';
-import { useDebouncedQuery } from '../../hooks/useApiQuery';
+import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { joinDetails } from '../../utils/text';
 import { CreditWarning } from './CreditWarning';

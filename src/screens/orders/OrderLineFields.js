@@ -11,7 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { RecordRow } from '../../components/RecordRow';
 import { Row } from '../../components/Row';
 import { sizes, spacing } from '../../constants/theme';
-import { useField } from '../../hooks/useFormFields';
+import { useField } from '../../hooks/useField';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { joinDetails } from '../../utils/text';
 import { StockLabel } from './StockLabel';

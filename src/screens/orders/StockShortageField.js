@@ -1,5 +1,5 @@
 import { FieldFrame } from '../../components/form/FieldFrame';
-import { useField } from '../../hooks/useFormFields';
+import { useField } from '../../hooks/useField';
 import { StockShortageNotice } from './StockShortageNotice';
 
 /** Shows the line at `index` if its stock is known to be short, or the server refused it. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { OPEN_ORDER_STATUSES } from '../../constants/orders';
 import { useBusiness } from '../../context/SessionContext';
-import { usePagedQuery } from '../../hooks/useApiQuery';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { buildDueBookingsRequest } from './orderFilters';
 
 /** Returns the oldest other due booking, once `order` has stopped being due on this screen. */

@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-/**
- * Returns a function that opens the dealer's stock of one line of `order`. A sheet's content
- * renders in a portal, outside the stack, so call this hook above the sheet.
- */
+/** Returns a function that opens the dealer's stock of one line of `order`. */
 export function useOpenStock(order) {
   const navigation = useNavigation();
   return (line) =>

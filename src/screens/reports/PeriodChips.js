@@ -4,23 +4,22 @@ import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { PeriodSheet } from '../../components/PeriodSheet';
 import { useBusiness } from '../../context/SessionContext';
-import { findPeriodPreset, listPeriodPresets } from '../../utils/periods';
+import { findPreset, listPeriodPresets } from '../../utils/periods';
 
 const MAX_REPORT_DAY_COUNT = 366;
 
 export function PeriodChips({ period, onChange }) {
   const { currentDate } = useBusiness();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const options = listPeriodPresets(currentDate)
-    .filter(({ isCommon }) => isCommon)
-    .map((preset) => ({ label: preset.label, values: preset.period }));
+  const presets = listPeriodPresets(currentDate).filter(({ isCommon }) => isCommon);
+  const options = presets.map((preset) => ({ label: preset.label, values: preset.period }));
 
   return (
     <>
       <ChipRow options={options} values={period} onChange={onChange}>
         <Chip
           label="Custom"
-          isSelected={!findPeriodPreset(period, currentDate)?.isCommon}
+          isSelected={!findPreset(presets, period)}
           hasMenu
           onPress={() => setIsSheetOpen(true)}
         />

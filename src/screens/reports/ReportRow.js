@@ -7,10 +7,9 @@ import { FigureLine } from './FigureLine';
 
 export function ReportRow({ item, definition, columns, dealer }) {
   const navigation = useNavigation();
-  const { formatPercentage } = useNumberFormat();
+  const { formatAttainment } = useNumberFormat();
   const record = definition.getRecord(item);
-  const attainment =
-    item.attainmentPct && `${formatPercentage(Math.floor(item.attainmentPct))} of target`;
+  const attainment = item.attainmentPct && `${formatAttainment(item.attainmentPct)} of target`;
 
   return (
     <Touchable onPress={() => navigation.push(...definition.getRoute(record, dealer))}>

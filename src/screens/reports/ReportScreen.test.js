@@ -18,7 +18,9 @@ test('sales by dealer ranks the dealers with their attainment', async () => {
 test('the chart has a text summary', async () => {
   await renderReports();
 
-  expect(await screen.findByRole('img', { name: /Northgate Cycles, \$48,210.00/ })).toBeTruthy();
+  expect(
+    await screen.findByRole('img', { name: /Northgate Cycles, \$48,210.00/ }),
+  ).toBeOnTheScreen();
 });
 
 test('the attainment of a dealer without a target is a dash', async () => {

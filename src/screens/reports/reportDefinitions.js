@@ -8,6 +8,7 @@ import {
   getReceivablesReport,
   getValuationReport,
 } from '../../api/reports';
+import { UNPAID_STATUSES } from '../../utils/invoices';
 
 /** `formatter` names a function of useNumberFormat. */
 const defineColumn = (field, label, formatter = 'formatMoney') => ({ field, label, formatter });
@@ -89,7 +90,7 @@ const REPORTS = {
       defineColumn('overdue61To90', '61–90 days'),
       defineColumn('overdueOver90', 'Over 90 days'),
     ],
-    getRoute: (dealer) => ['InvoiceList', { dealer, status: ['issued', 'partially_paid'] }],
+    getRoute: (dealer) => ['InvoiceList', { dealer, status: UNPAID_STATUSES }],
   },
 };
 

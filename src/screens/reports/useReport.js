@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { useBusiness } from '../../context/SessionContext';
-import { usePagedQuery } from '../../hooks/useApiQuery';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { getCurrentMonth } from '../../utils/periods';
 import { getReportDefinition } from './reportDefinitions';
 

@@ -7,7 +7,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { StateMessage } from '../../components/StateMessage';
 import { useIsOnline } from '../../context/ConnectivityContext';
-import { useDebouncedQuery } from '../../hooks/useApiQuery';
+import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
 import { RESULT_GROUPS } from './resultGroups';
 import { ResultSection } from './ResultSection';
 

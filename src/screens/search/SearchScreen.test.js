@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildId } from '../../../dev/fakeApi/tables';
 import { pressButton, pressText, typeText } from '../../test/actions';
-import { setConnectivity } from '../../test/device';
+import { advanceTime, setConnectivity } from '../../test/device';
 import { renderApp } from '../../test/renderApp';
 
 const SEARCH_LABEL = 'Name, code, phone or number';
@@ -13,10 +13,17 @@ async function renderSearch(options) {
   return app;
 }
 
-test('an empty field explains what can be found and sends no request', async () => {
-  const { listRequests } = await renderSearch();
+test('an empty field explains what can be found', async () => {
+  await renderSearch();
 
   expect(await screen.findByText('Find anything')).toBeOnTheScreen();
+});
+
+test('an empty field sends no request', async () => {
+  const { listRequests } = await renderSearch();
+
+  await advanceTime(1000);
+
   expect(listRequests('GET', '/search')).toEqual([]);
 });
 

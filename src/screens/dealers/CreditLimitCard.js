@@ -9,7 +9,7 @@ import { TextLink } from '../../components/TextLink';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { UNPAID_STATUSES } from '../../utils/invoices';
 
-export function CreditCard({ dealer, onOpenStatement }) {
+export function CreditLimitCard({ dealer, onOpenStatement }) {
   const navigation = useNavigation();
   const { formatMoney } = useNumberFormat();
   const { unpaidBalance, creditLimit, overCreditLimit } = dealer;
