@@ -42,8 +42,8 @@ test('a reopened list refetches its first page only', async () => {
   expect(listCursors()).toEqual([undefined, '50', undefined]);
 });
 
-test('loading more does not cancel a live update', async () => {
-  const { tables, switches, announceTopics } = await openLongList();
+test('loading more during a live update waits for it', async () => {
+  const { tables, switches, announceTopics, listCursors } = await openLongList();
   tables.brands[0].name = 'A renamed brand';
   switches.delayMs = 500;
   await act(async () => announceTopics(['brands']));
@@ -52,4 +52,5 @@ test('loading more does not cancel a live update', async () => {
   await pressButton('Load more');
 
   expect(await screen.findByText('A renamed brand')).toBeOnTheScreen();
+  expect(listCursors()).toEqual([undefined, undefined, '50']);
 });

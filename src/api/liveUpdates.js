@@ -10,13 +10,14 @@ export function createTopicInvalidator(queryClient) {
 
   function invalidateQuery(query) {
     const { queryHash, queryKey } = query;
-    if (!query.isActive()) {
+    const isFetching = query.state.fetchStatus === 'fetching';
+    // The response of a running fetch may predate the change, and would clear the invalidation.
+    if (!query.isActive() && !isFetching) {
       query.invalidate();
     } else if (cooldowns.has(queryHash)) {
       cooldowns.get(queryHash).hasChanged = true;
     } else {
       // On a slow connection, restarting a running fetch on each change would never let it finish.
-      const isFetching = query.state.fetchStatus === 'fetching';
       const timer = setTimeout(() => endCooldown(query), MIN_REFETCH_INTERVAL_MS);
       cooldowns.set(queryHash, { timer, hasChanged: isFetching });
       if (!isFetching) queryClient.invalidateQueries({ queryKey, exact: true });

@@ -52,6 +52,17 @@ test('a change of another topic does not delay the next refetch', () => {
   expect(queryFn).toHaveBeenCalledTimes(1);
 });
 
+test('a change during the fetch of an unobserved read leaves it stale', async () => {
+  const queryClient = new QueryClient();
+  const queryFn = () => new Promise((resolve) => setTimeout(resolve, 500, []));
+  queryClient.prefetchQuery({ queryKey: ['orders'], meta: { topics: ['orders'] }, queryFn });
+
+  createTopicInvalidator(queryClient).addTopics(['orders']);
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(queryClient.getQueryState(['orders']).isInvalidated).toBe(true);
+});
+
 test('the reconnect delay grows with each failure', () => {
   const { sockets } = connectToStubs();
   const delays = [1, 2, 3, 4, 5].map(() => {

@@ -22,9 +22,10 @@ export function usePagedQuery(request) {
   return { query, items, firstPage: pages?.[0], filterKey };
 }
 
-/** Waits for a running refetch, which `fetchNextPage` would cancel, leaving the loaded rows stale. */
-export async function loadNextPage(query) {
-  if (!query.hasNextPage || query.isFetchingNextPage) return;
-  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-  query.fetchNextPage({ cancelRefetch: false });
+/** Lets a running refetch finish first, because cancelling it would leave the loaded rows stale. */
+export async function loadNextPage({ data, hasNextPage, fetchNextPage }) {
+  if (!hasNextPage) return;
+  const result = await fetchNextPage({ cancelRefetch: false });
+  const hasJoinedRefetch = result.isSuccess && result.data.pages.length === data.pages.length;
+  if (hasJoinedRefetch && result.hasNextPage) fetchNextPage({ cancelRefetch: false });
 }
