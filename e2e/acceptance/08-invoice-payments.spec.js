@@ -24,7 +24,7 @@ test('check 8: on an invoice of 500.00, 200 is a part payment, 400 is rejected a
 
   await pressButton(page, 'Record payment');
   await savePayment(page, '400');
-  await expect(findText(page, 'This is more than the balance of 300.00.')).toBeVisible();
+  await expect(findText(page, 'This is more than the balance.')).toBeVisible();
 
   await savePayment(page, '300');
   await expect(findText(page, '$500.00 of $500.00 paid')).toBeVisible();

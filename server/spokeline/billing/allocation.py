@@ -60,10 +60,9 @@ def _sum_balances(invoices: Sequence[Row[Any]]) -> Decimal:
 
 def allocate_amount(invoices: Sequence[Row[Any]], amount: Decimal) -> list[Allocation]:
     """Settle `invoices` by oldest due date until `amount` is used up."""
-    balance = _sum_balances(invoices)
-    if amount > balance:
-        message = f"This is more than the balance of {balance:,}."
-        raise FieldError({"amount": message}, code="overpayment")
+    if amount > _sum_balances(invoices):
+        # The app shows the balance beside the field, in the user's number format.
+        raise FieldError({"amount": "This is more than the balance."}, code="overpayment")
     allocations = []
     for invoice in sorted(invoices, key=attrgetter(*_SETTLEMENT_ORDER)):
         if not amount:

@@ -11,7 +11,7 @@ _MESSAGES_BY_TYPE = {
     "string_too_long": "Use at most {max_length} characters.",
     "string_pattern_mismatch": "Remove line breaks and control characters.",
     "string_unicode": "Remove the characters that are not valid text.",
-    "too_short": "Add at least {min_length}.",
+    "too_short": "Add at least one item.",
     "too_long": "Use at most {max_length} entries.",
     "greater_than": "Must be more than {gt}.",
     "greater_than_equal": "Must be {ge} or more.",

@@ -3,6 +3,7 @@
 from sqlalchemy import text
 
 from spokeline.models import metadata
+from tests.support.databases import DELETE_ALL_ROWS
 
 _TABLES = metadata.sorted_tables
 _SELECT_SNAPSHOT = text(
@@ -22,7 +23,6 @@ def _build_insert(table):
     )
 
 
-_DELETE_ALL_ROWS = text("".join(f"DELETE FROM {table.name};" for table in reversed(_TABLES)))
 # Foreign keys are checked at the end of the statement, so the order of the inserts is irrelevant.
 _INSERT_ALL_ROWS = text(f"WITH {', '.join(map(_build_insert, _TABLES))} SELECT")
 
@@ -35,5 +35,5 @@ async def take_snapshot(database):
 
 async def restore_snapshot(database, snapshot):
     async with database.begin() as transaction:
-        await transaction.execute(_DELETE_ALL_ROWS)
+        await transaction.execute(DELETE_ALL_ROWS)
         await transaction.execute(_INSERT_ALL_ROWS, snapshot)

@@ -92,7 +92,7 @@ async def test_selected_invoices_are_the_only_ones_paid(client, dealer, invoices
 
 async def test_invoices_issued_after_the_payment_date_are_excluded(client, dealer, invoices):
     response = await post_dealer_payment(client, dealer, "200.01", paidOn="2027-03-10")
-    assert get_field_errors(response) == {"amount": "This is more than the balance of 200.00."}
+    assert get_field_errors(response) == {"amount": "This is more than the balance."}
 
 
 async def test_selected_invoice_issued_after_the_payment_date_is_refused(client, dealer, invoices):

@@ -25,7 +25,7 @@ async def test_status_follows_the_paid_amount(client, invoice):
 async def test_overpayment_is_refused_and_names_the_balance(client, invoice):
     await record_payment(client, invoice, "200.00")
     response = await post_payment(client, invoice, "400.00")
-    assert get_field_errors(response) == {"amount": "This is more than the balance of 300.00."}
+    assert get_field_errors(response) == {"amount": "This is more than the balance."}
     assert (await get_invoice(client, invoice))["paidAmount"] == "200.00"
 
 

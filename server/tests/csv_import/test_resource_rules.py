@@ -126,7 +126,7 @@ async def test_opening_invoice_stays_outside_the_number_sequence(client, dealer)
     await import_file(client, "invoices", content)
 
     assert await list_values(client, "/invoices", "externalNumber") == ["0042"]
-    assert (await create_invoice(client, dealer))["number"].endswith("01")
+    assert (await create_invoice(client, dealer))["number"] == "INV-000001"
 
 
 async def test_changed_invoice_is_a_row_error(client, dealer):

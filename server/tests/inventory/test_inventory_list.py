@@ -6,8 +6,7 @@ from tests.support.factories import (
     update_record,
 )
 from tests.support.imports import import_file
-from tests.support.reports import list_all_items
-from tests.support.responses import get_csv_rows, get_json, list_items
+from tests.support.responses import get_csv_rows, get_json, list_all_items, list_items
 
 
 async def test_pages_are_sorted_by_product_then_dealer(client):

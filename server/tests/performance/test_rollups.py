@@ -2,6 +2,7 @@ import pytest
 
 from spokeline.verification.service import find_differences
 from tests.support.factories import (
+    adjust_stock,
     create_dealer,
     create_inventory_item,
     create_invoice,
@@ -11,7 +12,7 @@ from tests.support.factories import (
 )
 from tests.support.imports import import_file
 from tests.support.races import run_concurrently
-from tests.support.reports import adjust_stock, get_report_totals
+from tests.support.reports import get_report_totals
 from tests.support.responses import get_json
 
 # Each amount is a power of two, so a total identifies the days that it includes.

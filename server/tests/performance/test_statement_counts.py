@@ -8,6 +8,7 @@ from sqlalchemy import event
 
 from spokeline.main import build_api
 from tests.support.factories import (
+    adjust_stock,
     create_customer,
     create_dealer,
     create_inventory_item,
@@ -21,7 +22,6 @@ from tests.support.factories import (
     transition_order,
 )
 from tests.support.imports import post_import
-from tests.support.reports import adjust_stock
 from tests.support.responses import read_json
 
 SMALL_ROW_COUNT = 1

@@ -9,8 +9,8 @@ import pytest
 
 from spokeline.verification.service import find_differences
 from tests.reports.network_simulation import NetworkSimulation
-from tests.support.reports import get_report_totals, list_all_items
-from tests.support.responses import get_json
+from tests.support.reports import get_report_totals
+from tests.support.responses import get_json, list_all_items
 
 STEP_COUNT = 80
 

@@ -1,7 +1,8 @@
 import pytest
 
+from tests.support.billing import reverse_payment, void_invoice
 from tests.support.factories import create_dealer, create_invoice, record_payment
-from tests.support.reports import get_report_totals, reverse_payment, void_invoice
+from tests.support.reports import get_report_totals
 from tests.support.responses import list_values
 
 

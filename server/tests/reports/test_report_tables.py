@@ -10,8 +10,7 @@ from tests.support.factories import (
     create_sale,
     fulfil_order,
 )
-from tests.support.reports import list_all_items
-from tests.support.responses import get_csv_rows, get_field_errors, get_json
+from tests.support.responses import get_csv_rows, get_field_errors, get_json, list_all_items
 
 REPORT_TYPES = [
     "sales-by-dealer",

@@ -1,8 +1,8 @@
 import pytest
 
+from tests.support.billing import reverse_payment, void_invoice
 from tests.support.factories import create_dealer, create_invoice, record_payment
-from tests.support.reports import list_all_items, reverse_payment, void_invoice
-from tests.support.responses import get_csv_rows, get_json
+from tests.support.responses import get_csv_rows, get_json, list_all_items
 
 PERIOD = {"from": "2027-03-10", "to": "2027-03-20"}
 EXPECTED_ENTRIES = [

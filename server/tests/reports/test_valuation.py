@@ -1,12 +1,13 @@
 import pytest
 
 from tests.support.factories import (
+    adjust_stock,
     create_dealer,
     create_inventory_item,
     create_product,
     update_record,
 )
-from tests.support.reports import adjust_stock, get_report_totals
+from tests.support.reports import get_report_totals
 from tests.support.responses import list_items
 
 

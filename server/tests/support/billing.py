@@ -1,6 +1,6 @@
-"""Sends billing requests and returns the response, whatever its status."""
+"""Billing requests. A `post_` function returns the response, whatever its status."""
 
-from tests.support.responses import get_json
+from tests.support.responses import get_json, read_json
 
 CURRENT_DATE = "2027-03-24"
 
@@ -33,3 +33,11 @@ def post_void(client, invoice):
 
 async def get_invoice(client, invoice):
     return await get_json(client, f"/invoices/{invoice['id']}")
+
+
+async def reverse_payment(client, payment):
+    return read_json(await post_reversal(client, payment))
+
+
+async def void_invoice(client, invoice):
+    return read_json(await post_void(client, invoice))

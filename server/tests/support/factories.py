@@ -116,3 +116,8 @@ async def record_payment(client, invoice, amount, **overrides):
     """Record a payment and return the invoice."""
     body = {"amount": amount, "method": "bank_transfer", "paidOn": await get_current_date(client)}
     return await _post_record(client, f"/invoices/{invoice['id']}/payments", body | overrides)
+
+
+async def adjust_stock(client, item, delta):
+    body = {"delta": delta, "reason": "correction"}
+    return read_json(await client.post(f"/inventory/{item['id']}/adjust", json=body))

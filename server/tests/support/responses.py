@@ -27,3 +27,13 @@ async def get_csv_rows(client, path, **parameters):
 
 def get_field_errors(response):
     return {error["field"]: error["message"] for error in read_json(response, 422)["errors"]}
+
+
+async def list_all_items(client, path, **parameters):
+    """Follow `nextCursor` to the last page."""
+    page = await get_json(client, path, **parameters)
+    items = page["items"]
+    while page["nextCursor"]:
+        page = await get_json(client, path, **parameters, cursor=page["nextCursor"])
+        items += page["items"]
+    return items

@@ -6,12 +6,10 @@ Run it for each release that has a new revision, and keep the dumps of earlier r
 import asyncio
 import logging
 import re
-import secrets
 import subprocess
 
 from sqlalchemy import update
 
-from spokeline.config import Settings
 from spokeline.core.logs import configure_logging
 from spokeline.main import create_app
 from spokeline.migrations.revisions import get_head_revision
@@ -20,7 +18,7 @@ from spokeline.models.accounts import Account
 from tests.support.auth import post_forgot
 from tests.support.billing import post_payment, post_reversal, post_void
 from tests.support.clients import create_admin_client
-from tests.support.databases import create_temporary_database
+from tests.support.databases import build_settings, create_temporary_database
 from tests.support.doubles import FakeClock, RecordingMailer
 from tests.support.imports import import_file
 from tests.support.responses import read_json
@@ -53,14 +51,7 @@ async def create_records(client):
 
 
 async def populate_database(database_url):
-    settings = Settings(
-        database_url=database_url,
-        secret_key=secrets.token_hex(32),
-        business_time_zone="America/Regina",
-        business_currency="USD",
-        smtp_host="127.0.0.1",
-        mail_from="spokeline@example.com",
-    )
+    settings = build_settings(database_url)
     app = create_app(settings, RecordingMailer(), FakeClock())
     try:
         async with await create_admin_client(app) as client:

@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import text
 
 from spokeline.verification.service import find_differences
+from tests.support.billing import reverse_payment, void_invoice
 from tests.support.factories import (
     create_inventory_item,
     create_invoice,
@@ -11,7 +12,6 @@ from tests.support.factories import (
     record_payment,
 )
 from tests.support.notifications import create_notification
-from tests.support.reports import reverse_payment, void_invoice
 
 SALE_MOVEMENT = "WHERE reason = 'sale'"
 ORDER_INVOICE = "WHERE number = 'INV-000001'"
