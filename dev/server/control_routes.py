@@ -4,15 +4,14 @@ import secrets
 
 from fastapi import APIRouter
 from psycopg.errors import DeadlockDetected
-from sqlalchemy import select, text, update
+from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 
 from mailer import PrintingMailer
 from network import TEST_LOGIN, Login
-from spokeline.auth.accounts import create_admin
+from spokeline.auth.accounts import create_admin, set_admin_active
 from spokeline.core.database import Database
 from spokeline.models import metadata
-from spokeline.models.accounts import Account, Admin
 
 _TRUNCATE_TABLES = text(f"TRUNCATE {', '.join(metadata.tables)} RESTART IDENTITY")
 _RESTART_SEQUENCES = text("SELECT setval(seqrelid, seqstart, false) FROM pg_sequence")
@@ -56,11 +55,8 @@ def create_control_router(database: Database, mailer: PrintingMailer) -> APIRout
 
     @router.post("/admins/{email}/deactivate", status_code=204)
     async def deactivate_admin(email: str) -> None:
-        account_id = select(Account.id).where(Account.email == email).scalar_subquery()
         async with database.begin() as transaction:
-            await transaction.execute(
-                update(Admin).where(Admin.auth_uid == account_id).values(active=False)
-            )
+            await set_admin_active(transaction, email, active=False)
 
     @router.get("/database-url")
     async def get_database_url() -> str:

@@ -27,6 +27,7 @@ _SELECT_CUSTOMERS = select(
     Customer.__table__,
     Dealer.name.label("dealer_name"),
     Dealer.code.label("dealer_code"),
+    Dealer.status.label("dealer_status"),
     HAS_ORDERS,
 ).join(Dealer, Dealer.id == Customer.dealer_id)
 _SELECT_CUSTOMER = _SELECT_CUSTOMERS.where(Customer.id == bindparam("customer_id"))

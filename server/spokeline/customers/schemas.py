@@ -6,6 +6,7 @@ from pydantic import Field
 
 from spokeline.core.pagination import ExportableListParameters
 from spokeline.core.schemas import BlankAsNone, Email, Label, Name, Phone, Schema, Timestamp
+from spokeline.models.dealers import DealerStatus
 
 
 class CustomerCreate(Schema):
@@ -29,6 +30,7 @@ class CustomerResponse(Schema):
     dealer_id: UUID
     dealer_name: str
     dealer_code: str
+    dealer_status: DealerStatus
     name: str
     phone: str
     email: str | None

@@ -49,6 +49,11 @@ async def test_dealer_filter_returns_only_that_dealers_customers(client, dealer,
     assert await list_items(client, "/customers", dealerId=dealer["id"]) == [customer]
 
 
+async def test_customer_has_the_current_status_of_its_dealer(client, dealer, customer):
+    await update_record(client, "/dealers", dealer, status="suspended")
+    assert await list_values(client, "/customers", "dealerStatus") == ["suspended"]
+
+
 async def test_unknown_dealer_is_a_field_error(client):
     body = {"dealerId": str(uuid4()), "name": "Mia Larsen", "phone": "0113 496 0000"}
     response = await client.post("/customers", json=body)
