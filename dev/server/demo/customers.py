@@ -43,7 +43,7 @@ async def _create_customers(
         )
         for dealer, name, phone in entries
     ]
-    customer_ids = await service.create_customers(transaction, customers)
+    customer_ids = [await service.create_customer(transaction, customer) for customer in customers]
     for (dealer, _, _), customer_id in zip(entries, customer_ids, strict=True):
         dealer.customer_ids.append(customer_id)
 

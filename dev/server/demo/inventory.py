@@ -2,13 +2,10 @@ from collections.abc import Sequence
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import select
-
 from demo.simulation import Simulation, StockItem
 from spokeline.core.database import Transaction
 from spokeline.inventory.schemas import InventoryItemCreate, StockAdjustment
 from spokeline.inventory.service import adjust_stock, create_inventory_items
-from spokeline.models.catalog import Product
 
 _RESTOCK_QTY = 10
 
@@ -47,11 +44,7 @@ async def create_opening_stock(
                 )
                 items.append(item)
                 stock_lists.append(stock_list)
-    products = await transaction.fetch_rows(select(Product.id, Product.name))
-    product_names = {product.id: product.name for product in products}
-    item_ids = await create_inventory_items(
-        transaction, [(item, product_names[item.product_id]) for item in items]
-    )
+    item_ids, _ = await create_inventory_items(transaction, items)
     for item_id, item, stock_list in zip(item_ids, items, stock_lists, strict=True):
         stock_list.append(StockItem(item_id, item.product_id, item.qty_on_hand, item.reorder_level))
 

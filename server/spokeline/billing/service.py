@@ -69,25 +69,9 @@ async def create_opening_invoices(
     """Create issued invoices that have no lines and stay outside the number sequence."""
     today = transaction.today
     rows: list[RowValues] = []
-    activities = []
     for invoice in invoices:
         check_invoice_dates(invoice.issue_date, invoice.due_date, today)
-        invoice_id = generate_id()
-        rows.append(
-            vars(invoice)
-            | {
-                "id": invoice_id,
-                "subtotal": invoice.amount,
-                "paid_amount": ZERO,
-                "status": "issued",
-            }
-        )
-        summary = f"Opening invoice {invoice.external_number} added"
-        activities.append(
-            Activity(
-                "record_created", summary, "invoice", invoice_id, invoice.dealer_id, invoice.amount
-            )
-        )
+        values = {"subtotal": invoice.amount, "paid_amount": ZERO, "status": "issued"}
+        rows.append(vars(invoice) | values | {"id": generate_id()})
     await insert_invoices(transaction, rows)
-    await record_activities(transaction, activities)
     return [row["id"] for row in rows]

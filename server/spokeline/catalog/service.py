@@ -91,19 +91,14 @@ async def create_products(
         for product in products
     ]
     await insert_rows(transaction, Product, rows)
-    await record_activities(
-        transaction,
-        [
-            Activity("record_created", f"Product {row['name']} added", "product", row["id"])
-            for row in rows
-        ],
-    )
     return [row["id"] for row in rows]
 
 
 async def create_product(transaction: Transaction, product: ProductCreate) -> UUID:
     await _fetch_active_brand_names(transaction, {product.brand_id})
     [product_id] = await create_products(transaction, [product])
+    activity = Activity("record_created", f"Product {product.name} added", "product", product_id)
+    await record_activities(transaction, [activity])
     return product_id
 
 

@@ -78,6 +78,7 @@ class Transaction:
     actor: Actor | None
     is_read_only: bool = False
     changed_topics: set[str] = field(default_factory=set)
+    written_table_names: set[str] = field(default_factory=set)
     rollup_changes: RollupChanges = field(default_factory=RollupChanges)
     # By column, so that `resolve_labels` scans a table once for all of an import's batches.
     label_spellings: dict[str, dict[str, str]] = field(default_factory=dict)
@@ -123,6 +124,7 @@ class Transaction:
             raise RuntimeError(f"cannot {write.kind} {write.table.name} in a read-only transaction")
         if self._write_queue.conflicts_with(write):
             await self.flush_writes()
+        self.written_table_names.add(write.table.name)
         self._write_queue.add_write(write, rows, self.now)
 
     async def flush_writes(self) -> None:

@@ -99,14 +99,12 @@ async def fetch_references(
     model: type[DeclarativeBase],
     part: KeyPart,
     values: Collection[str],
-    *columns: SQLColumnExpression[Any],
+    *,
     lock: bool,
 ) -> dict[str, StoredRow]:
-    """Return the id, `part` and `columns` of the rows that `values` name, by normalized value."""
+    """Return the id and `part` of the rows that `values` name, by normalized value."""
     id_column = model.__table__.c.id
-    statement = select(id_column, part.column.label("key"), *columns).where(
-        match_keys([part], [values])
-    )
+    statement = select(id_column, part.column.label("key")).where(match_keys([part], [values]))
     rows = await transaction.fetch_many_rows(
         add_row_lock(model, statement, shared=True) if lock else statement
     )

@@ -14,7 +14,7 @@ _MAX_CELL_LENGTH = 40
 _OPPOSITE_MARKS = {".": ",", ",": "."}
 _CURRENCY_NAMES = {*list_currencies(), "kr", "kr.", "zł", "Kč", "Ft", "Fr.", "Rs", "Rs.", "R", "RM"}
 _CELL_PATTERN = re.compile(r"(\D*?)((?:[0-9]|(?<![^\W\d])[.,][0-9])(?:[0-9.,'’\s]*[0-9])?)(\D*)")
-_PLAIN_PATTERN = re.compile(r"[0-9]+(?:([.,])[0-9]{1,2})?")
+_PLAIN_PATTERN = re.compile(r"[0-9]{1,37}(?:([.,])[0-9]{1,2})?")
 _EXPONENT_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?[Ee][+-]?[0-9]{1,2}")
 _SIGN_PATTERN = re.compile(r"[-−–+()\s]")
 _INVALID_MESSAGES = {
@@ -45,14 +45,18 @@ def _is_valid_unit(unit: str, kind: FieldKind) -> bool:
     return unit == "%" if kind == "percentage" else kind == "amount" and _is_currency(unit)
 
 
+def _parse_plain_number(cell: str) -> Decimal:
+    return Decimal(cell.replace(",", "."))
+
+
 def _interpret_cell(cell: str, kind: FieldKind) -> dict[str, Decimal]:
     """Return the value of `cell` under each decimal mark that makes it a number."""
     if len(cell) > _MAX_CELL_LENGTH:
         return {}
     if plain := _PLAIN_PATTERN.fullmatch(cell):
-        return dict.fromkeys(plain[1] or ".,", Decimal(cell.replace(",", ".")))
+        return dict.fromkeys(plain[1] or ".,", _parse_plain_number(cell))
     if _EXPONENT_PATTERN.fullmatch(cell):
-        return dict.fromkeys(".,", Decimal(cell.replace(",", ".")))
+        return dict.fromkeys(".,", _parse_plain_number(cell))
     match = _CELL_PATTERN.fullmatch(cell)
     if not match:
         # The accounting format shows zero as a currency sign and a dash.
@@ -98,6 +102,9 @@ def _describe_ambiguity(values: list[Decimal]) -> str:
 
 
 def parse_numbers(cells: Collection[str], kind: FieldKind) -> dict[str, Decimal | CellError]:
+    # A plain number has one value under either decimal mark, so such a column needs no settling.
+    if all(map(_PLAIN_PATTERN.fullmatch, cells)):
+        return {cell: _parse_plain_number(cell) for cell in cells}
     interpretations = {cell: _interpret_cell(cell, kind) for cell in cells}
     marks = find_conventions(interpretations.values()) or _find_marks_from_groups(interpretations)
     if kind == "integer" and not marks:

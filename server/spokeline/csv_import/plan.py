@@ -1,6 +1,6 @@
 """The outcome of planning: the records to write, the invalid rows and the preview's samples."""
 
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
@@ -32,7 +32,7 @@ class Plan(Generic[SchemaT]):
     # The records that `take_records` has not returned yet.
     new_records: list[SchemaT] = field(default_factory=list)
     edits: list[tuple[StoredRow, SchemaT]] = field(default_factory=list)
-    counts: Counter[RowAction] = field(default_factory=Counter)
+    counts: dict[RowAction, int] = field(default_factory=lambda: defaultdict(int))
     invalid_rows: list[SourceRow] = field(default_factory=list)
     missing_fields: list[ImportField] = field(default_factory=list)
     has_matched_rows: bool = False

@@ -20,6 +20,7 @@ from spokeline.csv_import.plan import Plan
 from spokeline.csv_import.source import WHOLE_ROW, Source, SourceRow
 
 _TIMESTAMP_ADAPTER = TypeAdapter(Timestamp)
+_EXPORT_NAMES = frozenset(item.name for item in EXPORT_FIELDS)
 
 
 def _describe_value(value: Any) -> str:
@@ -39,7 +40,7 @@ class Planner(Generic[SchemaT]):
     ) -> None:
         self._importer = importer
         self._source = source
-        self._fields = [item for item in importer.fields if item not in EXPORT_FIELDS]
+        self._fields = [item for item in importer.fields if item.name not in _EXPORT_NAMES]
         self._unmapped_fields = [
             item
             for item in self._fields
@@ -104,13 +105,20 @@ class Planner(Generic[SchemaT]):
         self.plan.has_matched_rows = True
         self._claim_identity(stored.id, row)
         old_values = dict(zip(self._stored_labels, stored, strict=True))
-        values = old_values | file_values
-        changed_fields = self._list_changed_fields(old_values, values)
-        if changed_fields or row.errors:
-            new_values = {item.name: values[item.name] for item in changed_fields}
+        new_values = {
+            name: value
+            for name, value in file_values.items()
+            if value != old_values[name] and name not in _EXPORT_NAMES
+        }
+        changed_fields: list[ImportField] = []
+        if new_values or row.errors:
             record = self._validate_values(row, new_values, old_values)
             values = old_values | new_values | vars(record)
-            changed_fields = self._list_changed_fields(old_values, values)
+            changed_fields = [
+                item
+                for item in self._fields
+                if item.name in new_values and values[item.name] != old_values[item.name]
+            ]
         if not changed_fields:
             self.plan.count_row(row.number, "unchanged", old_values, old_values)
             return
@@ -131,9 +139,6 @@ class Planner(Generic[SchemaT]):
         self._importer.check_record(record, stored, row.number)
         self.plan.edits.append((stored, record))
         self.plan.count_row(row.number, "update", values, old_values)
-
-    def _list_changed_fields(self, old_values: RowValues, values: RowValues) -> list[ImportField]:
-        return [item for item in self._fields if values[item.name] != old_values[item.name]]
 
     def _validate_values(self, row: SourceRow, values: RowValues, old_values: RowValues) -> SchemaT:
         """Resolve `values` in place and validate them over `old_values`, reporting every fault."""

@@ -2,7 +2,7 @@ import hashlib
 from collections.abc import Callable
 from typing import Annotated, Any
 
-from fastapi import APIRouter, Form, UploadFile
+from fastapi import APIRouter, BackgroundTasks, Form, UploadFile
 from pydantic import ValidationError
 
 from spokeline.core.database import RequestTransaction, Transaction
@@ -16,6 +16,7 @@ from spokeline.csv_import.resources.invoices import OpeningInvoiceImporter
 from spokeline.csv_import.resources.products import ProductImporter
 from spokeline.csv_import.schemas import ImportOptions, ImportResource, ImportResponse
 from spokeline.csv_import.service import import_file
+from spokeline.csv_import.statistics import MIN_ANALYZED_ROW_COUNT, analyze_tables
 from spokeline.idempotency.service import Idempotency, execute_idempotent_write
 
 _MAX_JSON_LENGTH = 20_000
@@ -34,6 +35,7 @@ router = APIRouter(tags=["imports"])
 async def import_records(
     transaction: RequestTransaction,
     idempotency: Idempotency,
+    background_tasks: BackgroundTasks,
     resource: ImportResource,
     file: UploadFile,
     dry_run: Annotated[bool, Form(validation_alias="dryRun")] = False,
@@ -73,7 +75,11 @@ async def import_records(
         raise FieldError({str(item["loc"][0]): message for item in error.errors()}) from None
 
     async def apply_write() -> ImportResponse:
-        return await import_file(_IMPORTERS[resource](transaction), content, options)
+        response = await import_file(_IMPORTERS[resource](transaction), content, options)
+        if not dry_run and response.created_count >= MIN_ANALYZED_ROW_COUNT:
+            table_names = sorted(transaction.written_table_names)
+            background_tasks.add_task(analyze_tables, transaction.database, table_names)
+        return response
 
     if dry_run:
         return await apply_write()

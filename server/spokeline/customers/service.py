@@ -50,22 +50,17 @@ async def create_customers(
     transaction: Transaction, customers: Sequence[CustomerCreate]
 ) -> list[UUID]:
     """Create `customers`. The caller has checked that their dealers exist."""
-    rows, activities = [], []
-    for customer in customers:
-        customer_id = generate_id()
-        rows.append(vars(customer) | {"id": customer_id})
-        summary = f"Customer {customer.name} added"
-        activities.append(
-            Activity("record_created", summary, "customer", customer_id, customer.dealer_id)
-        )
+    rows = [vars(customer) | {"id": generate_id()} for customer in customers]
     await insert_rows(transaction, Customer, rows)
-    await record_activities(transaction, activities)
     return [row["id"] for row in rows]
 
 
 async def create_customer(transaction: Transaction, customer: CustomerCreate) -> UUID:
     await lock_referenced_dealer(transaction, customer.dealer_id)
     [customer_id] = await create_customers(transaction, [customer])
+    summary = f"Customer {customer.name} added"
+    activity = Activity("record_created", summary, "customer", customer_id, customer.dealer_id)
+    await record_activities(transaction, [activity])
     return customer_id
 
 

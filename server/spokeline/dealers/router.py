@@ -36,7 +36,7 @@ async def create_dealer(
     transaction: RequestTransaction, idempotency: Idempotency, body: DealerCreate
 ) -> DealerWithPassword:
     async def apply_write() -> DealerWithPassword:
-        [dealer_id] = await service.create_dealers(transaction, [body])
+        dealer_id = await service.create_dealer(transaction, body)
         password = await service.issue_temporary_password(transaction, dealer_id)
         dealer = await queries.get_dealer(transaction, dealer_id)
         return DealerWithPassword(**vars(dealer), temporary_password=password)

@@ -1,4 +1,4 @@
-"""Dealer writes. Each takes a list, so that a form and an import share one path."""
+"""Dealer writes. Those that take a list serve both a form and an import."""
 
 from collections.abc import Sequence
 from typing import Any
@@ -51,18 +51,22 @@ async def create_dealers(transaction: Transaction, dealers: Sequence[DealerCreat
     regions = await resolve_labels(transaction, Dealer.region, (item.region for item in dealers))
     accounts: list[RowValues] = []
     rows: list[RowValues] = []
-    activities = []
     for dealer in dealers:
         dealer_id, account_id = generate_id(), generate_id()
         row = vars(dealer) | {"id": dealer_id, "auth_uid": account_id}
         accounts.append({"id": account_id, "email": row.pop("email")})
         rows.append(row | {"region": regions[dealer.region]})
-        summary = f"Dealer {dealer.name} added"
-        activities.append(Activity("record_created", summary, "dealer", dealer_id, dealer_id))
     await insert_rows(transaction, Account, accounts)
     await insert_rows(transaction, Dealer, rows)
-    await record_activities(transaction, activities)
     return [row["id"] for row in rows]
+
+
+async def create_dealer(transaction: Transaction, dealer: DealerCreate) -> UUID:
+    [dealer_id] = await create_dealers(transaction, [dealer])
+    summary = f"Dealer {dealer.name} added"
+    activity = Activity("record_created", summary, "dealer", dealer_id, dealer_id)
+    await record_activities(transaction, [activity])
+    return dealer_id
 
 
 def _describe_edit(stored: StoredRow, name: str, values: RowValues) -> Activity:

@@ -6,7 +6,6 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from spokeline.activity.service import Activity, describe_change, record_activities
 from spokeline.core.database import StoredRow, Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
@@ -21,7 +20,6 @@ class NewItem(NamedTuple):
     id: UUID
     dealer_id: UUID
     product_id: UUID
-    product_name: str
     reorder_level: int
     qty_on_hand: int = 0
     moved_at: datetime | None = None
@@ -29,7 +27,7 @@ class NewItem(NamedTuple):
 
 @dataclass
 class Movement:
-    """A stored `item` is a locked row of SELECT_STORED_INVENTORY_ITEMS. `delta` is not 0."""
+    """A stored `item` is a locked row. `delta` is not 0."""
 
     item: StoredRow | NewItem
     delta: int
@@ -51,22 +49,12 @@ def check_stock_limits(qty_on_hand: int, delta: int) -> None:
         raise FieldError({"delta": f"Stock on hand cannot be more than {MAX_QUANTITY:,}."})
 
 
-def _describe_movement(movement: Movement, qty_after: int) -> Activity:
-    item, delta = movement.item, movement.delta
-    verb = "added" if delta > 0 else "removed"
-    summary = f"{abs(delta)} × {item.product_name} {verb} ({movement.reason})"
-    changes = [describe_change("qtyOnHand", qty_after - delta, qty_after)]
-    return Activity(
-        "stock_adjusted", summary, "inventory_item", item.id, item.dealer_id, field_changes=changes
-    )
-
-
 def _build_rows(
     transaction: Transaction, movements: Sequence[Movement]
-) -> tuple[dict[UUID, RowValues], list[RowValues], list[Activity]]:
-    """Return the items' new values by id, the rows of `movements` and their activities."""
+) -> tuple[dict[UUID, RowValues], list[RowValues]]:
+    """Return the items' new values by id, and the rows of `movements`."""
     item_rows: dict[UUID, RowValues] = {}
-    rows, activities = [], []
+    rows = []
     for movement in movements:
         item, item_id = movement.item, movement.item.id
         stored = item_rows.get(item_id) or {
@@ -95,27 +83,21 @@ def _build_rows(
                 "admin_id": transaction.admin_id,
             }
         )
-        if movement.reason != "sale":
-            activities.append(_describe_movement(movement, qty_after))
-    return item_rows, rows, activities
+    return item_rows, rows
 
 
 async def apply_stock_movements(transaction: Transaction, movements: Sequence[Movement]) -> None:
-    """Apply all `movements` or raise FieldError. A sale's activity is its order's fulfilment."""
-    item_rows, rows, activities = _build_rows(transaction, movements)
+    """Apply all `movements` or raise FieldError. The caller records the activity."""
+    item_rows, rows = _build_rows(transaction, movements)
     await update_rows(transaction, InventoryItem, list(item_rows.values()))
     await insert_rows(transaction, StockMovement, rows)
-    await record_activities(transaction, activities)
 
 
 async def insert_items(
     transaction: Transaction, items: Sequence[NewItem], movements: Sequence[Movement]
 ) -> None:
     """Insert `items` with the quantities that their opening `movements` give them."""
-    item_rows, rows, activities = _build_rows(transaction, movements)
+    item_rows, rows = _build_rows(transaction, movements)
     new_rows = [item._asdict() | item_rows.get(item.id, {}) for item in items]
-    for row in new_rows:
-        del row["product_name"]
     await insert_rows(transaction, InventoryItem, new_rows)
     await insert_rows(transaction, StockMovement, rows)
-    await record_activities(transaction, activities)

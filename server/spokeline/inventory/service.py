@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import Row, bindparam, select, text
 
-from spokeline.activity.service import Activity, diff_fields, record_activities
+from spokeline.activity.service import Activity, describe_change, diff_fields, record_activities
 from spokeline.core.database import StoredRow, Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
@@ -29,7 +29,7 @@ from spokeline.inventory.schemas import (
 from spokeline.models.catalog import Product
 from spokeline.models.inventory import InventoryItem
 
-# The rows that `update_inventory_items` and `Movement` take.
+# The rows that `update_inventory_items` takes.
 SELECT_STORED_INVENTORY_ITEMS = select(InventoryItem, Product.name.label("product_name")).join(
     Product, Product.id == InventoryItem.product_id
 )
@@ -44,30 +44,29 @@ _INSERT_MISSING_ITEM = text("""
 """)
 
 
-async def create_inventory_items(
-    transaction: Transaction, items: Sequence[tuple[InventoryItemCreate, str]]
-) -> list[UUID]:
-    """Create each item, given with its product's name, and its opening stock.
+def _describe_movement(movement: Movement, product_name: str) -> Activity:
+    """`movement` is the only one of its item in the transaction."""
+    item, delta = movement.item, movement.delta
+    verb = "added" if delta > 0 else "removed"
+    summary = f"{abs(delta)} × {product_name} {verb} ({movement.reason})"
+    changes = [describe_change("qtyOnHand", item.qty_on_hand, item.qty_on_hand + delta)]
+    return Activity(
+        "stock_adjusted", summary, "inventory_item", item.id, item.dealer_id, field_changes=changes
+    )
 
-    The caller has checked that their dealers and products exist.
-    """
-    new_items, movements, activities = [], [], []
-    for item, product_name in items:
-        item_id = generate_id()
-        new_item = NewItem(
-            item_id, item.dealer_id, item.product_id, product_name, item.reorder_level
-        )
+
+async def create_inventory_items(
+    transaction: Transaction, items: Sequence[InventoryItemCreate]
+) -> tuple[list[UUID], list[Movement]]:
+    """Return the ids of `items` and their opening movements. Their dealers and products exist."""
+    new_items, movements = [], []
+    for item in items:
+        new_item = NewItem(generate_id(), item.dealer_id, item.product_id, item.reorder_level)
         new_items.append(new_item)
         if item.qty_on_hand:
             movements.append(Movement(new_item, item.qty_on_hand, "restock", note="Opening stock"))
-        else:
-            summary = f"{product_name} added to inventory"
-            activities.append(
-                Activity("record_created", summary, "inventory_item", item_id, item.dealer_id)
-            )
     await insert_items(transaction, new_items, movements)
-    await record_activities(transaction, activities)
-    return [item.id for item in new_items]
+    return [item.id for item in new_items], movements
 
 
 async def create_inventory_item(transaction: Transaction, item: InventoryItemCreate) -> UUID:
@@ -75,7 +74,13 @@ async def create_inventory_item(transaction: Transaction, item: InventoryItemCre
     product = await transaction.fetch_optional_row(_SELECT_PRODUCT_NAME, {"id": item.product_id})
     if product is None:
         raise FieldError({"productId": "Choose a product from the list."})
-    [item_id] = await create_inventory_items(transaction, [(item, product.name)])
+    [item_id], movements = await create_inventory_items(transaction, [item])
+    if movements:
+        activity = _describe_movement(movements[0], product.name)
+    else:
+        summary = f"{product.name} added to inventory"
+        activity = Activity("record_created", summary, "inventory_item", item_id, item.dealer_id)
+    await record_activities(transaction, [activity])
     return item_id
 
 
@@ -166,3 +171,5 @@ async def adjust_stock(
             Movement(other, -delta, "transfer", counterpart_dealer_id=item.dealer_id, note=note),
         ]
     await apply_stock_movements(transaction, movements)
+    activities = [_describe_movement(movement, item.product_name) for movement in movements]
+    await record_activities(transaction, activities)

@@ -1,7 +1,8 @@
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from spokeline.csv_import.service import BATCH_SIZE
+from spokeline.csv_import.statistics import MIN_ANALYZED_ROW_COUNT
 from spokeline.models.activity import ActivityEvent
 from spokeline.models.idempotency import IdempotencyRecord
 from tests.support.factories import create_product
@@ -196,11 +197,30 @@ async def test_idempotency_key_with_another_file_or_field_is_refused(client, con
     assert read_json(response, 422)["code"] == "idempotency_key_reused"
 
 
-async def test_import_records_one_activity_beside_those_of_its_rows(client):
+async def test_import_records_one_activity_for_all_new_rows(client):
     await import_file(client, "products", PARTLY_INVALID_FILE, skipInvalidRows=True)
 
     assert await list_values(client, "/activity", "summary") == [
         "Products imported: 1 new, 1 skipped",
-        "Product Bolt added",
         "Brand Trek added",
     ]
+
+
+async def test_changed_row_records_its_old_and_new_value(client):
+    await import_file(client, "products", VALID_FILE)
+
+    await import_file(client, "products", "sku,unitPrice\nA1,2")
+
+    assert await list_values(client, "/activity", "fieldChanges", kind="record_updated") == [
+        [{"field": "unitPrice", "oldValue": "1.50", "newValue": "2.00"}]
+    ]
+
+
+async def test_large_import_refreshes_the_planner_statistics(client, database):
+    rows = "".join(f"S{index},Nut,Trek,Parts,1,5\n" for index in range(MIN_ANALYZED_ROW_COUNT))
+
+    await import_file(client, "products", VALID_FILE + rows)
+
+    async with database.begin() as transaction:
+        statement = text("SELECT reltuples FROM pg_class WHERE oid = 'products'::regclass")
+        assert await transaction.fetch_row(statement) == (MIN_ANALYZED_ROW_COUNT + 1,)

@@ -62,16 +62,15 @@ class InventoryImporter(DealerOwnedImporter[InventoryItemCreate]):
         await super().load_references(source, lock=lock)
         skus = source.collect_values("sku")
         self._products = await fetch_references(
-            self.transaction, Product, _SKU_KEY, skus, Product.name, lock=False
+            self.transaction, Product, _SKU_KEY, skus, lock=False
         )
-        self._product_names = {row.id: row.name for row in self._products.values()}
 
     def resolve_references(self, values: RowValues, errors: dict[str, str]) -> None:
         super().resolve_references(values, errors)
         if "sku" not in values:
             return
         if product := self._products.get(values["sku"].lower()):
-            values["product_id"], values["sku"], _ = product
+            values["product_id"], values["sku"] = product
         else:
             errors["sku"] = "No product has this SKU."
 
@@ -89,8 +88,7 @@ class InventoryImporter(DealerOwnedImporter[InventoryItemCreate]):
             raise FieldError({WHOLE_ROW: message})
 
     async def create_records(self, records: Sequence[InventoryItemCreate]) -> None:
-        items = [(record, self._product_names[record.product_id]) for record in records]
-        await create_inventory_items(self.transaction, items)
+        await create_inventory_items(self.transaction, records)
 
     async def update_records(self, edits: Sequence[tuple[StoredRow, InventoryItemCreate]]) -> None:
         level_edits = [
