@@ -102,22 +102,24 @@ class Transaction:
     def admin_id(self) -> UUID | None:
         return self.actor.id if self.actor else None
 
+    def _choose_binding(self, parameters: Parameters | None) -> Binding:
+        """A statement that takes `parameters` is by default a fixed lookup or write by key."""
+        if parameters is not None:
+            return "prepared"
+        return "inline" if self.is_read_only else "unprepared"
+
     async def _send_statement(
-        self, statement: Executable, parameters: Parameters | None
+        self, statement: Executable, parameters: Parameters | None, binding: Binding | None = None
     ) -> CursorResult[Any]:
-        """A statement that takes `parameters` is a fixed lookup or write by key."""
-        binding: Binding = "prepared"
-        if parameters is None:
-            binding = "inline" if self.is_read_only else "unprepared"
-        options = {"binding": binding}
+        options = {"binding": binding or self._choose_binding(parameters)}
         async with self._statement_lock:
             return await self.connection.execute(statement, parameters, execution_options=options)
 
     async def _execute_statement(
-        self, statement: Executable, parameters: Parameters | None
+        self, statement: Executable, parameters: Parameters | None, binding: Binding | None = None
     ) -> CursorResult[Any]:
         await self.flush_writes()
-        return await self._send_statement(statement, parameters)
+        return await self._send_statement(statement, parameters, binding)
 
     async def queue_write(self, write: Write, rows: Sequence[RowValues]) -> None:
         if self.is_read_only:
@@ -160,9 +162,13 @@ class Transaction:
         await self._execute_statement(statement, parameters)
 
     async def fetch_rows(
-        self, statement: Executable, parameters: Parameters | None = None
+        self,
+        statement: Executable,
+        parameters: Parameters | None = None,
+        *,
+        binding: Binding | None = None,
     ) -> Sequence[Row[Any]]:
-        return (await self._execute_statement(statement, parameters)).all()
+        return (await self._execute_statement(statement, parameters, binding)).all()
 
     async def fetch_many_rows(self, statement: Executable) -> list[StoredRow]:
         """Fetch through a server-side cursor, so that other requests run between the batches.

@@ -9,7 +9,7 @@ from functools import cache
 from typing import Annotated, Any, Generic, Literal, TypeVar
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, TypeAdapter
+from pydantic import ConfigDict, Field, StringConstraints, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import (
     ColumnElement,
@@ -40,6 +40,9 @@ _CURSOR_VALUE_TYPES: dict[type, Any] = {
 
 
 class PageParameters(Schema):
+    # Frozen, so that the busiest lists can cache their statements by their parameters.
+    model_config = ConfigDict(frozen=True)
+
     limit: Annotated[int, Field(ge=1, le=200)] = 50
     cursor: Annotated[str, Field(max_length=4000)] | None = None
 
@@ -139,6 +142,15 @@ async def fetch_page_rows(
     return split_page(rows, order, parameters)
 
 
+def convert_page(
+    rows: Sequence[Row[Any]], order: SortOrder, parameters: PageParameters, item_schema: type[ItemT]
+) -> Page[ItemT]:
+    """Build the page from the rows of `select_page`."""
+    rows, next_cursor = split_page(rows, order, parameters)
+    page_schema = Page[item_schema]  # type: ignore[valid-type]
+    return page_schema(items=convert_rows(item_schema, rows), next_cursor=next_cursor)
+
+
 async def fetch_page(
     transaction: Transaction,
     statement: Select[Any],
@@ -146,6 +158,5 @@ async def fetch_page(
     parameters: PageParameters,
     item_schema: type[ItemT],
 ) -> Page[ItemT]:
-    rows, next_cursor = await fetch_page_rows(transaction, statement, order, parameters)
-    page_schema = Page[item_schema]  # type: ignore[valid-type]
-    return page_schema(items=convert_rows(item_schema, rows), next_cursor=next_cursor)
+    rows = await transaction.fetch_rows(select_page(statement, order, parameters))
+    return convert_page(rows, order, parameters, item_schema)

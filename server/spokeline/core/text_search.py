@@ -5,11 +5,21 @@ The SQL functions `normalize_search_text` and `build_search_pattern` come from t
 
 import re
 
-from sqlalchemy import ColumnElement, Computed, Index, SQLColumnExpression, Text, func
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Computed,
+    Index,
+    SQLColumnExpression,
+    Text,
+    func,
+)
 from sqlalchemy.orm import MappedColumn, mapped_column
 
 TRIGRAM_LENGTH = 3
 _SELECTIVE_DIGITS_PATTERN = re.compile(r"[0-9]{5,}")
+
+SearchTerm = str | BindParameter[str]
 
 
 def define_search_column(*expressions: str) -> MappedColumn[str]:
@@ -32,7 +42,9 @@ def define_search_index(table_name: str) -> Index:
     )
 
 
-def match_search_text(search_column: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
+def match_search_text(
+    search_column: SQLColumnExpression[str], query: SearchTerm
+) -> ColumnElement[bool]:
     return search_column.like(func.build_search_pattern(query))
 
 

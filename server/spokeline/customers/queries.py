@@ -1,13 +1,16 @@
 import re
+from collections.abc import Sequence
+from functools import lru_cache
+from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import ColumnElement, any_, bindparam, func, select
+from sqlalchemy import ColumnElement, Select, Text, any_, bindparam, func, or_, select
 
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction, convert_row
-from spokeline.core.pagination import Page, SortOrder, fetch_page, select_page_ids
-from spokeline.core.text_search import match_search_text
+from spokeline.core.pagination import Page, SortOrder, convert_page, select_page, select_page_ids
+from spokeline.core.text_search import SearchTerm, match_search_text
 from spokeline.customers.schemas import CustomerListParameters, CustomerResponse
 from spokeline.models.customers import Customer
 from spokeline.models.dealers import Dealer
@@ -36,13 +39,21 @@ _EXPORT_COLUMNS = ("dealer_code", "name", "phone", "email", "city", "id", "updat
 _PHONE_PATTERN = re.compile(r"[0-9\s()\[\]+./-]+")
 
 
-def match_customer_search(query: str) -> ColumnElement[bool]:
-    """Match a customer's name, email, or phone number with any spacing and punctuation."""
-    condition = match_search_text(Customer.search_text, query)
+def _list_search_terms(query: str) -> list[str]:
+    """A phone number is also searched by its digits, whatever its spacing and punctuation."""
     digits = re.sub(r"[^0-9]", "", query)
     if digits and digits != query and _PHONE_PATTERN.fullmatch(query):
-        return condition | match_search_text(Customer.search_text, digits)
-    return condition
+        return [query, digits]
+    return [query] if query else []
+
+
+def _match_terms(terms: Sequence[SearchTerm]) -> ColumnElement[bool]:
+    return or_(*(match_search_text(Customer.search_text, term) for term in terms))
+
+
+def match_customer_search(query: str) -> ColumnElement[bool]:
+    """Match a customer's name, email or phone number. `query` is not empty."""
+    return _match_terms(_list_search_terms(query))
 
 
 def match_customer_name(query: str) -> ColumnElement[bool]:
@@ -53,11 +64,26 @@ def match_customer_name(query: str) -> ColumnElement[bool]:
     )
 
 
-def _match_customers(parameters: CustomerListParameters) -> list[ColumnElement[bool]]:
-    conditions = [match_customer_search(parameters.q)] if parameters.q else []
-    if parameters.dealer_id:
-        conditions.append(Customer.dealer_id == parameters.dealer_id)
+def _match_customers(
+    terms: Sequence[SearchTerm], dealer_id: UUID | None
+) -> list[ColumnElement[bool]]:
+    conditions = [_match_terms(terms)] if terms else []
+    if dealer_id:
+        conditions.append(Customer.dealer_id == dealer_id)
     return conditions
+
+
+@lru_cache(maxsize=16)
+def _select_customer_page(
+    parameters: CustomerListParameters, term_names: tuple[str, ...]
+) -> Select[Any]:
+    """The terms are parameters, so that each keystroke of a search reuses the statement."""
+    terms = [bindparam(name, type_=Text) for name in term_names]
+    page_ids = select_page_ids(
+        _match_customers(terms, parameters.dealer_id), _SORT_ORDER, parameters
+    )
+    statement = _SELECT_CUSTOMERS.where(Customer.id == any_(page_ids))
+    return select_page(statement, _SORT_ORDER, parameters)
 
 
 async def get_customer(transaction: Transaction, customer_id: UUID) -> CustomerResponse:
@@ -68,13 +94,15 @@ async def get_customer(transaction: Transaction, customer_id: UUID) -> CustomerR
 async def list_customers(
     transaction: Transaction, parameters: CustomerListParameters
 ) -> Page[CustomerResponse]:
-    page_ids = select_page_ids(_match_customers(parameters), _SORT_ORDER, parameters)
-    statement = _SELECT_CUSTOMERS.where(Customer.id == any_(page_ids))
-    return await fetch_page(transaction, statement, _SORT_ORDER, parameters, CustomerResponse)
+    terms = {f"term_{index}": term for index, term in enumerate(_list_search_terms(parameters.q))}
+    statement = _select_customer_page(parameters.model_copy(update={"q": ""}), tuple(terms))
+    rows = await transaction.fetch_rows(statement, terms, binding="inline")
+    return convert_page(rows, _SORT_ORDER, parameters, CustomerResponse)
 
 
 def export_customers(
     transaction: Transaction, parameters: CustomerListParameters
 ) -> StreamingResponse:
-    statement = _SORT_ORDER.sort_statement(_SELECT_CUSTOMERS.where(*_match_customers(parameters)))
+    conditions = _match_customers(_list_search_terms(parameters.q), parameters.dealer_id)
+    statement = _SORT_ORDER.sort_statement(_SELECT_CUSTOMERS.where(*conditions))
     return export_statement(transaction, "customers", statement, _EXPORT_COLUMNS)

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import ConfigDict, Field
+from pydantic import Field
 
 from spokeline.core.pagination import ExportableListParameters, Page
 from spokeline.core.schemas import MAX_QUANTITY, BlankAsNone, Note, Quantity, Schema, Timestamp
@@ -36,9 +36,6 @@ class StockAdjustment(Schema):
 
 
 class InventoryListParameters(ExportableListParameters):
-    # Hashable, so that it can key the cache of statements.
-    model_config = ConfigDict(frozen=True)
-
     dealer_id: UUID | None = None
     product_id: UUID | None = None
     low_stock: bool | None = Field(

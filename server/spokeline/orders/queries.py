@@ -1,5 +1,5 @@
 import string
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -11,7 +11,7 @@ from spokeline.core.clock import get_day_end, get_day_start
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction, convert_to_dicts
 from spokeline.core.errors import FieldError, NotFoundError
-from spokeline.core.pagination import Page, SortOrder, fetch_page, select_page_ids
+from spokeline.core.pagination import Page, SortOrder, convert_page, select_page, select_page_ids
 from spokeline.core.text_search import TRIGRAM_LENGTH, get_match_position, match_number_text
 from spokeline.core.writes import match_ids
 from spokeline.customers.queries import match_customer_name
@@ -131,18 +131,16 @@ async def _match_order_search(transaction: Transaction, query: str) -> ColumnEle
     return matches_number | match_ids(Order.customer_id, [customer.id for customer in customers])
 
 
-def _match_dates(
-    transaction: Transaction, parameters: OrderListParameters
-) -> list[ColumnElement[bool]]:
+def _match_dates(parameters: OrderListParameters, time_zone: ZoneInfo) -> list[ColumnElement[bool]]:
     from_date, to_date = parameters.from_date, parameters.to_date
     if from_date and to_date and to_date < from_date:
         raise FieldError({"to": "The end date cannot be before the start date."})
     conditions: list[ColumnElement[bool]] = []
     if parameters.date_field == "createdAt":
         if from_date:
-            conditions.append(Order.created_at >= get_day_start(from_date, transaction.time_zone))
+            conditions.append(Order.created_at >= get_day_start(from_date, time_zone))
         if to_date:
-            conditions.append(Order.created_at < get_day_end(to_date, transaction.time_zone))
+            conditions.append(Order.created_at < get_day_end(to_date, time_zone))
         return conditions
     column = _DATE_COLUMNS[parameters.date_field]
     conditions.append(column >= from_date if from_date else column.is_not(None))
@@ -151,12 +149,10 @@ def _match_dates(
     return conditions
 
 
-async def _match_orders(
-    transaction: Transaction, parameters: OrderListParameters
+def _match_filters(
+    parameters: OrderListParameters, time_zone: ZoneInfo
 ) -> list[ColumnElement[bool]]:
-    conditions = _match_dates(transaction, parameters)
-    if parameters.q:
-        conditions.append(await _match_order_search(transaction, parameters.q))
+    conditions = _match_dates(parameters, time_zone)
     if parameters.type:
         conditions.append(Order.type == parameters.type)
     if parameters.status:
@@ -165,6 +161,15 @@ async def _match_orders(
         conditions.append(Order.dealer_id == parameters.dealer_id)
     if parameters.customer_id:
         conditions.append(Order.customer_id == parameters.customer_id)
+    return conditions
+
+
+async def _match_orders(
+    transaction: Transaction, parameters: OrderListParameters
+) -> list[ColumnElement[bool]]:
+    conditions = _match_filters(parameters, transaction.time_zone)
+    if parameters.q:
+        conditions.append(await _match_order_search(transaction, parameters.q))
     return conditions
 
 
@@ -180,15 +185,23 @@ def _get_sort_order(parameters: OrderListParameters) -> SortOrder:
     )
 
 
+@lru_cache(maxsize=16)
+def _select_filtered_page(parameters: OrderListParameters, time_zone: ZoneInfo) -> Select[Any]:
+    statement = _select_summaries(time_zone).where(*_match_filters(parameters, time_zone))
+    return select_page(statement, _get_sort_order(parameters), parameters)
+
+
 async def list_orders(
     transaction: Transaction, parameters: OrderListParameters
 ) -> Page[OrderSummary]:
-    conditions = await _match_orders(transaction, parameters)
     order = _get_sort_order(parameters)
     if parameters.q:
-        conditions = [Order.id == any_(select_page_ids(conditions, order, parameters))]
-    statement = _select_summaries(transaction.time_zone).where(*conditions)
-    return await fetch_page(transaction, statement, order, parameters, OrderSummary)
+        page_ids = select_page_ids(await _match_orders(transaction, parameters), order, parameters)
+        orders = _select_summaries(transaction.time_zone).where(Order.id == any_(page_ids))
+        statement = select_page(orders, order, parameters)
+    else:
+        statement = _select_filtered_page(parameters, transaction.time_zone)
+    return convert_page(await transaction.fetch_rows(statement), order, parameters, OrderSummary)
 
 
 async def export_orders(

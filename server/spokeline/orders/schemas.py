@@ -47,7 +47,7 @@ class OrderPreviewRequest(Schema):
 
 class OrderListParameters(ExportableListParameters):
     type: OrderType | None = None
-    status: Annotated[list[OrderStatus], Field(max_length=10)] = []
+    status: Annotated[tuple[OrderStatus, ...], Field(max_length=10)] = ()
     dealer_id: UUID | None = None
     customer_id: UUID | None = None
     from_date: Day | None = Field(None, alias="from")
