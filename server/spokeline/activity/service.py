@@ -9,8 +9,9 @@ from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 
-from spokeline.core.database import StoredRow, Transaction
+from spokeline.core.database import Transaction
 from spokeline.core.ids import generate_id
+from spokeline.core.rows import StoredRow
 from spokeline.core.writes import insert_rows
 from spokeline.models.activity import ActivityEvent, ActivityKind, RecordType
 

@@ -8,8 +8,9 @@ from spokeline.auth.accounts import lock_unchanged_account, store_password_hash
 from spokeline.auth.passwords import hash_password, verify_password
 from spokeline.auth.schemas import Business, PasswordChange, ProfileResponse, ProfileUpdate
 from spokeline.auth.throttling import Throttle
-from spokeline.core.database import Database, Transaction, convert_row
+from spokeline.core.database import Database, Transaction
 from spokeline.core.errors import FieldError
+from spokeline.core.rows import convert_row
 from spokeline.core.writes import lock_rows, update_rows
 from spokeline.models.accounts import Account, Admin
 

@@ -17,7 +17,8 @@ from spokeline.core.database import Transaction
 from spokeline.core.errors import RuleError
 from spokeline.core.ids import generate_id
 from spokeline.core.money import ZERO, Totals, calculate_totals
-from spokeline.core.writes import RowValues, check_updated_at, insert_rows, lock_row
+from spokeline.core.rows import RowValues
+from spokeline.core.writes import check_updated_at, insert_rows, lock_row
 from spokeline.dealers.service import lock_referenced_dealer
 from spokeline.models.billing import Invoice, InvoiceLine
 from spokeline.models.dealers import Dealer

@@ -6,7 +6,8 @@ from typing import Any
 from sqlalchemy import Row
 
 from spokeline.core.database import Transaction
-from spokeline.core.writes import RowValues, insert_rows, update_rows
+from spokeline.core.rows import RowValues
+from spokeline.core.writes import insert_rows, update_rows
 from spokeline.metrics.balances import record_balance
 from spokeline.models.billing import Invoice
 

@@ -11,8 +11,9 @@ from spokeline.billing.payment_schemas import (
     ReceiptResponse,
 )
 from spokeline.core.csv_export import export_statement
-from spokeline.core.database import Transaction, convert_row, convert_rows
+from spokeline.core.database import Transaction
 from spokeline.core.pagination import Page, SortOrder, fetch_page
+from spokeline.core.rows import convert_row, convert_rows
 from spokeline.models.accounts import Admin
 from spokeline.models.billing import Payment
 from spokeline.models.dealers import Dealer

@@ -19,13 +19,8 @@ from spokeline.billing.service import derive_status
 from spokeline.core.database import Transaction
 from spokeline.core.errors import RuleError
 from spokeline.core.ids import generate_id
-from spokeline.core.writes import (
-    RowValues,
-    insert_rows,
-    lock_row,
-    lock_rows,
-    match_ids,
-)
+from spokeline.core.rows import RowValues
+from spokeline.core.writes import insert_rows, lock_row, lock_rows, match_ids
 from spokeline.models.activity import ActivityKind
 from spokeline.models.billing import Invoice, Payment
 

@@ -17,8 +17,9 @@ from spokeline.billing.schemas import (
     InvoiceSummary,
 )
 from spokeline.core.csv_export import export_statement
-from spokeline.core.database import Transaction, convert_row, convert_rows
+from spokeline.core.database import Transaction
 from spokeline.core.pagination import SortOrder, fetch_page_rows
+from spokeline.core.rows import convert_row, convert_rows
 from spokeline.metrics.balances import (
     INVOICE_BALANCE,
     IS_UNPAID,

@@ -16,7 +16,7 @@ from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.money import ZERO
-from spokeline.core.writes import RowValues
+from spokeline.core.rows import RowValues
 from spokeline.models.billing import InvoiceStatus
 
 

@@ -13,9 +13,10 @@ from spokeline.catalog.schemas import (
     ProductResponse,
 )
 from spokeline.core.csv_export import export_statement
-from spokeline.core.database import Transaction, convert_row, convert_rows
+from spokeline.core.database import Transaction
 from spokeline.core.labels import match_label
 from spokeline.core.pagination import Page, SortOrder, fetch_page, fetch_page_rows
+from spokeline.core.rows import convert_row, convert_rows
 from spokeline.core.text_search import match_search_text
 from spokeline.metrics.stock import select_qty_on_hand
 from spokeline.models.catalog import Brand, Product

@@ -7,12 +7,12 @@ from sqlalchemy import select
 
 from spokeline.activity.service import Activity, describe_change, diff_fields, record_activities
 from spokeline.catalog.schemas import BrandCreate, BrandUpdate, ProductCreate, ProductUpdate
-from spokeline.core.database import StoredRow, Transaction
+from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.labels import resolve_labels
+from spokeline.core.rows import RowValues, StoredRow
 from spokeline.core.writes import (
-    RowValues,
     check_updated_at,
     find_changed_values,
     insert_rows,

@@ -1,19 +1,17 @@
 """The transaction that carries a request's connection, time and actor."""
 
 import asyncio
-from collections import namedtuple
-from collections.abc import AsyncIterator, Iterator, Mapping, Sequence
+from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import date, datetime
-from functools import cache, cached_property
-from typing import Annotated, Any, Protocol, TypeVar
+from functools import cached_property
+from typing import Annotated, Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
-from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import (
     CursorResult,
     Executable,
@@ -30,7 +28,8 @@ from spokeline.core.clock import Clock
 from spokeline.core.engine import Binding, create_database_engine
 from spokeline.core.errors import NotFoundError
 from spokeline.core.rollups import RollupChanges
-from spokeline.core.write_queue import RowValues, Write, WriteQueue
+from spokeline.core.rows import RowValues, StoredRow, define_row_type
+from spokeline.core.write_queue import Write, WriteQueue
 
 CHANGE_CHANNEL = "spokeline_changes"
 FETCH_BATCH_SIZE = 1000
@@ -42,19 +41,6 @@ _NOTIFY_CHANGES = select(func.pg_notify(CHANGE_CHANNEL, bindparam("topics")))
 _SELECT_NOTHING = select()
 
 Parameters = Mapping[str, Any]
-SchemaT = TypeVar("SchemaT", bound=BaseModel)
-
-
-class StoredRow(Protocol):
-    """A Row, or a named tuple from `fetch_many_rows`."""
-
-    def __getattr__(self, label: str) -> Any: ...
-    def __iter__(self) -> Iterator[Any]: ...
-
-
-@cache
-def _define_row_type(labels: tuple[str, ...]) -> Any:
-    return namedtuple("NamedRow", labels)
 
 
 @dataclass(frozen=True)
@@ -179,7 +165,7 @@ class Transaction:
         await self.flush_writes()
         rows: list[StoredRow] = []
         async with self.connection.stream(statement) as result:
-            row_type = _define_row_type(tuple(result.keys()))
+            row_type = define_row_type(tuple(result.keys()))
             async for batch in result.partitions(FETCH_BATCH_SIZE):
                 rows += map(row_type._make, batch)
         return rows
@@ -197,26 +183,6 @@ class Transaction:
         if row is None:
             raise NotFoundError
         return row
-
-
-@cache
-def _get_list_adapter(schema: type[SchemaT]) -> TypeAdapter[list[SchemaT]]:
-    return TypeAdapter(list[schema])  # type: ignore[valid-type]
-
-
-def convert_to_dicts(rows: Sequence[Row[Any]]) -> list[RowValues]:
-    labels = rows[0]._fields if rows else ()
-    return [dict(zip(labels, row, strict=True)) for row in rows]
-
-
-def convert_rows(schema: type[SchemaT], rows: Sequence[Row[Any]]) -> list[SchemaT]:
-    """Build one `schema` instance from each row, matching column labels to field names."""
-    adapter = _get_list_adapter(schema)
-    return adapter.validate_python(convert_to_dicts(rows), by_alias=False, by_name=True)
-
-
-def convert_row(schema: type[SchemaT], row: Row[Any], **extra_fields: Any) -> SchemaT:
-    return schema.model_validate(convert_to_dicts([row])[0] | extra_fields)
 
 
 class Database:

@@ -23,8 +23,9 @@ from sqlalchemy import (
     tuple_,
 )
 
-from spokeline.core.database import Transaction, convert_rows
+from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
+from spokeline.core.rows import convert_rows
 from spokeline.core.schemas import Day, Schema, Timestamp, constrain_text
 
 ItemT = TypeVar("ItemT", bound=Schema)

@@ -27,7 +27,7 @@ from sqlalchemy import (
     update,
 )
 
-RowValues = dict[str, Any]
+from spokeline.core.rows import RowValues
 
 
 class Write(NamedTuple):

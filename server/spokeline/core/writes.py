@@ -21,9 +21,9 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import DeclarativeBase
 
-from spokeline.core.database import StoredRow, Transaction
+from spokeline.core.database import Transaction
 from spokeline.core.errors import EditConflictError
-from spokeline.core.write_queue import RowValues as RowValues
+from spokeline.core.rows import RowValues, StoredRow
 from spokeline.core.write_queue import Write
 
 

@@ -7,8 +7,8 @@ from typing import Any, ClassVar, Generic
 from sqlalchemy import ColumnElement, Select, true
 from sqlalchemy.orm import DeclarativeBase
 
-from spokeline.core.database import SchemaT, StoredRow, Transaction
-from spokeline.core.writes import RowValues
+from spokeline.core.database import Transaction
+from spokeline.core.rows import RowValues, SchemaT, StoredRow
 from spokeline.csv_import.fields import ImportField
 from spokeline.csv_import.matching import KeyPart
 from spokeline.csv_import.source import Source

@@ -23,7 +23,8 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import DeclarativeBase
 
-from spokeline.core.database import StoredRow, Transaction
+from spokeline.core.database import Transaction
+from spokeline.core.rows import StoredRow
 from spokeline.core.writes import add_row_lock, match_ids
 
 Key = tuple[str, ...]

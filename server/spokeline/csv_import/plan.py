@@ -6,9 +6,8 @@ from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import Any, Generic
 
-from spokeline.core.database import SchemaT, StoredRow
 from spokeline.core.money import format_money
-from spokeline.core.writes import RowValues
+from spokeline.core.rows import RowValues, SchemaT, StoredRow
 from spokeline.csv_import.fields import ImportField
 from spokeline.csv_import.schemas import (
     MAX_SAMPLES_PER_ACTION,

@@ -8,11 +8,10 @@ from pydantic import TypeAdapter, ValidationError
 from pydantic.alias_generators import to_camel
 
 from spokeline.core.csv_export import format_cell
-from spokeline.core.database import SchemaT, StoredRow
 from spokeline.core.errors import FieldError
+from spokeline.core.rows import RowValues, SchemaT, StoredRow
 from spokeline.core.schemas import Timestamp
 from spokeline.core.validation_messages import REQUIRED_MESSAGE, describe_validation_error
-from spokeline.core.writes import RowValues
 from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
 from spokeline.csv_import.importer import Importer
 from spokeline.csv_import.matching import Key, build_key, build_stored_keys

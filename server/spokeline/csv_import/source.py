@@ -9,8 +9,8 @@ from pydantic import BaseModel, ValidationError
 from pydantic.alias_generators import to_camel
 
 from spokeline.core.errors import FieldError
+from spokeline.core.rows import RowValues
 from spokeline.core.validation_messages import describe_validation_error
-from spokeline.core.writes import RowValues
 from spokeline.csv_import.conventions import CellError
 from spokeline.csv_import.fields import ImportField, parse_cells
 from spokeline.csv_import.schemas import ImportOptions

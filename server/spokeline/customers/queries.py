@@ -8,8 +8,9 @@ from fastapi.responses import StreamingResponse
 from sqlalchemy import ColumnElement, Select, Text, any_, bindparam, func, or_, select
 
 from spokeline.core.csv_export import export_statement
-from spokeline.core.database import Transaction, convert_row
+from spokeline.core.database import Transaction
 from spokeline.core.pagination import Page, SortOrder, convert_page, select_page, select_page_ids
+from spokeline.core.rows import convert_row
 from spokeline.core.text_search import SearchTerm, match_search_text
 from spokeline.customers.schemas import CustomerListParameters, CustomerResponse
 from spokeline.models.customers import Customer

@@ -7,9 +7,10 @@ from uuid import UUID
 from sqlalchemy import Row, select
 
 from spokeline.activity.service import Activity, describe_change, diff_fields, record_activities
-from spokeline.core.database import StoredRow, Transaction
+from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
+from spokeline.core.rows import StoredRow
 from spokeline.core.writes import (
     check_updated_at,
     find_changed_values,

@@ -10,8 +10,9 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from spokeline.activity.queries import NEWEST_FIRST, SELECT_ACTIVITIES
 from spokeline.activity.schemas import ActivityResponse
-from spokeline.core.database import Transaction, convert_row, convert_rows
+from spokeline.core.database import Transaction
 from spokeline.core.money import ZERO, round_money
+from spokeline.core.rows import convert_row, convert_rows
 from spokeline.dashboard.schemas import DailySales, DashboardResponse, DashboardSales, TopDealer
 from spokeline.metrics.balances import (
     is_over_credit_limit,

@@ -7,9 +7,10 @@ from fastapi.responses import StreamingResponse
 from sqlalchemy import Select, bindparam, func, select
 
 from spokeline.core.csv_export import export_statement
-from spokeline.core.database import Transaction, convert_row, convert_rows
+from spokeline.core.database import Transaction
 from spokeline.core.labels import match_label
 from spokeline.core.pagination import SortOrder, fetch_page_rows
+from spokeline.core.rows import convert_row, convert_rows
 from spokeline.core.text_search import match_search_text
 from spokeline.dealers.schemas import DealerCounts, DealerListParameters, DealerPage, DealerResponse
 from spokeline.metrics.balances import is_over_credit_limit, select_unpaid_balances

@@ -9,12 +9,12 @@ from sqlalchemy import Row, bindparam, select
 from spokeline.activity.service import Activity, diff_fields, record_activities
 from spokeline.auth.accounts import revoke_sessions, set_password
 from spokeline.auth.passwords import generate_readable_secret
-from spokeline.core.database import StoredRow, Transaction
+from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.labels import resolve_labels
+from spokeline.core.rows import RowValues, StoredRow
 from spokeline.core.writes import (
-    RowValues,
     add_row_lock,
     check_updated_at,
     find_changed_values,

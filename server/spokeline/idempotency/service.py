@@ -11,8 +11,9 @@ from fastapi import Depends, Header, Request
 from pydantic import BaseModel
 from sqlalchemy import bindparam, select, text
 
-from spokeline.core.database import SchemaT, Transaction
+from spokeline.core.database import Transaction
 from spokeline.core.errors import ApiError
+from spokeline.core.rows import SchemaT
 from spokeline.core.writes import update_rows
 from spokeline.models.idempotency import IdempotencyRecord
 

@@ -6,11 +6,12 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from spokeline.core.database import StoredRow, Transaction
+from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
+from spokeline.core.rows import RowValues, StoredRow
 from spokeline.core.schemas import MAX_QUANTITY
-from spokeline.core.writes import RowValues, insert_rows, update_rows
+from spokeline.core.writes import insert_rows, update_rows
 from spokeline.models.inventory import InventoryItem, MovementReason, StockMovement
 
 

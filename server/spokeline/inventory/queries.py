@@ -6,7 +6,7 @@ from fastapi.responses import StreamingResponse
 from sqlalchemy import ColumnElement, Select, any_, bindparam, func, select, union_all
 
 from spokeline.core.csv_export import export_statement
-from spokeline.core.database import Transaction, convert_row, convert_rows
+from spokeline.core.database import Transaction
 from spokeline.core.pagination import (
     Page,
     PageParameters,
@@ -17,6 +17,7 @@ from spokeline.core.pagination import (
     select_page_ids,
     split_page,
 )
+from spokeline.core.rows import convert_row, convert_rows
 from spokeline.core.text_search import match_search_text
 from spokeline.inventory.schemas import (
     MAX_LOW_STOCK_COUNT,

@@ -2,8 +2,9 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from spokeline.core.database import Transaction, convert_row
+from spokeline.core.database import Transaction
 from spokeline.core.pagination import Page, PageParameters, SortOrder, fetch_page
+from spokeline.core.rows import convert_row
 from spokeline.core.text_search import match_search_text
 from spokeline.models.accounts import Admin
 from spokeline.models.dealers import Dealer

@@ -11,7 +11,8 @@ from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError, RuleError
 from spokeline.core.ids import generate_id
 from spokeline.core.labels import resolve_labels
-from spokeline.core.writes import RowValues, insert_rows, lock_row, update_rows
+from spokeline.core.rows import RowValues
+from spokeline.core.writes import insert_rows, lock_row, update_rows
 from spokeline.models.activity import ActivityKind
 from spokeline.models.dealers import Dealer
 from spokeline.models.notifications import Notification, NotificationRecipient

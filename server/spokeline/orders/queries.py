@@ -9,9 +9,10 @@ from sqlalchemy import ColumnElement, Date, Select, Text, any_, bindparam, cast,
 
 from spokeline.core.clock import get_day_end, get_day_start
 from spokeline.core.csv_export import export_statement
-from spokeline.core.database import Transaction, convert_to_dicts
+from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError, NotFoundError
 from spokeline.core.pagination import Page, SortOrder, convert_page, select_page, select_page_ids
+from spokeline.core.rows import convert_to_dicts
 from spokeline.core.text_search import TRIGRAM_LENGTH, get_match_position, match_number_text
 from spokeline.core.writes import match_ids
 from spokeline.customers.queries import match_customer_name

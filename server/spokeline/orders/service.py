@@ -18,7 +18,8 @@ from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError, RuleError
 from spokeline.core.ids import generate_id
 from spokeline.core.money import Totals, calculate_totals
-from spokeline.core.writes import RowValues, check_updated_at, insert_rows, lock_row, update_rows
+from spokeline.core.rows import RowValues
+from spokeline.core.writes import check_updated_at, insert_rows, lock_row, update_rows
 from spokeline.customers.service import lock_dealer_customer
 from spokeline.dealers.service import lock_referenced_dealer
 from spokeline.models.customers import Customer

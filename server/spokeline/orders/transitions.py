@@ -11,14 +11,8 @@ from spokeline.activity.service import Activity, describe_change, record_activit
 from spokeline.billing.service import issue_order_invoice
 from spokeline.core.database import Transaction
 from spokeline.core.errors import ApiError, FieldError
-from spokeline.core.writes import (
-    RowValues,
-    check_updated_at,
-    lock_row,
-    lock_rows,
-    match_ids,
-    update_rows,
-)
+from spokeline.core.rows import RowValues
+from spokeline.core.writes import check_updated_at, lock_row, lock_rows, match_ids, update_rows
 from spokeline.inventory.movements import Movement, apply_stock_movements, describe_shortage
 from spokeline.inventory.service import SELECT_STORED_INVENTORY_ITEMS
 from spokeline.metrics.sales import record_sale

@@ -3,7 +3,8 @@ from uuid import UUID
 
 from sqlalchemy import Select, func, select
 
-from spokeline.core.database import Transaction, convert_row
+from spokeline.core.database import Transaction
+from spokeline.core.rows import convert_row
 from spokeline.metrics.sales import (
     calculate_attainment_pct,
     calculate_avg_order_value,

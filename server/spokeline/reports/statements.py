@@ -22,8 +22,9 @@ from sqlalchemy import (
 )
 
 from spokeline.core.csv_export import export_statement
-from spokeline.core.database import Transaction, convert_row, convert_rows
+from spokeline.core.database import Transaction
 from spokeline.core.pagination import PageParameters, SortOrder, decode_cursor, fetch_page_rows
+from spokeline.core.rows import convert_row, convert_rows
 from spokeline.models.billing import Invoice, Payment
 from spokeline.models.dealers import Dealer
 from spokeline.reports.periods import Period

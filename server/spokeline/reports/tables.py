@@ -8,9 +8,10 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import CTE, Label, Select, Text, cast, func, select, true
 
 from spokeline.core.csv_export import create_csv_response
-from spokeline.core.database import Transaction, convert_to_dicts
+from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.pagination import SortOrder, fetch_page_rows
+from spokeline.core.rows import convert_to_dicts
 from spokeline.models.catalog import Product
 from spokeline.models.dealers import Dealer
 from spokeline.reports.periods import Period

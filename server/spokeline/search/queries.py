@@ -2,7 +2,8 @@ from typing import Any
 
 from sqlalchemy import Select, case, func, select
 
-from spokeline.core.database import SchemaT, Transaction, convert_rows
+from spokeline.core.database import Transaction
+from spokeline.core.rows import SchemaT, convert_rows
 from spokeline.core.text_search import (
     TRIGRAM_LENGTH,
     get_match_position,

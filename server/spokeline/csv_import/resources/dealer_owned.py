@@ -2,8 +2,8 @@
 
 from sqlalchemy import ColumnElement
 
-from spokeline.core.database import SchemaT
-from spokeline.core.writes import RowValues, match_ids
+from spokeline.core.rows import RowValues, SchemaT
+from spokeline.core.writes import match_ids
 from spokeline.csv_import.fields import ImportField
 from spokeline.csv_import.importer import Importer
 from spokeline.csv_import.matching import KeyPart, fetch_references

@@ -3,10 +3,9 @@ from typing import get_args
 
 from sqlalchemy import select
 
-from spokeline.core.database import StoredRow
 from spokeline.core.errors import FieldError
 from spokeline.core.labels import resolve_labels
-from spokeline.core.writes import RowValues
+from spokeline.core.rows import RowValues, StoredRow
 from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
 from spokeline.csv_import.importer import Importer
 from spokeline.csv_import.matching import KeyPart

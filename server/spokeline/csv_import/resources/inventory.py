@@ -2,9 +2,8 @@ from collections.abc import Sequence
 
 from sqlalchemy import select
 
-from spokeline.core.database import StoredRow
 from spokeline.core.errors import FieldError
-from spokeline.core.writes import RowValues
+from spokeline.core.rows import RowValues, StoredRow
 from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
 from spokeline.csv_import.matching import KeyPart, fetch_references
 from spokeline.csv_import.resources.dealer_owned import (

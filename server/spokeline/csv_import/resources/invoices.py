@@ -4,8 +4,8 @@ from sqlalchemy import select
 
 from spokeline.billing.schemas import OpeningInvoiceCreate
 from spokeline.billing.service import check_invoice_dates, create_opening_invoices
-from spokeline.core.database import StoredRow
 from spokeline.core.errors import FieldError
+from spokeline.core.rows import StoredRow
 from spokeline.csv_import.fields import ImportField
 from spokeline.csv_import.matching import KeyPart
 from spokeline.csv_import.resources.dealer_owned import (

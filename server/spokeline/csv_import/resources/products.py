@@ -12,12 +12,11 @@ from spokeline.catalog.service import (
     create_products,
     update_products,
 )
-from spokeline.core.database import StoredRow
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.labels import get_label_key, resolve_labels
+from spokeline.core.rows import RowValues, StoredRow
 from spokeline.core.validation_messages import describe_validation_error
-from spokeline.core.writes import RowValues
 from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
 from spokeline.csv_import.importer import Importer
 from spokeline.csv_import.matching import KeyPart
