@@ -4,7 +4,7 @@ from datetime import date
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Subquery, func, select, true, union_all
+from sqlalchemy import Subquery, any_, func, select, true, union_all
 
 from spokeline.core.clock import get_day_start
 from spokeline.metrics.balances import INVOICE_BALANCE, IS_UNPAID, build_ageing_columns
@@ -28,11 +28,16 @@ def _select_balance_terms(as_of_date: date, time_zone: ZoneInfo) -> Subquery:
     # A payment updates its invoice and is never dated in the future. So only invoices that were
     # updated since `as_of_date` can have later payments, and the rest of the history is not read.
     was_updated_later = Invoice.updated_at >= get_day_start(as_of_date, time_zone)
+    # Naming each issue date gives one index range a day, which skips the other invoices.
+    first_date = select(func.min(Invoice.issue_date)).correlate(None).scalar_subquery()
+    issue_dates = select(first_date + func.generate_series(0, as_of_date - first_date))
     return union_all(
         invoices.add_columns(INVOICE_BALANCE.label("amount")).where(IS_UNPAID),
         invoices.add_columns(later_payments.c.amount)
         .join(later_payments, true())
-        .where(was_updated_later),
+        .where(
+            Invoice.issue_date == any_(func.array(issue_dates.scalar_subquery())), was_updated_later
+        ),
     ).subquery()
 
 
