@@ -33,7 +33,7 @@ test('a wrong password shows the server’s message', async () => {
 
   await submitSignIn({ ...FAKE_LOGINS.admin, password: 'wrong' });
 
-  expect(await screen.findByText('Wrong email or password.')).toBeOnTheScreen();
+  expect(await screen.findByText('The email or password is incorrect.')).toBeOnTheScreen();
 });
 
 test('15 minutes in the background show Sign In with the email and reason', async () => {

@@ -10,10 +10,11 @@ const cloneJson = (value) => JSON.parse(JSON.stringify(value));
 
 /** Routes requests to the resources' handlers, with the admin check and idempotency keys. */
 export function createFakeServer({ isEmpty }) {
-  const tables = cloneJson(Object.assign({}, ...RESOURCES.map((item) => item.createTables())));
+  const tables = cloneJson(Object.assign({}, ...RESOURCES.map(({ fixtures }) => fixtures)));
   const repliesByKey = new Map();
   if (isEmpty) {
-    Object.keys(tables).forEach((name) => name !== 'admins' && (tables[name] = []));
+    const tableNames = Object.keys(tables).filter((name) => name !== 'admins');
+    tableNames.forEach((name) => (tables[name] = []));
   }
 
   function runHandler({ method, url, params, body, headers }) {

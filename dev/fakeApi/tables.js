@@ -31,10 +31,27 @@ export function filterRecords(table, params, { searchFields = [], filterFields =
   );
 }
 
+/** Returns `totals` with every count and every amount set to zero. */
+export const buildZeroTotals = (totals) =>
+  Object.fromEntries(
+    Object.entries(totals).map(([field, value]) => [field, Number.isInteger(value) ? 0 : '0.00']),
+  );
+
 export function requireFields(body, fields) {
   const field = fields.find((name) => (body[name] ?? '') === '');
   if (field) throw createFieldProblem(field, 'This field is required.');
 }
+
+/** Rejects `body[field]` if a record other than the one with `id` has the same value. */
+export function requireUniqueField(table, id, body, field, message) {
+  if (table.some((record) => record[field] === body[field] && record.id !== id)) {
+    throw createFieldProblem(field, message, 'duplicate');
+  }
+}
+
+export const listDistinctValues = (table, field) => [
+  ...new Set(table.map((record) => record[field])),
+];
 
 export function insertRecord(table, values) {
   const updatedAt = createVersion();

@@ -2,9 +2,9 @@ import { replyPage } from '../responses';
 import { buildId, filterRecords, FIXTURE_TIMESTAMP } from '../tables';
 import { DEALERS } from './dealers';
 
-const [northgate, harbour, westbrook] = DEALERS;
+const [NORTHGATE, HARBOUR, WESTBROOK] = DEALERS;
 
-const describeDealerRecord = ({ id, name }) => ({
+const getRecordFields = ({ id, name }) => ({
   recordType: 'dealer',
   recordId: id,
   dealerId: id,
@@ -13,19 +13,19 @@ const describeDealerRecord = ({ id, name }) => ({
 
 const ACTIVITIES = [
   {
-    ...describeDealerRecord(northgate),
+    ...getRecordFields(NORTHGATE),
     kind: 'record_updated',
     summary: 'Dealer NRT01 updated',
     fieldChanges: [{ field: 'creditLimit', oldValue: '25000.00', newValue: '30000.00' }],
   },
   {
-    ...describeDealerRecord(westbrook),
+    ...getRecordFields(WESTBROOK),
     kind: 'status_changed',
     summary: 'Dealer WST09 suspended',
     fieldChanges: [{ field: 'status', oldValue: 'active', newValue: 'suspended' }],
   },
   {
-    ...describeDealerRecord(harbour),
+    ...getRecordFields(HARBOUR),
     kind: 'password_reset',
     summary: 'Dealer password reset',
     createdAt: '2027-02-22T09:00:00Z',
@@ -55,7 +55,7 @@ function isInRange({ createdAt }, { from, to }) {
 }
 
 export const activityResource = {
-  createTables: () => ({ activities: ACTIVITIES }),
+  fixtures: { activities: ACTIVITIES },
   routes: {
     'GET /activity': ({ tables, params }) => {
       const activities = tables.activities.filter((activity) => isInRange(activity, params));

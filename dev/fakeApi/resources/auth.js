@@ -58,16 +58,16 @@ function storePassword(tables, email, body) {
 }
 
 export const authResource = {
-  createTables: () => ({
+  fixtures: {
     admins: [FAKE_LOGINS.admin, FAKE_LOGINS.otherAdmin].map(buildProfile),
     sessions: [],
     passwordChanges: [],
-  }),
+  },
   routes: {
     'POST /auth/login': ({ tables, body: { email, password } }) => {
       const isKnown = Object.values(FAKE_LOGINS).some((login) => login.email === email);
       if (isKnown && password === getPassword(tables, email)) return issueTokens(tables, email);
-      throw new Problem(401, 'invalid_credentials', 'Wrong email or password.');
+      throw new Problem(401, 'invalid_credentials', 'The email or password is incorrect.');
     },
     'POST /auth/refresh': ({ tables, body }) =>
       issueTokens(tables, findSession(tables, 'refreshToken', body.refreshToken).email),

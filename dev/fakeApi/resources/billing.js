@@ -1,7 +1,13 @@
 import { createFieldProblem, replyCreated, replyPage } from '../responses';
-import { filterRecords, findRecord, insertRecord, requireFields, updateRecord } from '../tables';
 import {
-  describeDealer,
+  buildZeroTotals,
+  filterRecords,
+  findRecord,
+  insertRecord,
+  requireFields,
+  updateRecord,
+} from '../tables';
+import {
   INVOICE_DEFAULTS,
   INVOICE_SUMMARY,
   INVOICE_TOTALS,
@@ -9,12 +15,9 @@ import {
   PAYMENT_DEFAULTS,
   PAYMENTS,
 } from './billingFixtures';
+import { getDealerFields } from './dealers';
 
 const ISSUED_VALUES = { number: 'INV-000952', status: 'issued', balance: INVOICE_DEFAULTS.amount };
-const EMPTY_SUMMARY = {
-  ...Object.fromEntries(Object.keys(INVOICE_SUMMARY).map((name) => [name, '0.00'])),
-  overdueCount: 0,
-};
 
 const attachPayments = (tables, invoice) => ({
   ...invoice,
@@ -23,7 +26,7 @@ const attachPayments = (tables, invoice) => ({
 
 function buildInvoiceValues(tables, { lines, ...body }) {
   requireFields(body, ['dealerId']);
-  const dealer = describeDealer(findRecord(tables.dealers, body.dealerId));
+  const dealer = getDealerFields(findRecord(tables.dealers, body.dealerId));
   return { ...dealer, ...body, ...(body.status === 'issued' && ISSUED_VALUES) };
 }
 
@@ -35,8 +38,7 @@ function allocatePayment(tables, dealerId, body) {
   const amount = Number(body.amount ?? invoice.balance).toFixed(2);
   const remainingBalance = (invoice.balance - amount).toFixed(2);
   if (remainingBalance < 0) {
-    const message = `This is more than the balance of ${invoice.balance}.`;
-    throw createFieldProblem('amount', message, 'overpayment');
+    throw createFieldProblem('amount', 'This is more than the balance.', 'overpayment');
   }
   const invoiceNumber = invoice.number ?? invoice.externalNumber;
   const { id: invoiceId, dueDate, balance } = invoice;
@@ -56,7 +58,7 @@ function insertPayment(tables, dealerId, body) {
     ...PAYMENT_DEFAULTS,
     ...body,
     ...allocation,
-    ...describeDealer(findRecord(tables.dealers, invoice.dealerId)),
+    ...getDealerFields(findRecord(tables.dealers, invoice.dealerId)),
     receiptAmount: allocation.amount,
   });
 }
@@ -64,14 +66,15 @@ function insertPayment(tables, dealerId, body) {
 const buildReceipt = (payment) => ({ receiptId: payment.receiptId, payments: [payment] });
 
 export const billingResource = {
-  createTables: () => ({ invoices: INVOICES, payments: PAYMENTS }),
+  fixtures: { invoices: INVOICES, payments: PAYMENTS },
   routes: {
     'GET /invoices': ({ tables, params }) => {
       const matches = filterRecords(tables.invoices, params, {
         searchFields: ['number', 'externalNumber', 'dealerName'],
         filterFields: ['dealerId', 'status', 'overdue'],
       });
-      const summary = tables.invoices.length > 0 ? INVOICE_SUMMARY : EMPTY_SUMMARY;
+      const summary =
+        tables.invoices.length > 0 ? INVOICE_SUMMARY : buildZeroTotals(INVOICE_SUMMARY);
       return replyPage(matches, params, { summary });
     },
     'POST /invoices': ({ tables, body }) => {

@@ -1,13 +1,7 @@
 import { buildId, CURRENT_DATE, FIXTURE_TIMESTAMP } from '../tables';
-import { DEALERS } from './dealers';
+import { DEALERS, getDealerFields } from './dealers';
 
 const [NORTHGATE, HARBOUR] = DEALERS;
-
-export const describeDealer = ({ id, code, name }) => ({
-  dealerId: id,
-  dealerCode: code,
-  dealerName: name,
-});
 
 export const INVOICE_TOTALS = { subtotal: '3000.00', taxTotal: '540.00' };
 
@@ -36,7 +30,7 @@ export const INVOICE_DEFAULTS = {
 
 export const INVOICES = [
   {
-    ...describeDealer(NORTHGATE),
+    ...getDealerFields(NORTHGATE),
     externalNumber: 'OLD-871',
     issueDate: '2027-01-06',
     dueDate: '2027-02-05',
@@ -50,14 +44,14 @@ export const INVOICES = [
     lines: [],
   },
   {
-    ...describeDealer(HARBOUR),
+    ...getDealerFields(HARBOUR),
     number: 'INV-000934',
     paidAmount: '2000.00',
     balance: '1540.00',
     status: 'partially_paid',
   },
-  { ...describeDealer(NORTHGATE), number: 'INV-000951', balance: '3540.00', status: 'issued' },
-  describeDealer(HARBOUR),
+  { ...getDealerFields(NORTHGATE), number: 'INV-000951', balance: '3540.00', status: 'issued' },
+  getDealerFields(HARBOUR),
 ].map((invoice, index) => ({ ...INVOICE_DEFAULTS, id: buildId(40, index), ...invoice }));
 
 export const INVOICE_SUMMARY = {
@@ -80,7 +74,7 @@ export const PAYMENT_DEFAULTS = {
   reversed: false,
   reversedPaymentId: null,
   reversalReason: null,
-  adminId: buildId(1, 0),
+  adminId: buildId(1, 1),
   adminName: 'Sam Okoro',
   createdAt: FIXTURE_TIMESTAMP,
 };
@@ -88,7 +82,7 @@ export const PAYMENT_DEFAULTS = {
 export const PAYMENTS = [
   {
     ...PAYMENT_DEFAULTS,
-    ...describeDealer(HARBOUR),
+    ...getDealerFields(HARBOUR),
     id: buildId(42, 0),
     invoiceId: INVOICES[1].id,
     invoiceNumber: INVOICES[1].number,

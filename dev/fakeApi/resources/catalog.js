@@ -1,11 +1,13 @@
-import { createFieldProblem, replyCreated, replyPage } from '../responses';
+import { replyCreated, replyPage } from '../responses';
 import {
   buildId,
   filterRecords,
   findRecord,
   FIXTURE_TIMESTAMP,
   insertRecord,
+  listDistinctValues,
   requireFields,
+  requireUniqueField,
   updateRecord,
 } from '../tables';
 
@@ -18,7 +20,7 @@ const BRANDS = [
   { name: 'Old Forge', productCount: 0, active: false },
 ].map((brand, index) => ({ ...DEFAULTS, id: buildId(4, index), ...brand }));
 
-const describeBrand = ({ id, name, active }) => ({
+const getBrandFields = ({ id, name, active }) => ({
   brandId: id,
   brandName: name,
   brandActive: active,
@@ -31,24 +33,25 @@ export const PRODUCTS = [
   { sku: 'KID-20', name: 'Kids Trail 20', category: 'Bikes', unitPrice: '280.00', active: false },
 ].map((product, index) => ({
   ...DEFAULTS,
-  ...describeBrand(BRANDS[index % 2]),
+  ...getBrandFields(BRANDS[index % 2]),
   id: buildId(5, index),
   taxRatePct: '18.00',
   qtyOnHand: null,
   ...product,
 }));
 
-function validateBrand({ brands }, body, id) {
+/** The fields by which another record refers to a product. */
+export const getProductFields = ({ id, name, sku }) => ({ productId: id, productName: name, sku });
+
+function buildBrandValues({ brands }, body, id) {
   requireFields(body, ['name']);
-  if (brands.some((brand) => brand.name === body.name && brand.id !== id)) {
-    throw createFieldProblem('name', 'Another brand already has this name.', 'duplicate');
-  }
+  requireUniqueField(brands, id, body, 'name', 'Another brand already has this name.');
   return body;
 }
 
-function validateProduct({ brands }, body) {
+function buildProductValues({ brands }, body) {
   requireFields(body, REQUIRED_FIELDS);
-  return { ...body, ...describeBrand(findRecord(brands, body.brandId)) };
+  return { ...body, ...getBrandFields(findRecord(brands, body.brandId)) };
 }
 
 function listProducts({ tables, params }) {
@@ -62,14 +65,18 @@ function listProducts({ tables, params }) {
   })
     .filter((product) => !params.orderable || (product.active && product.brandActive))
     .map((product) => ({ ...product, qtyOnHand: params.dealerId ? findQuantity(product) : null }));
-  const active = matches.filter((product) => product.active).length;
-  const counts = { all: matches.length, active, inactive: matches.length - active };
+  const activeCount = matches.filter((product) => product.active).length;
+  const counts = {
+    all: matches.length,
+    active: activeCount,
+    inactive: matches.length - activeCount,
+  };
   const products = filterRecords(matches, params, { filterFields: ['active'] });
   return replyPage(products, params, { counts });
 }
 
 export const catalogResource = {
-  createTables: () => ({ brands: BRANDS, products: PRODUCTS }),
+  fixtures: { brands: BRANDS, products: PRODUCTS },
   routes: {
     'GET /brands': ({ tables, params }) =>
       replyPage(
@@ -81,22 +88,20 @@ export const catalogResource = {
         insertRecord(tables.brands, {
           ...DEFAULTS,
           productCount: 0,
-          ...validateBrand(tables, body),
+          ...buildBrandValues(tables, body),
         }),
       ),
     'GET /brands/{id}': ({ tables, id }) => findRecord(tables.brands, id),
     'PUT /brands/{id}': ({ tables, id, body }) =>
-      updateRecord(tables.brands, id, validateBrand(tables, body, id)),
+      updateRecord(tables.brands, id, buildBrandValues(tables, body, id)),
     'GET /products': listProducts,
     'POST /products': ({ tables, body }) =>
       replyCreated(
-        insertRecord(tables.products, { ...DEFAULTS, ...validateProduct(tables, body) }),
+        insertRecord(tables.products, { ...DEFAULTS, ...buildProductValues(tables, body) }),
       ),
     'GET /products/{id}': ({ tables, id }) => findRecord(tables.products, id),
     'PUT /products/{id}': ({ tables, id, body }) =>
-      updateRecord(tables.products, id, validateProduct(tables, body)),
-    'GET /categories': ({ tables }) => ({
-      items: [...new Set(tables.products.map(({ category }) => category))],
-    }),
+      updateRecord(tables.products, id, buildProductValues(tables, body)),
+    'GET /categories': ({ tables }) => ({ items: listDistinctValues(tables.products, 'category') }),
   },
 };

@@ -8,15 +8,9 @@ import {
   requireFields,
   updateRecord,
 } from '../tables';
-import { DEALERS } from './dealers';
+import { DEALERS, getDealerFields } from './dealers';
 
 const [NORTHGATE, HARBOUR, WESTBROOK] = DEALERS;
-
-const getDealerFields = ({ id, name, code }) => ({
-  dealerId: id,
-  dealerName: name,
-  dealerCode: code,
-});
 
 export const CUSTOMERS = [
   { name: 'Priya Nair', dealer: HARBOUR },
@@ -35,25 +29,37 @@ export const CUSTOMERS = [
   ...customer,
 }));
 
-function readCustomer({ dealers }, body) {
+function buildCustomerValues({ dealers }, body) {
   requireFields(body, ['dealerId', 'name', 'phone']);
   const dealerFields = getDealerFields(findRecord(dealers, body.dealerId));
   return { ...body, ...dealerFields, email: body.email || null, city: body.city || null };
 }
 
+const attachDealerStatus = ({ dealers }, customer) => ({
+  ...customer,
+  dealerStatus: findRecord(dealers, customer.dealerId).status,
+});
+
 export const customersResource = {
-  createTables: () => ({ customers: CUSTOMERS }),
+  fixtures: { customers: CUSTOMERS },
   routes: {
     'GET /customers': ({ tables, params }) => {
       const fields = { searchFields: ['name', 'phone', 'email'], filterFields: ['dealerId'] };
-      return replyPage(filterRecords(tables.customers, params, fields), params);
+      const matches = filterRecords(tables.customers, params, fields);
+      return replyPage(
+        matches.map((customer) => attachDealerStatus(tables, customer)),
+        params,
+      );
     },
-    'POST /customers': ({ tables, body }) =>
-      replyCreated(
-        insertRecord(tables.customers, { ...readCustomer(tables, body), hasOrders: false }),
-      ),
-    'GET /customers/{id}': ({ tables, id }) => findRecord(tables.customers, id),
-    'PUT /customers/{id}': ({ tables, id, body }) =>
-      updateRecord(tables.customers, id, readCustomer(tables, body)),
+    'POST /customers': ({ tables, body }) => {
+      const values = { ...buildCustomerValues(tables, body), hasOrders: false };
+      return replyCreated(attachDealerStatus(tables, insertRecord(tables.customers, values)));
+    },
+    'GET /customers/{id}': ({ tables, id }) =>
+      attachDealerStatus(tables, findRecord(tables.customers, id)),
+    'PUT /customers/{id}': ({ tables, id, body }) => {
+      const values = buildCustomerValues(tables, body);
+      return attachDealerStatus(tables, updateRecord(tables.customers, id, values));
+    },
   },
 };

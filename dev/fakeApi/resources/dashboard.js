@@ -57,7 +57,7 @@ const FIGURES = {
 };
 
 export const dashboardResource = {
-  createTables: () => ({ dashboardFigures: [FIGURES] }),
+  fixtures: { dashboardFigures: [FIGURES] },
   routes: {
     'GET /dashboard': ({ tables }) => ({
       ...(tables.dashboardFigures[0] ?? EMPTY_FIGURES),

@@ -1,4 +1,4 @@
-import { createFieldProblem, replyCreated, replyPage } from '../responses';
+import { replyCreated, replyPage } from '../responses';
 import {
   buildId,
   CURRENT_DATE,
@@ -6,7 +6,9 @@ import {
   findRecord,
   FIXTURE_TIMESTAMP,
   insertRecord,
+  listDistinctValues,
   requireFields,
+  requireUniqueField,
   updateRecord,
 } from '../tables';
 
@@ -55,6 +57,13 @@ export const DEALERS = [
   ...dealer,
 }));
 
+/** The fields by which another record refers to a dealer. */
+export const getDealerFields = ({ id, code, name }) => ({
+  dealerId: id,
+  dealerCode: code,
+  dealerName: name,
+});
+
 const STATEMENT_ENTRIES = [
   { date: '2027-03-04', type: 'invoice', amount: '4350.00', balance: '34350.00' },
   {
@@ -102,21 +111,23 @@ function getStatement({ code, name, unpaidBalance }, params) {
 
 function validateDealer({ dealers }, body, id) {
   requireFields(body, REQUIRED_FIELDS);
-  if (dealers.some((dealer) => dealer.code === body.code && dealer.id !== id)) {
-    throw createFieldProblem('code', 'Another dealer already uses this code.', 'duplicate');
-  }
+  requireUniqueField(dealers, id, body, 'code', 'Another dealer already uses this code.');
 }
 
 export const dealersResource = {
-  createTables: () => ({ dealers: DEALERS }),
+  fixtures: { dealers: DEALERS },
   routes: {
     'GET /dealers': ({ tables, params }) => {
       const matches = filterRecords(tables.dealers, params, {
         searchFields: ['name', 'code'],
         filterFields: ['region', 'overCreditLimit'],
       });
-      const active = matches.filter(({ status }) => status === 'active').length;
-      const counts = { all: matches.length, active, suspended: matches.length - active };
+      const activeCount = matches.filter(({ status }) => status === 'active').length;
+      const counts = {
+        all: matches.length,
+        active: activeCount,
+        suspended: matches.length - activeCount,
+      };
       return replyPage(filterRecords(matches, params, { filterFields: ['status'] }), params, {
         counts,
       });
@@ -139,8 +150,6 @@ export const dealersResource = {
       getPerformance(findRecord(tables.dealers, id), params),
     'GET /dealers/{id}/statement': ({ tables, id, params }) =>
       getStatement(findRecord(tables.dealers, id), params),
-    'GET /regions': ({ tables }) => ({
-      items: [...new Set(tables.dealers.map(({ region }) => region))],
-    }),
+    'GET /regions': ({ tables }) => ({ items: listDistinctValues(tables.dealers, 'region') }),
   },
 };

@@ -60,6 +60,5 @@ function importFile({ body }) {
 }
 
 export const importsResource = {
-  createTables: () => ({}),
   routes: { 'POST /imports/{id}': importFile },
 };

@@ -13,9 +13,9 @@ import { reportsResource } from './reports';
 import { searchResource } from './search';
 
 /**
- * Each resource has `createTables()` and `routes`. A handler gets `{ tables, admin, id, params,
- * body }` and returns the body of a 200 or a Reply, or throws a Problem. Computed figures are
- * fixtures: the business rules exist only on the server.
+ * Each resource has `routes` and, if it stores records, `fixtures`: the initial rows by table name.
+ * A handler gets `{ tables, admin, id, params, body }` and returns the body of a 200 or a Reply, or
+ * throws a Problem. Computed figures are fixtures: the business rules exist only on the server.
  */
 export const RESOURCES = [
   activityResource,

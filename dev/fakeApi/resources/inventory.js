@@ -8,26 +8,26 @@ import {
   requireFields,
   updateRecord,
 } from '../tables';
-import { PRODUCTS } from './catalog';
-import { DEALERS } from './dealers';
+import { getProductFields, PRODUCTS } from './catalog';
+import { DEALERS, getDealerFields } from './dealers';
+import { ORDERS } from './orderFixtures';
 
-const describeItem = (dealer, product, qtyOnHand, reorderLevel) => ({
-  dealerId: dealer.id,
-  dealerName: dealer.name,
-  dealerCode: dealer.code,
-  productId: product.id,
-  productName: product.name,
-  sku: product.sku,
+const MAX_LOW_STOCK_COUNT = 1000;
+const FULFILLED_ORDER = ORDERS.find(({ status }) => status === 'fulfilled');
+
+const buildItem = (dealer, product, qtyOnHand, reorderLevel) => ({
+  ...getDealerFields(dealer),
+  ...getProductFields(product),
   qtyOnHand,
   reorderLevel,
   lowStock: qtyOnHand <= reorderLevel,
 });
 
 const INVENTORY = [
-  describeItem(DEALERS[0], PRODUCTS[0], 5, 2),
-  describeItem(DEALERS[1], PRODUCTS[2], 2, 2),
-  describeItem(DEALERS[0], PRODUCTS[1], 14, 4),
-  describeItem(DEALERS[1], PRODUCTS[1], 0, 3),
+  buildItem(DEALERS[0], PRODUCTS[0], 5, 2),
+  buildItem(DEALERS[1], PRODUCTS[2], 2, 2),
+  buildItem(DEALERS[0], PRODUCTS[1], 14, 4),
+  buildItem(DEALERS[1], PRODUCTS[1], 0, 3),
 ].map((item, index) => ({ ...item, id: buildId(6, index), updatedAt: FIXTURE_TIMESTAMP }));
 
 const MOVEMENT_DEFAULTS = {
@@ -43,7 +43,13 @@ const MOVEMENT_DEFAULTS = {
 };
 
 const STOCK_MOVEMENTS = [
-  { delta: -2, qtyAfter: 5, reason: 'sale', orderId: buildId(8, 0), orderNumber: 'ORD-001283' },
+  {
+    delta: -2,
+    qtyAfter: 5,
+    reason: 'sale',
+    orderId: FULFILLED_ORDER.id,
+    orderNumber: FULFILLED_ORDER.number,
+  },
   { delta: 7, qtyAfter: 7, reason: 'restock', note: 'Spring delivery' },
 ].map((movement, index) => ({ ...MOVEMENT_DEFAULTS, id: buildId(61, index), ...movement }));
 
@@ -67,22 +73,23 @@ function adjustStock({ tables, id, body: { delta, ...movement } }) {
 }
 
 export const inventoryResource = {
-  createTables: () => ({ inventory: INVENTORY, stockMovements: STOCK_MOVEMENTS }),
+  fixtures: { inventory: INVENTORY, stockMovements: STOCK_MOVEMENTS },
   routes: {
     'GET /inventory': ({ tables, params }) => {
       const matches = filterRecords(tables.inventory, params, {
         searchFields: ['productName', 'sku'],
         filterFields: ['dealerId', 'productId'],
       });
+      const lowStockCount = matches.filter(({ lowStock }) => lowStock).length;
       return replyPage(filterRecords(matches, params, { filterFields: ['lowStock'] }), params, {
-        lowStockCount: matches.filter(({ lowStock }) => lowStock).length,
+        lowStockCount: Math.min(lowStockCount, MAX_LOW_STOCK_COUNT),
       });
     },
     'POST /inventory': ({ tables, body }) => {
       requireFields(body, ['dealerId', 'productId', 'qtyOnHand', 'reorderLevel']);
       const dealer = findRecord(tables.dealers, body.dealerId);
       const product = findRecord(tables.products, body.productId);
-      const item = describeItem(dealer, product, body.qtyOnHand, body.reorderLevel);
+      const item = buildItem(dealer, product, body.qtyOnHand, body.reorderLevel);
       return replyCreated(insertRecord(tables.inventory, item));
     },
     'GET /inventory/{id}': ({ tables, id }) => findRecord(tables.inventory, id),

@@ -8,6 +8,7 @@ import {
   insertRecord,
   requireFields,
 } from '../tables';
+import { getDealerFields } from './dealers';
 
 const DEFAULTS = {
   audience: 'all',
@@ -47,7 +48,7 @@ const NOTIFICATIONS = [
     scheduledAt: FIXTURE_TIMESTAMP,
     failureReason: 'This region has no active dealers.',
   },
-].map((notification, index) => ({ ...DEFAULTS, id: buildId(90, index), ...notification }));
+].map((notification, index) => ({ ...DEFAULTS, id: buildId(70, index), ...notification }));
 
 function findRecipients({ dealers }, { audience, region, dealerIds }) {
   if (audience === 'selected') return dealers.filter(({ id }) => dealerIds.includes(id));
@@ -57,7 +58,7 @@ function findRecipients({ dealers }, { audience, region, dealerIds }) {
 }
 
 export const notificationsResource = {
-  createTables: () => ({ notifications: NOTIFICATIONS }),
+  fixtures: { notifications: NOTIFICATIONS },
   routes: {
     'GET /notifications': ({ tables, params }) => {
       const fields = { searchFields: ['title', 'body'], filterFields: ['status'] };
@@ -83,9 +84,7 @@ export const notificationsResource = {
       const notification = findRecord(tables.notifications, id);
       const dealers = notification.status === 'sent' ? findRecipients(tables, notification) : [];
       const recipients = dealers.map((dealer, index) => ({
-        dealerId: dealer.id,
-        dealerCode: dealer.code,
-        dealerName: dealer.name,
+        ...getDealerFields(dealer),
         readAt: index < notification.readCount ? FIXTURE_TIMESTAMP : null,
       }));
       return replyPage(recipients, params);

@@ -1,7 +1,9 @@
 import { buildId, CURRENT_DATE, FIXTURE_TIMESTAMP } from '../tables';
+import { getProductFields, PRODUCTS } from './catalog';
 import { CUSTOMERS } from './customers';
 
 const [PRIYA, TOM, ZOE] = CUSTOMERS;
+const [HELMET, E_BIKE] = PRODUCTS;
 
 export const ALLOWED_TRANSITIONS = {
   pending: ['confirmed', 'cancelled'],
@@ -11,9 +13,7 @@ export const ALLOWED_TRANSITIONS = {
 };
 
 export const HELMET_LINE = {
-  productId: buildId(23, 0),
-  productName: 'Aero Helmet M',
-  sku: 'HLM-AERO-M',
+  ...getProductFields(HELMET),
   qty: 2,
   unitPrice: '100.00',
   taxRatePct: '18.00',
@@ -23,9 +23,7 @@ export const HELMET_LINE = {
 
 const BIKE_LINE = {
   ...HELMET_LINE,
-  productId: buildId(23, 1),
-  productName: 'City E-Bike 400',
-  sku: 'EBK-CITY-400',
+  ...getProductFields(E_BIKE),
   unitPrice: '1400.00',
   lineTotal: '3304.00',
   qtyOnHand: 14,
@@ -61,7 +59,7 @@ export const getCustomerFields = ({ id, name, phone, dealerId, dealerName, deale
   dealerCode,
 });
 
-export const identifyLines = (lines, orderId) =>
+export const assignLineIds = (lines, orderId) =>
   lines.map((line, index) => ({ ...line, id: buildId(22, index), orderId }));
 
 const CONFIRMED = { status: 'confirmed', confirmedAt: FIXTURE_TIMESTAMP };
@@ -94,6 +92,6 @@ export const ORDERS = [
   ...order,
   id: buildId(21, index),
   number: `ORD-00${1285 - index}`,
-  lines: identifyLines(lines, buildId(21, index)),
+  lines: assignLineIds(lines, buildId(21, index)),
   allowedTransitions: ALLOWED_TRANSITIONS[order.status],
 }));

@@ -10,9 +10,9 @@ import {
 } from '../tables';
 import {
   ALLOWED_TRANSITIONS,
+  assignLineIds,
   getCustomerFields,
   HELMET_LINE,
-  identifyLines,
   INVOICE_FIELDS,
   ORDER_DEFAULTS,
   ORDERS,
@@ -47,7 +47,7 @@ function resolveLines({ products, orders }, lines) {
   });
 }
 
-function readOrder(tables, body) {
+function buildOrderValues(tables, body) {
   requireFields(body, ['dealerId', 'customerId']);
   if (body.lines.length === 0) throw createFieldProblem('lines', 'Add at least one item.');
   return {
@@ -79,14 +79,14 @@ function transitionOrder({ tables, id, body }) {
 }
 
 export const ordersResource = {
-  createTables: () => ({ orders: ORDERS }),
+  fixtures: { orders: ORDERS },
   routes: {
     'GET /orders': listOrders,
     'POST /orders': ({ tables, body }) => {
-      const values = { ...ORDER_DEFAULTS, ...readOrder(tables, body) };
+      const values = { ...ORDER_DEFAULTS, ...buildOrderValues(tables, body) };
       const number = `ORD-00${1280 + tables.orders.length}`;
       const order = insertRecord(tables.orders, { ...values, number });
-      return replyCreated(Object.assign(order, { lines: identifyLines(order.lines, order.id) }));
+      return replyCreated(Object.assign(order, { lines: assignLineIds(order.lines, order.id) }));
     },
     'POST /orders/preview': ({ tables, body }) => {
       const dealer = findRecord(tables.dealers, body.dealerId);
@@ -96,8 +96,8 @@ export const ordersResource = {
     },
     'GET /orders/{id}': ({ tables, id }) => findRecord(tables.orders, id),
     'PUT /orders/{id}': ({ tables, id, body }) => {
-      const order = readOrder(tables, body);
-      return updateRecord(tables.orders, id, { ...order, lines: identifyLines(order.lines, id) });
+      const order = buildOrderValues(tables, body);
+      return updateRecord(tables.orders, id, { ...order, lines: assignLineIds(order.lines, id) });
     },
     'POST /orders/{id}/transition': transitionOrder,
   },

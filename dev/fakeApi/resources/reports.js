@@ -1,13 +1,10 @@
 import { replyPage } from '../responses';
-import { buildId, CURRENT_DATE } from '../tables';
-import { DEALERS } from './dealers';
+import { buildZeroTotals, CURRENT_DATE } from '../tables';
+import { getProductFields, PRODUCTS } from './catalog';
+import { DEALERS, getDealerFields } from './dealers';
 
-const [NORTHGATE, HARBOUR] = DEALERS.map(({ id, code, name }) => ({
-  dealerId: id,
-  dealerCode: code,
-  dealerName: name,
-}));
-const E_BIKE = { productId: buildId(5, 0), sku: 'EBK-400', productName: 'City E-Bike 400' };
+const [NORTHGATE, HARBOUR] = DEALERS.map(getDealerFields);
+const E_BIKE = getProductFields(PRODUCTS[1]);
 
 const buildSales = (subtotal, taxTotal, salesTotal) => ({ subtotal, taxTotal, salesTotal });
 
@@ -83,9 +80,6 @@ function sortRows(rows, sort) {
 function replyReport({ mainField, totals, rows: fixtureRows }, { tables, params }) {
   const { to = CURRENT_DATE, from = `${to.slice(0, 8)}01`, sort = `-${mainField}` } = params;
   const rows = tables.dealers.length > 0 ? fixtureRows : [];
-  const zeroTotals = Object.fromEntries(
-    Object.entries(totals).map(([field, value]) => [field, Number.isInteger(value) ? 0 : '0.00']),
-  );
   const chart = rows.map((row) => ({
     id: row.productId ?? row.dealerId,
     name: getName(row),
@@ -94,14 +88,13 @@ function replyReport({ mainField, totals, rows: fixtureRows }, { tables, params 
   return replyPage(sortRows(rows, sort), params, {
     from,
     to,
-    totals: rows.length > 0 ? totals : zeroTotals,
+    totals: rows.length > 0 ? totals : buildZeroTotals(totals),
     rowCount: rows.length,
     chart,
   });
 }
 
 export const reportsResource = {
-  createTables: () => ({}),
   routes: {
     'GET /reports/sales-by-dealer': (request) => replyReport(DEALER_SALES, request),
     'GET /reports/sales-by-product': (request) => replyReport(PRODUCT_SALES, request),

@@ -11,7 +11,6 @@ const SEARCH_FIELDS_BY_TABLE = {
 };
 
 export const searchResource = {
-  createTables: () => ({}),
   routes: {
     'GET /search': ({ tables, params }) =>
       Object.fromEntries(

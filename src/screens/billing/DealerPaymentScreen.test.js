@@ -22,6 +22,16 @@ test('the allocation of the server is shown on the ticked invoice before saving'
   expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Pays \$1,000\.00/);
 });
 
+test('an overpayment is rejected beside the balance', async () => {
+  await enterTickedPayment();
+  await typeText('Amount', '4000');
+
+  await pressButton('Save payment');
+
+  expect(await screen.findByRole('button', { name: 'Full balance $3,540.00' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveProp('aria-invalid', true);
+});
+
 test('the ticked invoices are sent with the payment', async () => {
   const { listRequests } = await enterTickedPayment();
 

@@ -2,7 +2,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { getCustomer } from '../../api/customers';
-import { getDealer } from '../../api/dealers';
 import { listOrders } from '../../api/orders';
 import { Button } from '../../components/Button';
 import { PagedList } from '../../components/list/PagedList';
@@ -26,11 +25,10 @@ export function CustomerDetailScreen({ navigation, route }) {
   const query = useApiQuery(getCustomer(customerId));
   const orderList = usePagedQuery(listOrders({ customerId }));
   const customer = query.data;
-  const dealerQuery = useApiQuery(customer && getDealer(customer.dealerId));
   if (!customer) return <DetailScreen title="Customer" query={query} />;
 
   const dealer = { id: customer.dealerId, name: customer.dealerName };
-  const isSuspended = dealerQuery.data?.status === 'suspended';
+  const isSuspended = customer.dealerStatus === 'suspended';
 
   const editButton = (
     <HeaderButton

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { HELMET_LINE, identifyLines, ORDERS } from '../../../dev/fakeApi/resources/orderFixtures';
+import { assignLineIds, HELMET_LINE, ORDERS } from '../../../dev/fakeApi/resources/orderFixtures';
 import { buildId, CURRENT_DATE } from '../../../dev/fakeApi/tables';
 import * as bareInputModule from '../../components/BareInput';
 import { pickRecord, pressButton, pressControl, pressText, typeText } from '../../test/actions';
@@ -10,7 +10,7 @@ import { renderApp } from '../../test/renderApp';
 const [PENDING_ORDER] = ORDERS;
 
 const buildLines = (lineCount) =>
-  identifyLines(
+  assignLineIds(
     Array.from({ length: lineCount }, (_, index) => ({
       ...HELMET_LINE,
       productId: buildId(23, index),
