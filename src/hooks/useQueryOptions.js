@@ -26,3 +26,12 @@ export function useQueryOptions(request, isVisible = true) {
     enabled: () => Boolean(request) && isVisible && isSignedIn && navigation.isFocused(),
   };
 }
+
+/**
+ * A query re-renders its component only for the properties that have been read. A screen's first
+ * frame renders no error state, so a request that failed during it would leave the skeleton showing.
+ */
+export function trackErrorState(query) {
+  void query.isError;
+  return query;
+}
