@@ -5,6 +5,10 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
+import { getCalendars } from 'expo-localization';
+
+// Read once, because it is a native call and many rows show a time.
+const TIME_PATTERN = getCalendars()[0].uses24hourClock ? 'H:mm' : 'h:mm\u00A0a';
 
 export const parseDay = (day) => parseISO(day);
 
@@ -34,16 +38,19 @@ export function formatDayRange(from, to) {
   return from === to ? formatDay(to) : `${formatShortDay(from, to)} – ${formatDay(to)}`;
 }
 
+/** Returns "14:05" or "2:05 PM", as the phone's clock is set. */
+export const formatTime = (date) => format(date, TIME_PATTERN);
+
 /** Returns "Today 9:12" or "Mar 3, 9:12", in the phone's time zone. */
 export function formatTimestamp(timestamp, now = new Date()) {
   const date = new Date(timestamp);
-  if (isSameDay(date, now)) return format(date, "'Today' H:mm");
-  return format(date, isSameYear(date, now) ? 'MMM d, H:mm' : 'MMM d, yyyy, H:mm');
+  if (isSameDay(date, now)) return `Today ${formatTime(date)}`;
+  return `${format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy')}, ${formatTime(date)}`;
 }
 
 /** Returns "9:12" today, and the date with it on any other day. */
 export function formatUpdateTime(timestamp, now = new Date()) {
-  return isSameDay(timestamp, now) ? format(timestamp, 'H:mm') : formatTimestamp(timestamp, now);
+  return isSameDay(timestamp, now) ? formatTime(timestamp) : formatTimestamp(timestamp, now);
 }
 
 /** Returns "12 min ago" or "3 h ago" within a day, and the timestamp after that. */

@@ -5,6 +5,7 @@ import { fillNewDealerForm } from '../../test/dealerForm';
 import { renderApp } from '../../test/renderApp';
 
 jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
   getLocales: () => [{ languageTag: 'de-DE', decimalSeparator: ',' }],
 }));
 

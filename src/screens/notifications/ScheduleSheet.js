@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { startOfToday } from 'date-fns/startOfToday';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -13,7 +12,7 @@ import { SystemDatePicker } from '../../components/form/SystemDatePicker';
 import { Sheet } from '../../components/sheet/Sheet';
 import { SheetBody } from '../../components/sheet/SheetBody';
 import { SheetHeader } from '../../components/sheet/SheetHeader';
-import { convertToDay, formatDay } from '../../utils/dates';
+import { convertToDay, formatDay, formatTime } from '../../utils/dates';
 
 /** `sendTime` is a Date: an instant, shown in the phone's time zone like every timestamp. */
 export function ScheduleSheet({ sendTime, onChange, onSubmit, onClose }) {
@@ -39,7 +38,7 @@ export function ScheduleSheet({ sendTime, onChange, onSubmit, onClose }) {
         />
         <FieldRow>
           {renderField('date', 'Date', formatDay(convertToDay(sendTime)), Calendar)}
-          {renderField('time', 'Time', format(sendTime, 'H:mm'), Clock)}
+          {renderField('time', 'Time', formatTime(sendTime), Clock)}
         </FieldRow>
         <Button label="Schedule notification" needsConnection onPress={onSubmit} />
         {pickerMode && (
