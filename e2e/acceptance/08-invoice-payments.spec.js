@@ -27,7 +27,7 @@ test('check 8: on an invoice of 500.00, 200 is a part payment, 400 is rejected a
   await expect(findText(page, 'This is more than the balance.')).toBeVisible();
 
   await savePayment(page, '300');
-  await expect(findText(page, '$500.00 of $500.00 paid')).toBeVisible();
+  await expect(findText(page, 'Nothing left to pay')).toBeVisible();
   await expect(findText(page, 'Paid')).toBeVisible();
   await expect(findButton(page, 'Record payment')).toBeHidden();
   expect(await api.get(`/invoices/${invoice.id}`)).toMatchObject({

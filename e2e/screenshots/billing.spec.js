@@ -24,6 +24,8 @@ test('invoice list and detail', async ({ page, saveScreenshot }) => {
   await pressButton(page, 'Filter');
   await waitForSheet(page, 'Show results');
   await saveScreenshot('invoice-filter');
+  await pressChoice(page, 'Last month');
+  await saveScreenshot('invoice-filter-preset');
   await dismissSheet(page);
 
   await findFirstRow(page, /INV-.* late/).click();
@@ -82,7 +84,7 @@ test('payment over several invoices', async ({ page, api, saveScreenshot }) => {
 test('paid and void invoices', async ({ page, saveScreenshot }) => {
   await pressChoice(page, 'Paid');
   await findFirstRow(page, /INV-.*Paid$/).click();
-  await findText(page, 'Balance due').waitFor();
+  await findText(page, 'Amount paid').waitFor();
   await saveScreenshot('invoice-paid');
   await scrollDown(page);
   await saveScreenshot('invoice-paid-end');

@@ -26,7 +26,7 @@ test('dashboard and drawer', async ({ page, signIn, saveScreenshot }) => {
 test('activity', async ({ page, signIn, saveScreenshot }) => {
   await signIn();
   await openModule(page, 'Activity');
-  await expect(findText(page, / → /)).toBeVisible();
+  await expect(findText(page, /^Payment recorded for/)).toBeVisible();
   await saveScreenshot('activity');
 
   await pressButton(page, 'Any date');

@@ -53,7 +53,7 @@ test('new notification', async ({ page, saveScreenshot }) => {
   await pressChoice(page, 'Choose');
   await pickRecord(page, 'Dealers', 'Fell & Fork');
   await saveScreenshot('notification-dealers');
-  await pressButton(page, 'Done');
+  await pressButton(page, 'Done (1)');
 
   await pressButton(page, 'Send to 1');
   await waitForSheet(page, 'Send now');

@@ -26,9 +26,14 @@ test.beforeEach(async ({ page, signIn }) => {
 test('order and booking lists', async ({ page, saveScreenshot }) => {
   await saveScreenshot('order-list');
 
+  await pressButton(page, 'Filter');
+  await waitForSheet(page, 'Show results');
+  await saveScreenshot('order-filter');
+  await pressButton(page, 'Show results');
+
   await pressChoice(page, 'Bookings');
   await findButton(page, 'Show due bookings').waitFor();
-  await findText(page, /^Booked for/).waitFor();
+  await findFirstRow(page, /^\D+ORD-\d+ ·/).waitFor();
   await saveScreenshot('booking-list');
 
   await pressButton(page, 'Show due bookings');
@@ -37,7 +42,7 @@ test('order and booking lists', async ({ page, saveScreenshot }) => {
 
   await pressButton(page, 'Filter');
   await waitForSheet(page, 'Show results');
-  await saveScreenshot('order-filter');
+  await saveScreenshot('booking-filter-due');
 });
 
 test('order detail and its questions', async ({ page, saveScreenshot }) => {
@@ -99,7 +104,7 @@ test('new order for a dealer over its credit limit', async ({ page, saveScreensh
   await findButton(page, /^Create booking ·/).waitFor();
   await saveScreenshot('booking-form');
 
-  await pressButton(page, 'Change price of Aero Helmet M');
+  await pressButton(page, 'Edit price of Aero Helmet M');
   await scrollDown(page);
   await saveScreenshot('order-form-price');
 });

@@ -46,7 +46,7 @@ test('timeout and no matches', async ({ page, server, signIn, saveScreenshot }) 
   await expect(findText(page, 'No matches')).toBeVisible();
   await saveScreenshot('state-no-matches');
 
-  await pressButton(page, 'Clear filters');
+  await pressButton(page, 'Clear search');
   await interceptData(page, server, () => {});
   await pressChoice(page, /Suspended/);
   await expect(findButton(page, 'Retry')).toBeVisible();
@@ -109,7 +109,7 @@ test('a detail that loads, fails and is offline', async ({
 
   await page.route('**/orders/*', (route) => route.abort());
   await Promise.all(heldRoutes.map((route) => route.abort()));
-  await expect(findButton(page, 'Try again')).toBeVisible();
+  await expect(findButton(page, 'Retry')).toBeVisible();
   await saveScreenshot('state-detail-error');
 
   await context.setOffline(true);

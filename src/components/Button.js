@@ -15,7 +15,7 @@ const VARIANTS = {
   tinted: { background: 'linkTint', foreground: 'link' },
   text: { foreground: 'link' },
 };
-const DISABLED_VARIANT = { background: 'divider', foreground: 'textSecondary' };
+const DISABLED_VARIANT = { background: 'disabledFill', foreground: 'textSecondary' };
 const DISABLED_TEXT_VARIANT = { foreground: 'textSecondary' };
 
 /** Every button that writes, or opens a form that does, sets `needsConnection`. */

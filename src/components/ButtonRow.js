@@ -1,6 +1,7 @@
 import { Children, cloneElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../constants/theme';
 import { Row } from './Row';
 
 /** Buttons that share a line, and stack when their labels do not fit. */
@@ -12,4 +13,6 @@ export function ButtonRow({ children }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+});

@@ -10,7 +10,7 @@ import { Row } from './Row';
 /** `hasMenu` marks a chip that opens a list of choices. */
 export function Chip({ label, isSelected = false, hasMenu, onPress }) {
   const styles = useStyles();
-  const color = isSelected ? 'onCharcoal' : 'textSecondary';
+  const color = isSelected ? 'onSelectedChip' : 'textSecondary';
 
   return (
     <Pressable

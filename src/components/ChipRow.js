@@ -6,8 +6,9 @@ import { useNumberFormat } from '../hooks/useNumberFormat';
 import { Chip } from './Chip';
 
 /**
- * Scrolling chips. Each of `options` is `{ label, count?, values }`: it is selected while
- * `values` (the filters) holds its values, and passes them to `onChange`. `children` follow them.
+ * Scrolling chips. Each of `options` is `{ label, count?, maxCount?, values }`: it is selected
+ * while `values` (the filters) holds its values, and passes them to `onChange`. `children` follow
+ * them.
  */
 export function ChipRow({ options = [], values, onChange, children }) {
   const { formatNumber } = useNumberFormat();
@@ -15,6 +16,11 @@ export function ChipRow({ options = [], values, onChange, children }) {
     Object.entries(option.values).every(
       ([name, value]) => hashKey([values[name]]) === hashKey([value]),
     );
+
+  function formatLabel({ label, count, maxCount = Infinity }) {
+    if (!count) return label;
+    return `${label} ${count > maxCount ? `${formatNumber(maxCount)}+` : formatNumber(count)}`;
+  }
 
   return (
     <ScrollView
@@ -27,7 +33,7 @@ export function ChipRow({ options = [], values, onChange, children }) {
       {options.map((option) => (
         <Chip
           key={option.label}
-          label={option.count ? `${option.label} ${formatNumber(option.count)}` : option.label}
+          label={formatLabel(option)}
           isSelected={isSelected(option)}
           onPress={() => onChange(option.values)}
         />

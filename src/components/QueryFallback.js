@@ -24,7 +24,7 @@ export function QueryFallback({ query, skeleton, isCompact }) {
         icon={CloudOff}
         title="This could not be loaded"
         message={query.error.message}
-        action={{ label: 'Try again', onPress: () => query.refetch() }}
+        action={{ label: 'Retry', onPress: () => query.refetch() }}
         isCompact={isCompact}
       />
     );

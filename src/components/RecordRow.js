@@ -23,6 +23,7 @@ export function RecordRow({
   ...props
 }) {
   const isStacked = useWindowDimensions().fontScale >= STACKED_ROW_FONT_SCALE;
+  const numberOfLines = isStacked && lineCount === 1 ? 2 : lineCount;
   const valueColumn = Boolean(value || trailing) && (
     <Column align="flex-end">
       {Boolean(value) && (
@@ -38,11 +39,11 @@ export function RecordRow({
     <RowFrame {...props}>
       {leading}
       <Column isFlexible>
-        <AppText variant="title" numberOfLines={lineCount}>
+        <AppText variant="title" numberOfLines={numberOfLines}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="secondary" numberOfLines={lineCount}>
+          <AppText variant="secondary" numberOfLines={numberOfLines}>
             {subtitle}
           </AppText>
         )}

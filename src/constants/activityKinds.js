@@ -7,7 +7,10 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Tags from 'lucide-react-native/icons/tags';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+
+import { MODULES } from './modules';
 
 /** The filter label, icon and tone of each `kind` of activity that the API reports. */
 export const ACTIVITY_KINDS = {
@@ -21,4 +24,15 @@ export const ACTIVITY_KINDS = {
   notified: { label: 'Notifications', icon: Megaphone, tone: 'blue' },
   password_reset: { label: 'Password resets', icon: KeyRound, tone: 'amber' },
   imported: { label: 'Imports', icon: FileUp, tone: 'grey' },
+};
+
+/** The icon of a `record_created` activity, by its `recordType`. */
+export const RECORD_TYPE_ICONS = {
+  brand: Tags,
+  customer: MODULES.Customers.icon,
+  dealer: MODULES.Dealers.icon,
+  inventory_item: MODULES.Inventory.icon,
+  invoice: MODULES.Billing.icon,
+  notification: MODULES.Notifications.icon,
+  product: MODULES.Products.icon,
 };

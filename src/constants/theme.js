@@ -10,9 +10,10 @@ const lightColors = {
   primary: '#DC2626',
   link: '#B91C1C',
   linkTint: '#FEE2E2',
-  linkHalo: '#FEF2F2',
+  linkHalo: 'rgba(254, 202, 202, 0.25)',
   charcoal: '#1F2937',
   selectedChip: '#1F2937',
+  onSelectedChip: '#FFFFFF',
   onCharcoal: '#FFFFFF',
   onCharcoalSecondary: '#D1D5DB',
   onCharcoalLink: '#FCA5A5',
@@ -20,6 +21,7 @@ const lightColors = {
   card: '#FFFFFF',
   fill: '#F3F4F6',
   raisedFill: '#FFFFFF',
+  disabledFill: '#E5E7EB',
   tableHeader: '#F9FAFB',
   highlight: '#FFFBEB',
   divider: '#E5E7EB',
@@ -51,13 +53,15 @@ const darkColors = {
   brandShade: '#641717',
   link: '#FCA5A5',
   linkTint: '#451A1A',
-  linkHalo: '#2B1A27',
+  linkHalo: 'rgba(248, 113, 113, 0.08)',
   charcoal: '#2B374D',
-  selectedChip: '#46536B',
+  selectedChip: '#E5E7EB',
+  onSelectedChip: '#111827',
   page: '#0B1120',
   card: '#172033',
   fill: '#222D42',
   raisedFill: '#46536B',
+  disabledFill: '#1C263A',
   tableHeader: '#1C263A',
   highlight: '#2A2619',
   divider: '#2B374D',
@@ -106,7 +110,8 @@ export const sizes = {
   logoPattern: 320,
   bar: 8,
   chartBar: 18,
-  chartNameColumn: '36%',
+  chartNameColumn: '44%',
+  halfColumn: '45%',
   tableDigit: 9.4,
   tableFigureColumn: 68,
   tableNameColumn: 96,
@@ -119,7 +124,7 @@ export const sizes = {
   attainmentLabel: 96,
   textArea: 132,
   fieldColumn: 150,
-  stepper: 176,
+  stepper: 168,
   tableColumn: 52,
   sheetHandle: 40,
   drawer: 316,
@@ -132,6 +137,7 @@ export const sizes = {
   floatingClearance: 88,
   keyboardClearance: 120,
   footerClearance: 72,
+  headingClearance: 72,
 };
 
 export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24, xl: 32, xxl: 44 };
@@ -151,6 +157,9 @@ export const fonts = {
   semiBold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 };
+
+/** The system's own monospaced typeface, for `Platform.select`. */
+export const monospaceFonts = { ios: 'Menlo', default: 'monospace' };
 
 const defineTextStyle = (fontFamily, fontSize, lineHeight, letterSpacing = 0) => ({
   fontFamily,
@@ -178,7 +187,7 @@ export const typography = {
 /** The logo's size as a fraction of its tile's size. */
 export const LOGO_SCALE = 0.64;
 
-/** Text inside a fixed shape, such as an avatar, grows at most this much with the text size. */
+/** Text inside a fixed shape, such as an avatar or the header, grows at most this much with the text size. */
 export const FIXED_SHAPE_FONT_SCALE = 1.3;
 
 /** From this text size, a row puts its value under its title. */

@@ -11,9 +11,9 @@ const TEXT_PAIRS = [
   ...TONES.flatMap((tone) => [`${tone}Tint`, 'card'].map((background) => [tone, background])),
   ...['brand', 'brandDeep', 'brandShade', 'primary'].map((background) => ['onBrand', background]),
   ...['onCharcoal', 'onCharcoalSecondary', 'onCharcoalLink'].map((text) => [text, 'charcoal']),
-  ['onCharcoal', 'selectedChip'],
+  ['onSelectedChip', 'selectedChip'],
   ['text', 'raisedFill'],
-  ['textSecondary', 'divider'],
+  ['textSecondary', 'disabledFill'],
   ['link', 'redTint'],
   ['link', 'amberTint'],
 ];

@@ -11,17 +11,24 @@ import { usePagedQuery } from './usePagedQuery';
  *
  * @param {(filters: object) => import('../api/requests').ApiRequest} buildRequest
  * @param {object} defaultFilters Every filter, with the value that does not narrow the list.
- * @param {object} [defaultView] Parameters that clearing the filters keeps, such as `sort`.
+ * @param {object} [options]
+ * @param {object} [options.defaultView] Parameters that clearing the filters keeps, such as `sort`.
+ * @param {string} [options.chipFilterName] The filter that chips set and the Filter sheet does not.
  */
-export function useFilteredList(buildRequest, defaultFilters, defaultView = {}) {
+export function useFilteredList(
+  buildRequest,
+  defaultFilters,
+  { defaultView, chipFilterName } = {},
+) {
   const { params } = useRoute();
   const [filters, setFilters] = useState({ ...defaultFilters, ...defaultView, ...params });
   const [searchText, setSearchText] = useState(params?.q ?? '');
   const q = useDebouncedValue(searchText.trim());
   const request = buildRequest({ ...filters, q });
-  const activeFilterCount = Object.keys(defaultFilters).filter(
+  const activeFilterNames = Object.keys(defaultFilters).filter(
     (name) => hashKey([filters[name]]) !== hashKey([defaultFilters[name]]),
-  ).length;
+  );
+  const hasFilters = activeFilterNames.length > 0;
   const updateFilters = (changes) => setFilters((current) => ({ ...current, ...changes }));
 
   return {
@@ -32,8 +39,9 @@ export function useFilteredList(buildRequest, defaultFilters, defaultView = {}) 
     updateFilters,
     searchText,
     setSearchText,
-    activeFilterCount,
-    isFiltered: activeFilterCount > 0 || q !== '' || searchText !== '',
+    sheetFilterCount: activeFilterNames.filter((name) => name !== chipFilterName).length,
+    hasFilters,
+    isFiltered: hasFilters || q !== '' || searchText !== '',
     clearFilters() {
       updateFilters(defaultFilters);
       setSearchText('');

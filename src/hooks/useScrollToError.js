@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-import { spacing } from '../constants/theme';
+import { sizes } from '../constants/theme';
 
 const measureOffset = (view, ancestor) =>
   new Promise((resolve) => view.measureLayout(ancestor, (_, y) => resolve(y)));
@@ -16,7 +16,9 @@ export function useScrollToError({ fields, rejection }) {
     if (!views?.length || !views.every(Boolean)) return;
     Keyboard.dismiss();
     Promise.all(views.map((view) => measureOffset(view, contentRef.current))).then((offsets) =>
-      scrollRef.current?.scrollTo({ y: Math.min(...offsets) - spacing.xxl }),
+      scrollRef.current?.scrollTo({
+        y: Math.max(Math.min(...offsets) - sizes.headingClearance, 0),
+      }),
     );
   }, [fields, rejection]);
 

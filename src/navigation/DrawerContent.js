@@ -49,7 +49,7 @@ export const DrawerContent = memo(function DrawerContent({ selectedName, navigat
           <AppText variant="header" color="onBrand">
             Spokeline
           </AppText>
-          <AppText variant="secondary" color="onBrand" numberOfLines={1}>
+          <AppText variant="secondary" color="onBrand" numberOfLines={2}>
             {joinDetails(admin.name, 'Administrator')}
           </AppText>
         </Column>

@@ -18,6 +18,6 @@ export function FieldRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
   column: { flexGrow: 1, flexShrink: 1 },
 });

@@ -20,7 +20,9 @@ export function PickerField({
   picker: Picker,
   ...pickerProps
 }) {
-  const { value, error, viewRef, setValue } = useField(form, name);
+  const { value, error: fieldError, viewRef, setValue } = useField(form, name);
+  // An empty disabled field depends on another field, whose error is the one to act on.
+  const error = isDisabled && !value ? undefined : fieldError;
   const [isOpen, setIsOpen] = useState(false);
 
   function selectValue(newValue) {

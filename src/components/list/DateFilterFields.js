@@ -7,8 +7,11 @@ import { DateField } from '../form/DateField';
 import { FieldRow } from '../form/FieldRow';
 import { PeriodPresetChips } from '../PeriodPresetChips';
 
-/** The `from` and `to` filters of a Filter sheet, with their presets. Each limits the other. */
-export function DateFilterFields({ form }) {
+/**
+ * The `from` and `to` filters of a Filter sheet, with their presets. Each limits the other.
+ * `dateLabel` names the date that they apply to, such as "Issued".
+ */
+export function DateFilterFields({ form, dateLabel }) {
   const { currentDate } = useBusiness();
   const [from, to] = useWatch({ control: form.control, name: ['from', 'to'] });
 
@@ -20,8 +23,20 @@ export function DateFilterFields({ form }) {
   return (
     <Column gap="sm">
       <FieldRow>
-        <DateField form={form} name="from" label="From" emptyLabel="Any date" maximum={to} />
-        <DateField form={form} name="to" label="To" emptyLabel="Any date" minimum={from} />
+        <DateField
+          form={form}
+          name="from"
+          label={`${dateLabel} from`}
+          emptyLabel="Any date"
+          maximum={to}
+        />
+        <DateField
+          form={form}
+          name="to"
+          label={`${dateLabel} until`}
+          emptyLabel="Any date"
+          minimum={from}
+        />
       </FieldRow>
       <PeriodPresetChips
         presets={listFilterPresets(currentDate)}

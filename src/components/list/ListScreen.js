@@ -15,6 +15,13 @@ import { FloatingButton } from './FloatingButton';
 import { ListSearchBar } from './ListSearchBar';
 import { PagedList } from './PagedList';
 
+function describeNoMatches({ hasFilters, searchText }) {
+  if (!hasFilters) return 'Nothing matches this search.';
+  return searchText
+    ? 'Nothing matches this search and these filters.'
+    : 'Nothing matches these filters.';
+}
+
 /**
  * A module's list: header, search, filters, rows and every state. Other props go to PagedList.
  *
@@ -74,8 +81,12 @@ export function ListScreen({
     <StateMessage
       icon={SearchX}
       title="No matches"
-      message="Nothing matches this search and these filters."
-      action={{ label: 'Clear filters', variant: 'tinted', onPress: list.clearFilters }}
+      message={describeNoMatches(list)}
+      action={{
+        label: list.hasFilters ? 'Clear filters' : 'Clear search',
+        variant: 'tinted',
+        onPress: list.clearFilters,
+      }}
       isCompact
     />
   );

@@ -13,7 +13,7 @@ export function ListSearchBar({ list, placeholder, filterFields }) {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width < sizes.narrowScreen * fontScale;
-  const filterLabel = joinDetails('Filter', list.activeFilterCount);
+  const filterLabel = joinDetails('Filter', list.sheetFilterCount);
 
   return (
     <Row>
@@ -28,7 +28,7 @@ export function ListSearchBar({ list, placeholder, filterFields }) {
       {filterFields && (
         <Button
           aria-label={filterLabel}
-          label={isNarrow ? joinDetails(list.activeFilterCount) : filterLabel}
+          label={isNarrow ? joinDetails(list.sheetFilterCount) : filterLabel}
           icon={ListFilter}
           variant="tinted"
           isCompact

@@ -9,19 +9,23 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 
-function describeBookingDate({ bookingDate, status }, currentDate) {
-  const day = formatShortDay(bookingDate, currentDate);
-  if (!OPEN_ORDER_STATUSES.includes(status) || bookingDate > currentDate) {
+const isBookingDue = ({ bookingDate, status }, currentDate) =>
+  OPEN_ORDER_STATUSES.includes(status) && bookingDate <= currentDate;
+
+function describeBookingDate(booking, currentDate) {
+  const day = formatShortDay(booking.bookingDate, currentDate);
+  if (!isBookingDue(booking, currentDate)) {
     return { text: `Booked for ${day}`, color: 'textSecondary' };
   }
-  return bookingDate === currentDate
+  return booking.bookingDate === currentDate
     ? { text: 'Due today', color: 'amber' }
     : { text: joinDetails('Late', `due ${day}`), color: 'red' };
 }
 
 /** A booking's date and, while it is open, whether it is due or late. */
-export function BookingDateNote({ booking }) {
+export function BookingDateNote({ booking, isHiddenUnlessDue }) {
   const { currentDate } = useBusiness();
+  if (isHiddenUnlessDue && !isBookingDue(booking, currentDate)) return null;
   const { text, color } = describeBookingDate(booking, currentDate);
 
   return (

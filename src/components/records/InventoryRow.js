@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 
 import { sizes } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
@@ -15,6 +16,7 @@ export function InventoryRow({ item, hidesDealer, onPress }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatNumber } = useNumberFormat();
+  const { fontScale } = useWindowDimensions();
   const warning = getStockWarning(item);
   const subtitle = hidesDealer ? item.sku : item.dealerName;
   const quantity = formatNumber(item.qtyOnHand);
@@ -35,7 +37,12 @@ export function InventoryRow({ item, hidesDealer, onPress }) {
               {quantity}
             </AppText>
           )}
-          <AppText color="textSecondary" align="right" isNumeric style={styles.reorderLevel}>
+          <AppText
+            color="textSecondary"
+            align="right"
+            isNumeric
+            style={{ minWidth: sizes.tableColumn * fontScale }}
+          >
             {reorderLevel}
           </AppText>
         </Row>
@@ -50,5 +57,4 @@ export function InventoryRow({ item, hidesDealer, onPress }) {
 
 const useStyles = createThemedStyles((colors) => ({
   highlighted: { backgroundColor: colors.highlight },
-  reorderLevel: { minWidth: sizes.tableColumn },
 }));

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { sizes, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { AppText } from '../AppText';
@@ -6,6 +8,7 @@ import { Row } from '../Row';
 /** The column headings above InventoryRow. Each row's label names its own figures. */
 export function InventoryTableHeader({ hidesDealer }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const renderHeading = (text, style) => (
     <AppText variant="badge" color="textSecondary" style={style}>
       {text}
@@ -16,7 +19,7 @@ export function InventoryTableHeader({ hidesDealer }) {
     <Row aria-hidden style={styles.header}>
       {renderHeading(hidesDealer ? 'Product' : 'Product · dealer', styles.product)}
       {renderHeading('On hand')}
-      {renderHeading('Reorder', styles.reorderLevel)}
+      {renderHeading('Reorder', [styles.reorderLevel, { minWidth: sizes.tableColumn * fontScale }])}
     </Row>
   );
 }
@@ -30,5 +33,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.tableHeader,
   },
   product: { flex: 1 },
-  reorderLevel: { minWidth: sizes.tableColumn, textAlign: 'right' },
+  reorderLevel: { textAlign: 'right' },
 }));

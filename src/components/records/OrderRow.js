@@ -9,7 +9,7 @@ import { StatusBadge } from '../StatusBadge';
 import { BookingDateNote } from './BookingDateNote';
 
 /** `hidesDealer` and `hidesCustomer` show the order's date instead of the dealer's name. */
-export function OrderRow({ item: order, hidesDealer, hidesCustomer }) {
+export function OrderRow({ item: order, hidesDealer, hidesCustomer, isUnderBookingDate }) {
   const navigation = useNavigation();
   const { currentDate } = useBusiness();
   const { formatMoney } = useNumberFormat();
@@ -21,7 +21,11 @@ export function OrderRow({ item: order, hidesDealer, hidesCustomer }) {
     <RecordRow
       title={hidesCustomer ? order.number : order.customerName}
       subtitle={hidesCustomer ? createdDay : subtitle}
-      footnote={order.bookingDate && <BookingDateNote booking={order} />}
+      footnote={
+        order.bookingDate && (
+          <BookingDateNote booking={order} isHiddenUnlessDue={isUnderBookingDate} />
+        )
+      }
       value={formatMoney(order.total)}
       trailing={<StatusBadge status={order.status} />}
       onPress={() => navigation.push('OrderDetail', { orderId: order.id })}

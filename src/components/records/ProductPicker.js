@@ -1,25 +1,23 @@
 import { listProducts } from '../../api/catalog';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { joinDetails } from '../../utils/text';
-import { AppText } from '../AppText';
 import { SearchablePicker } from '../sheet/SearchablePicker';
 import { StatusBadge } from '../StatusBadge';
+import { StockLabel } from './StockLabel';
 
 /** `filters` are those of `listProducts`. With `filters.dealer`, each row shows their stock. */
 export function ProductPicker(props) {
-  const { formatMoney, formatNumber } = useNumberFormat();
+  const { formatMoney } = useNumberFormat();
 
   function describeProduct({ name, sku, brandName, unitPrice, active, qtyOnHand }) {
-    const stockText = Number.isInteger(qtyOnHand) && (
-      <AppText variant="secondary" isNumeric>
-        {formatNumber(qtyOnHand)} in stock
-      </AppText>
+    const stockLabel = Number.isInteger(qtyOnHand) && (
+      <StockLabel qtyOnHand={qtyOnHand} isShort={props.filters?.orderable && qtyOnHand === 0} />
     );
     return {
       title: name,
       subtitle: joinDetails(sku, brandName),
       value: formatMoney(unitPrice),
-      trailing: active ? stockText : <StatusBadge status="inactive" />,
+      trailing: active ? stockLabel : <StatusBadge status="inactive" />,
     };
   }
 

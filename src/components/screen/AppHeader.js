@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../../constants/theme';
+import { FIXED_SHAPE_FONT_SCALE, sizes, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { AppText } from '../AppText';
 import { HeaderButton } from './HeaderButton';
@@ -32,6 +32,7 @@ export function AppHeader({ title, actions, isForm }) {
           color="onBrand"
           role="heading"
           numberOfLines={1}
+          maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
           style={styles.title}
         >
           {title}

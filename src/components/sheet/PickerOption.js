@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sizes } from '../../constants/theme';
+import { CheckboxIcon } from '../CheckboxIcon';
 import { Icon } from '../Icon';
 import { RecordRow } from '../RecordRow';
 
@@ -11,14 +12,24 @@ export const PickerOption = memo(function PickerOption({
   item,
   describeItem,
   isSelected,
+  isMultiple,
   onPress,
 }) {
-  const { trailing, ...rowProps } = describeItem(item);
+  const selectionProps = isMultiple
+    ? {
+        role: 'checkbox',
+        'aria-checked': isSelected,
+        leading: <CheckboxIcon isChecked={isSelected} />,
+      }
+    : {
+        'aria-selected': isSelected,
+        ...(isSelected && { trailing: <Icon source={Check} color="link" /> }),
+      };
+
   return (
     <RecordRow
-      {...rowProps}
-      aria-selected={isSelected}
-      trailing={isSelected ? <Icon source={Check} color="link" /> : trailing}
+      {...describeItem(item)}
+      {...selectionProps}
       style={styles.option}
       onPress={() => onPress(item)}
     />

@@ -49,6 +49,7 @@ export function PickerSheet({
   onClose,
 }) {
   const insets = useSafeAreaInsets();
+  const doneLabel = selectedIds.length > 0 ? `Done (${selectedIds.length})` : 'Done';
 
   const selectItem = useCallback(
     (item) => {
@@ -63,6 +64,7 @@ export function PickerSheet({
       item={item}
       describeItem={describeItem}
       isSelected={selectedIds.includes(getItemId(item))}
+      isMultiple={isMultiple}
       onPress={selectItem}
     />
   );
@@ -83,7 +85,7 @@ export function PickerSheet({
       <Column gap="md" style={styles.header}>
         <SheetHeader
           title={title}
-          action={isMultiple ? { label: 'Done', onPress: onClose } : headerAction}
+          action={isMultiple ? { label: doneLabel, onPress: onClose } : headerAction}
         />
         <PickerSearchField
           placeholder={searchPlaceholder}

@@ -13,7 +13,7 @@ const NO_PERIOD = { from: null, to: null };
 const DEFAULT_FILTERS = { dealer: null, kind: null, ...NO_PERIOD };
 
 const KIND_CHIPS = [
-  { label: 'Everything', values: { kind: null } },
+  { label: 'All', values: { kind: null } },
   ...Object.entries(ACTIVITY_KINDS).map(([kind, { label }]) => ({ label, values: { kind } })),
 ];
 

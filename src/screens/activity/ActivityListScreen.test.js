@@ -11,12 +11,20 @@ test('an edit shows who made it, with labelled and formatted values', async () =
   );
 });
 
+test('a status change does not repeat the status that its summary names', async () => {
+  await renderApp({ module: 'Activity' });
+
+  expect(await screen.findByRole('button', { name: /WST09 suspended/ })).not.toHaveTextContent(
+    /Status:/,
+  );
+});
+
 test('a kind chip narrows the log', async () => {
   await renderApp({ module: 'Activity' });
 
   await pressControl('radio', 'Status changes');
 
-  expect(await screen.findByText('Status: Active → Suspended')).toBeOnTheScreen();
+  expect(await screen.findByText('Dealer WST09 suspended')).toBeOnTheScreen();
   expect(screen.queryByText('Dealer NRT01 updated')).toBeNull();
 });
 

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { Row } from '../../components/Row';
-import { radii, sizes, spacing } from '../../constants/theme';
+import { SkeletonBlock } from '../../components/SkeletonBlock';
+import { radii, sizes, spacing, typography } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 
@@ -37,9 +38,13 @@ export function AgeingBar({ summary }) {
               <View style={[styles.marker, { backgroundColor: colors[color] }]} />
               <AppText variant="secondary">{label}</AppText>
             </Row>
-            <AppText variant="title" isNumeric>
-              {summary ? formatWholeMoney(summary[field]) : '—'}
-            </AppText>
+            {summary ? (
+              <AppText variant="title" isNumeric>
+                {formatWholeMoney(summary[field])}
+              </AppText>
+            ) : (
+              <SkeletonBlock height={typography.title.lineHeight} />
+            )}
           </Column>
         ))}
       </Row>

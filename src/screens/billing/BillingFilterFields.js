@@ -1,12 +1,19 @@
 import { DateFilterFields } from '../../components/list/DateFilterFields';
 import { DealerFilterField } from '../../components/list/DealerFilterField';
 
-/** The filters that the invoice and payment lists share. */
-export function BillingFilterFields({ form }) {
+function BillingFilterFields({ form, dateLabel }) {
   return (
     <>
       <DealerFilterField form={form} />
-      <DateFilterFields form={form} />
+      <DateFilterFields form={form} dateLabel={dateLabel} />
     </>
   );
+}
+
+export function InvoiceFilterFields({ form }) {
+  return <BillingFilterFields form={form} dateLabel="Issued" />;
+}
+
+export function PaymentFilterFields({ form }) {
+  return <BillingFilterFields form={form} dateLabel="Paid" />;
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { Divider } from '../../components/Divider';
@@ -14,31 +13,41 @@ import { Row } from '../../components/Row';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { formatDay } from '../../utils/dates';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
+
+function getHeadline({ status, amount, paidAmount, balance }) {
+  if (status === 'paid') return { label: 'Amount paid', amount: paidAmount };
+  if (status === 'draft' || status === 'void') return { label: 'Amount', amount };
+  return { label: 'Balance due', amount: balance };
+}
 
 export function InvoiceBalanceCard({ invoice }) {
   const navigation = useNavigation();
   const { formatCount, formatMoney } = useNumberFormat();
-  const { status, amount, paidAmount, dealerId, orderId } = invoice;
+  const { status, amount, paidAmount, overdue, dealerId, orderId } = invoice;
   const hasBalance = status !== 'draft' && status !== 'void';
+  const isPaid = status === 'paid';
+  const headline = getHeadline(invoice);
+  const lateness = overdue && preventLineBreaks(`${formatCount(invoice.daysOverdue, 'day')} late`);
 
   return (
-    <Card>
+    <Card gap="lg">
       <Column gap="xs">
         <Row isSpread isWrapping>
-          <AppText variant="secondary">{hasBalance ? 'Balance due' : 'Amount'}</AppText>
+          <AppText variant="secondary">{headline.label}</AppText>
           <Row gap="xs" isWrapping>
-            {invoice.overdue && (
-              <Badge tone="red" label={`${formatCount(invoice.daysOverdue, 'day')} overdue`} />
-            )}
-            <StatusBadge status={status} />
+            {overdue && <StatusBadge status="overdue" />}
+            {!(overdue && status === 'issued') && <StatusBadge status={status} />}
           </Row>
         </Row>
-        <Figure value={formatMoney(hasBalance ? invoice.balance : amount)} variant="headline" />
+        <Figure value={formatMoney(headline.amount)} variant="headline" />
         {hasBalance && (
           <Column gap="sm">
-            <ProgressBar fraction={status === 'paid' ? 1 : paidAmount / amount} />
+            <ProgressBar fraction={isPaid ? 1 : paidAmount / amount} />
             <AppText variant="secondary">
-              {formatMoney(paidAmount)} of {formatMoney(amount)} paid
+              {isPaid
+                ? 'Nothing left to pay'
+                : `${formatMoney(paidAmount)} of ${formatMoney(amount)} paid`}
             </AppText>
           </Column>
         )}
@@ -60,7 +69,7 @@ export function InvoiceBalanceCard({ invoice }) {
         />
       )}
       <KeyValueRow label={hasBalance ? 'Issued' : 'Dated'} value={formatDay(invoice.issueDate)} />
-      <KeyValueRow label="Due" value={formatDay(invoice.dueDate)} />
+      <KeyValueRow label="Due" value={joinDetails(formatDay(invoice.dueDate), lateness)} />
     </Card>
   );
 }

@@ -22,9 +22,25 @@ test('the full balance is paid with one tap, dated on the business date', async 
 
   await pressButton('Save payment');
 
-  expect(await screen.findByText('$3,540.00 of $3,540.00 paid')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing left to pay')).toBeOnTheScreen();
   const [request] = listRequests('POST', `/invoices/${PARTIALLY_PAID_INVOICE.id}/payments`);
   expect(request.body).toMatchObject({ amount: '1540.00', method: 'cheque', paidOn: CURRENT_DATE });
+});
+
+test('a paid invoice shows the amount paid in place of a balance', async () => {
+  const prepareApi = ({ tables }) =>
+    Object.assign(tables.invoices[1], { status: 'paid', paidAmount: '3540.00', balance: '0.00' });
+
+  await openInvoice(/^INV-000934 ·/, { prepareApi });
+
+  expect(await screen.findByText('Amount paid')).toBeOnTheScreen();
+  expect(screen.queryByText('$0.00')).toBeNull();
+});
+
+test('an overdue invoice states its lateness beside its due date', async () => {
+  await openInvoice(/^OLD-871 ·/);
+
+  expect(await screen.findByText('Feb 5, 2027 · 47 days late')).toBeOnTheScreen();
 });
 
 test('the shared text holds the lines and the balance', async () => {

@@ -5,7 +5,7 @@ import { ListScreen } from '../../components/list/ListScreen';
 import { InvoiceRow } from '../../components/records/InvoiceRow';
 import { MODULES } from '../../constants/modules';
 import { useFilteredList } from '../../hooks/useFilteredList';
-import { BillingFilterFields } from './BillingFilterFields';
+import { InvoiceFilterFields } from './BillingFilterFields';
 import {
   ALL_INVOICES_VIEW,
   buildStatusChips,
@@ -19,8 +19,8 @@ const DEFAULT_FILTERS = { dealer: null, from: null, to: null };
 
 /** The module opens on unpaid invoices. A link shows exactly what its params select. */
 export function InvoiceListScreen({ navigation, route }) {
-  const initialView = route.params ? ALL_INVOICES_VIEW : UNPAID_INVOICES_VIEW;
-  const list = useFilteredList(listSortedInvoices, DEFAULT_FILTERS, initialView);
+  const defaultView = route.params ? ALL_INVOICES_VIEW : UNPAID_INVOICES_VIEW;
+  const list = useFilteredList(listSortedInvoices, DEFAULT_FILTERS, { defaultView });
   const { dealer } = list.filters;
   const summary = list.firstPage?.summary;
   const isViewEmpty = list.items?.length === 0 && !list.isFiltered;
@@ -42,7 +42,7 @@ export function InvoiceListScreen({ navigation, route }) {
       title={route.params ? 'Invoices' : MODULES.Billing.title}
       list={list}
       searchPlaceholder="Search number or dealer"
-      filterFields={BillingFilterFields}
+      filterFields={InvoiceFilterFields}
       // Another status may have invoices, so the chips stay while this one has none.
       segments={isViewEmpty && chips}
       chips={!isViewEmpty && chips}

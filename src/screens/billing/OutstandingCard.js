@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
 import { Figure } from '../../components/Figure';
+import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { Touchable } from '../../components/Touchable';
-import { radii, spacing } from '../../constants/theme';
+import { radii, spacing, typography } from '../../constants/theme';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { joinDetails } from '../../utils/text';
 import { AgeingBar } from './AgeingBar';
@@ -24,11 +27,14 @@ export function OutstandingCard({ summary, dealer, onOpenPayments }) {
         onPress={() => navigation.push('Report', { type: 'outstanding-receivables', dealer })}
         style={styles.summary}
       >
-        <Figure
-          label={joinDetails('Outstanding', dealer?.name)}
-          value={summary ? formatMoney(summary.outstandingTotal) : '—'}
-          variant="headline"
-        />
+        <Column>
+          <AppText variant="secondary">{joinDetails('Outstanding', dealer?.name)}</AppText>
+          {summary ? (
+            <Figure value={formatMoney(summary.outstandingTotal)} variant="headline" />
+          ) : (
+            <SkeletonBlock width="60%" height={typography.headline.lineHeight} />
+          )}
+        </Column>
         <AgeingBar summary={summary} />
       </Touchable>
       <ButtonRow>

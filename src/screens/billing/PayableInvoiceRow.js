@@ -1,9 +1,7 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo } from 'react';
 
 import { Badge } from '../../components/Badge';
-import { Icon } from '../../components/Icon';
+import { CheckboxIcon } from '../../components/CheckboxIcon';
 import { RecordRow } from '../../components/RecordRow';
 import { useBusiness } from '../../context/SessionContext';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
@@ -32,13 +30,7 @@ export const PayableInvoiceRow = memo(function PayableInvoiceRow({
     <RecordRow
       role="checkbox"
       aria-checked={isChecked}
-      leading={
-        <Icon
-          source={isChecked ? SquareCheck : Square}
-          size="lg"
-          color={isChecked ? 'link' : 'textSecondary'}
-        />
-      }
+      leading={<CheckboxIcon isChecked={isChecked} />}
       title={getInvoiceName(invoice)}
       subtitle={`${invoice.overdue ? 'Was due' : 'Due'} ${formatShortDay(invoice.dueDate, currentDate)}`}
       value={formatMoney(invoice.balance)}

@@ -6,7 +6,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { ListScreen } from '../../components/list/ListScreen';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { useFilteredList } from '../../hooks/useFilteredList';
-import { BillingFilterFields } from './BillingFilterFields';
+import { PaymentFilterFields } from './BillingFilterFields';
 import { PAYMENT_METHODS } from './paymentMethods';
 import { PaymentRow } from './PaymentRow';
 import { PaymentSheet } from './PaymentSheet';
@@ -25,7 +25,7 @@ const EMPTY_STATE = {
 };
 
 export function PaymentListScreen({ navigation }) {
-  const list = useFilteredList(listPayments, DEFAULT_FILTERS);
+  const list = useFilteredList(listPayments, DEFAULT_FILTERS, { chipFilterName: 'method' });
   const [openPayment, setOpenPayment] = useState(null);
   const { dealer } = list.filters;
 
@@ -34,7 +34,7 @@ export function PaymentListScreen({ navigation }) {
       title={dealer ? `Payments from ${dealer.name}` : 'Payments'}
       list={list}
       searchPlaceholder="Search payments"
-      filterFields={BillingFilterFields}
+      filterFields={PaymentFilterFields}
       chips={<ChipRow options={METHOD_CHIPS} values={list.filters} onChange={list.updateFilters} />}
       row={PaymentRow}
       rowProps={{ onPress: setOpenPayment }}

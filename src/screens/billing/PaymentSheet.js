@@ -35,7 +35,7 @@ export function PaymentSheet({ payment, hidesInvoice, onClose }) {
           title={title}
           subtitle={`Recorded by ${payment.adminName} · ${formatTimestamp(payment.createdAt)}`}
         />
-        <Column gap="md">
+        <Column gap="lg">
           <KeyValueRow
             label="Dealer"
             value={payment.dealerName}

@@ -12,7 +12,7 @@ import { useImportFlow } from './useImportFlow';
 export function ImportScreen({ route }) {
   const resource = IMPORT_RESOURCES[route.params.resource];
   const flow = useImportFlow(route.params.resource);
-  const { step, form, layout, report } = flow;
+  const { step, form, layout, options, report } = flow;
   useBackButton(flow.editColumns, step === 'preview' && !flow.isBusy);
 
   // The key starts each step at the top of the scroll view.
@@ -26,7 +26,7 @@ export function ImportScreen({ route }) {
       {step === 'file' && <FileStep resource={resource} />}
       {(step === 'columns' || step === 'preview') && <ImportFileCard flow={flow} />}
       {step === 'columns' && <ColumnsStep form={form} layout={layout} />}
-      {step === 'preview' && <PreviewStep resource={resource} report={report} />}
+      {step === 'preview' && <PreviewStep resource={resource} options={options} report={report} />}
       {step === 'result' && <ResultStep resource={resource} report={report} />}
     </FormScreen>
   );

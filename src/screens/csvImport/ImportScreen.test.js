@@ -59,6 +59,14 @@ test('the preview shows new brands, changed values and errors by row number', as
   expect(screen.getByText('Row 4 · Price')).toBeOnTheScreen();
 });
 
+test('a new sample row lists the values of its columns and defaults', async () => {
+  await chooseProductFile();
+
+  await previewWithBrand();
+
+  expect(await screen.findByText('Row 2 · BEL-01 · Chime · Unit price $12.50')).toBeOnTheScreen();
+});
+
 test('returning to the columns keeps the default values', async () => {
   await chooseProductFile();
   await previewWithBrand();

@@ -4,11 +4,12 @@ import { Notice } from '../../components/Notice';
 import { RowCard } from '../../components/RowCard';
 import { Section } from '../../components/Section';
 import { ImportCounts } from './ImportCounts';
+import { listGivenFieldNames } from './importOptions';
 import { NewBrandsNotice } from './NewBrandsNotice';
 import { RowErrorList } from './RowErrorList';
 import { SampleRow } from './SampleRow';
 
-export function PreviewStep({ resource, report }) {
+export function PreviewStep({ resource, options, report }) {
   const { fields, sampleRows, rowCount, unchangedCount, errorCount } = report;
 
   return (
@@ -37,6 +38,7 @@ export function PreviewStep({ resource, report }) {
                 key={sample.row}
                 sample={sample}
                 fields={fields}
+                givenFieldNames={listGivenFieldNames(options)}
                 titleFields={resource.titleFields}
               />
             ))}

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -24,7 +25,9 @@ export function ResultStep({ resource: { createdNote }, report }) {
       </Column>
       <ImportCounts report={report} />
       <NewBrandsNotice report={report} />
-      {createdNote && report.createdCount > 0 && <Notice tone="blue" message={createdNote} />}
+      {createdNote && report.createdCount > 0 && (
+        <Notice tone="blue" icon={Info} message={createdNote} />
+      )}
       <RowErrorList title="Skipped rows" report={report} />
     </>
   );

@@ -3,7 +3,7 @@ import { RecordRow } from '../../components/RecordRow';
 import { STATUSES } from '../../constants/statuses';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { formatDay } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { EXPORT_FIELD_NAMES } from './importOptions';
 
 const ACTION_BADGES = {
@@ -14,8 +14,13 @@ const ACTION_BADGES = {
 
 const isBlank = (value) => (value ?? '') === '';
 
-/** A row as it will be stored or, for a changed record, its old and new values. */
-export function SampleRow({ sample: { row, action, values, changes }, fields, titleFields }) {
+/** The values that a row gives or, for a changed record, its old and new values. */
+export function SampleRow({
+  sample: { row, action, values, changes },
+  fields,
+  givenFieldNames,
+  titleFields,
+}) {
   const { formatMoney, formatNumber, formatPercentage } = useNumberFormat();
   const formattersByKind = {
     text: String,
@@ -23,7 +28,7 @@ export function SampleRow({ sample: { row, action, values, changes }, fields, ti
     percentage: formatPercentage,
     integer: formatNumber,
     date: formatDay,
-    boolean: (value) => (value ? 'yes' : 'no'),
+    boolean: (value) => (value ? 'Yes' : 'No'),
     choice: (value) => STATUSES[value]?.label ?? value,
   };
   const formatValue = ({ kind }, value) =>
@@ -35,13 +40,18 @@ export function SampleRow({ sample: { row, action, values, changes }, fields, ti
   }
 
   function describeValue(field) {
-    const text = formatValue(field, values[field.name]);
-    return ['text', 'choice'].includes(field.kind) ? text : `${field.label} ${text}`;
+    const value = values[field.name];
+    if (field.name === 'active') return STATUSES[value ? 'active' : 'inactive'].label;
+    const text = formatValue(field, value);
+    return ['text', 'choice'].includes(field.kind)
+      ? text
+      : preventLineBreaks(`${field.label} ${text}`);
   }
 
   const omittedNames = [...titleFields, ...EXPORT_FIELD_NAMES];
   const detailFields = fields.filter(
-    ({ name }) => !omittedNames.includes(name) && !isBlank(values[name]),
+    ({ name }) =>
+      givenFieldNames.includes(name) && !omittedNames.includes(name) && !isBlank(values[name]),
   );
   const details =
     action === 'update' ? changes.map(describeChange) : detailFields.map(describeValue);

@@ -21,6 +21,12 @@ export function buildImportOptions({ columnMapping, defaultValues }) {
   return { columnMapping, defaultValues: Object.fromEntries(entries) };
 }
 
+/** Returns the fields that have a column or a default value in the options of an import. */
+export const listGivenFieldNames = ({ columnMapping, defaultValues }) => [
+  ...Object.keys(columnMapping).filter((name) => columnMapping[name]),
+  ...Object.keys(defaultValues),
+];
+
 /** Returns a rejection for `showRejection` if no row can be read without the missing fields. */
 export function buildMissingFieldsRejection({ fields, missingFields, rowErrors }) {
   if (missingFields.length === 0 || rowErrors.length > 0) return null;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { importFile } from '../../api/imports';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useFormFields } from '../../hooks/useFormFields';
+import { useIsMounted } from '../../hooks/useIsMounted';
 import { useWrite } from '../../hooks/useWrite';
 import { showErrorToast } from '../../utils/toasts';
 import { buildFormValues, buildImportOptions, buildMissingFieldsRejection } from './importOptions';
@@ -20,6 +21,7 @@ export function useImportFlow(resource) {
   const form = useFormFields({});
   const { sendDryRun, isChecking } = useDryRun();
   const { sendWrite, isSaving } = useWrite();
+  const isMounted = useIsMounted();
   const [state, setState] = useState({ step: 'file' });
   const [uploadFraction, setUploadFraction] = useState(0);
   const updateState = (changes) => setState((current) => ({ ...current, ...changes }));
@@ -65,7 +67,8 @@ export function useImportFlow(resource) {
     const options = { ...state.options, skipInvalidRows: state.report.errorCount > 0 };
     setUploadFraction(0);
     sendWrite(importFile(resource, state.file.formDataPart, options), {
-      successMessage: `${state.file.name} imported`,
+      // The result step reports success, unless the screen was closed during the upload.
+      successMessage: () => !isMounted() && `${state.file.name} imported`,
       onSuccess: (report) => updateState({ step: 'result', report }),
       // In both cases the stored records have changed since the preview.
       onAlreadySaved: previewImport,

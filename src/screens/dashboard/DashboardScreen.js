@@ -32,8 +32,8 @@ export function DashboardScreen({ navigation }) {
           {dashboard.dealerCount === 0 && <GettingStartedCard />}
           <SalesCard dashboard={dashboard} restoredAt={restoredAt} />
           <FigureTileGrid dashboard={dashboard} />
-          <ShortcutSection />
           {dashboard.dealerCount > 0 && <AttentionSection dashboard={dashboard} />}
+          <ShortcutSection />
           {dashboard.topDealers.length > 0 && <TopDealerSection dashboard={dashboard} />}
           {dashboard.recentActivity.length > 0 && (
             <RecentActivitySection activities={dashboard.recentActivity} />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
 import { Figure } from '../../components/Figure';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
@@ -25,13 +26,16 @@ export function SalesCard({ dashboard, restoredAt }) {
   return (
     <Card gap="xxs" style={styles.card}>
       <Row isSpread isWrapping style={styles.figures}>
-        <Touchable onPress={() => openSales(getCurrentMonth(currentDate))} style={styles.figure}>
-          <Figure
-            label="Sales this month"
-            value={formatWholeMoney(monthSales)}
-            variant="headline"
-          />
-        </Touchable>
+        <Column style={styles.month}>
+          <Touchable onPress={() => openSales(getCurrentMonth(currentDate))} style={styles.figure}>
+            <Figure
+              label="Sales this month"
+              value={formatWholeMoney(monthSales)}
+              variant="headline"
+            />
+          </Touchable>
+          {monthSalesChangePct !== null && <SalesChangeRow dashboard={dashboard} />}
+        </Column>
         <Touchable
           onPress={() => openSales({ from: currentDate, to: currentDate })}
           style={[styles.figure, styles.today]}
@@ -44,12 +48,9 @@ export function SalesCard({ dashboard, restoredAt }) {
           />
         </Touchable>
       </Row>
-      <Row isSpread isWrapping gap="xs">
-        {monthSalesChangePct !== null && <SalesChangeRow dashboard={dashboard} />}
-        {Boolean(restoredAt) && (
-          <AppText variant="caption">Last updated {formatUpdateTime(restoredAt)}</AppText>
-        )}
-      </Row>
+      {Boolean(restoredAt) && (
+        <AppText variant="caption">Last updated {formatUpdateTime(restoredAt)}</AppText>
+      )}
       <SalesChart dailySales={dashboard.dailySales} />
     </Card>
   );
@@ -57,6 +58,7 @@ export function SalesCard({ dashboard, restoredAt }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm },
+  month: { maxWidth: '100%' },
   today: { marginLeft: 'auto' },
   figures: { alignItems: 'stretch' },
   figure: { minWidth: sizes.touchTarget, maxWidth: '100%', borderRadius: radii.small },

@@ -42,7 +42,7 @@ test('the performance is requested before the dealer has arrived', async () => {
 test('attainment is a dash without a target', async () => {
   await renderDealer({ salesTargetMonthly: '0.00' });
 
-  expect(screen.getByText(/^— of the monthly target/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Target attainment: —/)).toBeOnTheScreen();
 });
 
 test('choosing a period requests its performance', async () => {

@@ -22,7 +22,10 @@ const EMPTY_STATE = {
 
 export function DealerListScreen({ navigation }) {
   const { formatCount } = useNumberFormat();
-  const list = useFilteredList(listDealers, DEFAULT_FILTERS, DEFAULT_VIEW);
+  const list = useFilteredList(listDealers, DEFAULT_FILTERS, {
+    defaultView: DEFAULT_VIEW,
+    chipFilterName: 'status',
+  });
   const { status, sort } = list.filters;
   const counts = list.firstPage?.counts;
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickRecord, pressButton, pressControl, typeText } from '../../test/actions';
+import { pickRecord, pressButton, pressControl, pressText, typeText } from '../../test/actions';
 import { renderApp } from '../../test/renderApp';
 
 test('a row shows the name, code, city, status and month sales', async () => {
@@ -26,6 +26,14 @@ test('a status chip narrows the list', async () => {
   expect(screen.queryByText('Northgate Cycles')).toBeNull();
 });
 
+test('the Filter button does not count the status chip', async () => {
+  await renderApp({ module: 'Dealers' });
+
+  await pressControl('radio', 'Suspended 1');
+
+  expect(screen.getByRole('button', { name: 'Filter' })).toBeOnTheScreen();
+});
+
 test('the filter sheet narrows the list to a region', async () => {
   await renderApp({ module: 'Dealers' });
 
@@ -41,7 +49,7 @@ test('clearing a search without matches restores the list', async () => {
   await typeText('Search name or code', 'no such dealer');
   await screen.findByText('No matches');
 
-  await pressButton('Clear filters');
+  await pressText('Clear search');
 
   expect(await screen.findByText('Northgate Cycles')).toBeOnTheScreen();
 });

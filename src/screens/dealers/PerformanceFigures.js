@@ -8,7 +8,7 @@ import { Figure } from '../../components/Figure';
 import { AttainmentBar } from '../../components/records/AttainmentBar';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { buildSalesFilters } from '../../utils/salesFilters';
 
@@ -20,7 +20,7 @@ export function PerformanceFigures({ dealer, performance }) {
   const hasTarget = attainmentPct !== null;
   const attainment = hasTarget
     ? `${formatAttainment(attainmentPct)} of the ${formatWholeMoney(salesTargetMonthly)} monthly target`
-    : '— of the monthly target (none set)';
+    : 'Target attainment: — (no monthly target)';
 
   const openOrders = () =>
     navigation.push('OrderList', { ...buildSalesFilters({ from, to }), dealer });
@@ -33,22 +33,27 @@ export function PerformanceFigures({ dealer, performance }) {
         <AppText variant="secondary">{attainment}</AppText>
       </Column>
       <Divider />
-      <Row>
-        <Figure
-          label="Fulfilled orders"
-          value={formatNumber(performance.orderCount)}
-          variant="header"
-          isFlexible
-        />
-        <Figure
-          label="Average order"
-          value={formatMoney(performance.avgOrderValue)}
-          variant="header"
-          isFlexible
-        />
+      <Row isWrapping>
+        <Column style={styles.column}>
+          <Figure
+            label="Fulfilled orders"
+            value={formatNumber(performance.orderCount)}
+            variant="header"
+          />
+        </Column>
+        <Column style={styles.column}>
+          <Figure
+            label="Average order"
+            value={formatMoney(performance.avgOrderValue)}
+            variant="header"
+          />
+        </Column>
       </Row>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ figures: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  figures: { gap: spacing.md },
+  column: { flexGrow: 1, minWidth: sizes.halfColumn, maxWidth: '100%' },
+});

@@ -7,17 +7,23 @@ import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { formatShortDay } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
-const TITLES = { invoice: 'Invoice', payment: 'Payment', reversal: 'Payment reversed' };
+const PAYMENT_TITLES = { payment: 'Payment', reversal: 'Payment reversed' };
 
 export function StatementRow({ item: entry }) {
   const navigation = useNavigation();
   const { currentDate } = useBusiness();
   const { formatMoney } = useNumberFormat();
+  const isInvoice = entry.type === 'invoice';
 
   return (
     <RecordRow
-      title={joinDetails(TITLES[entry.type], entry.reference)}
-      subtitle={joinDetails(formatShortDay(entry.date, currentDate), entry.invoiceNumber)}
+      title={
+        isInvoice ? entry.invoiceNumber : joinDetails(PAYMENT_TITLES[entry.type], entry.reference)
+      }
+      subtitle={joinDetails(
+        formatShortDay(entry.date, currentDate),
+        isInvoice ? 'Invoice' : entry.invoiceNumber,
+      )}
       lineCount={2}
       trailing={
         <>

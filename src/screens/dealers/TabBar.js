@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
@@ -8,6 +8,7 @@ import { createThemedStyles } from '../../context/ThemeContext';
 /** `tabs` is a list of labels. They scroll sideways when large text does not fit. */
 export function TabBar({ tabs, selectedTab, onSelect }) {
   const styles = useStyles();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   return (
     <ScrollView
       horizontal
@@ -21,7 +22,11 @@ export function TabBar({ tabs, selectedTab, onSelect }) {
           role="tab"
           aria-selected={tab === selectedTab}
           onPress={() => onSelect(tab)}
-          style={[styles.tab, tab === selectedTab && styles.selected]}
+          style={[
+            styles.tab,
+            hasLargeText && styles.padded,
+            tab === selectedTab && styles.selected,
+          ]}
         >
           <AppText variant="title" color={tab === selectedTab ? 'link' : 'textSecondary'}>
             {tab}
@@ -43,5 +48,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: sizes.focusBorder,
     borderBottomColor: colors.card,
   },
+  padded: { paddingHorizontal: spacing.md },
   selected: { borderBottomColor: colors.chartRed },
 }));

@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import { Platform } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -12,7 +13,7 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/sheet/Sheet';
 import { SheetBody } from '../../components/sheet/SheetBody';
 import { Tile } from '../../components/Tile';
-import { radii, spacing } from '../../constants/theme';
+import { monospaceFonts, radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { showSuccessToast } from '../../utils/toasts';
 
@@ -44,7 +45,7 @@ export function TemporaryPasswordSheet({ title, dealer: { email, temporaryPasswo
         </Column>
         {temporaryPassword && (
           <Row style={styles.password}>
-            <AppText variant="figure" isNumeric selectable style={styles.passwordText}>
+            <AppText variant="figure" selectable style={styles.passwordText}>
               {temporaryPassword}
             </AppText>
             <IconButton icon={Copy} label="Copy password" onPress={copyPassword} />
@@ -68,5 +69,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.fill,
   },
-  passwordText: { flex: 1 },
+  passwordText: { flex: 1, fontFamily: Platform.select(monospaceFonts), fontWeight: 'bold' },
 }));

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import { saveInventoryItem } from '../../api/inventory';
 import { Button } from '../../components/Button';
@@ -69,9 +70,11 @@ export function InventoryForm({ initialValues, addedItems, onAddAnother }) {
       {addedItems.length > 0 && (
         <Section title="Just added">
           <RowCard>
-            <InventoryTableHeader />
-            {addedItems.map((item) => (
-              <InventoryRow key={item.id} item={item} />
+            {addedItems.map((item, index) => (
+              <View key={item.id}>
+                {index === 0 && <InventoryTableHeader />}
+                <InventoryRow item={item} />
+              </View>
             ))}
           </RowCard>
         </Section>

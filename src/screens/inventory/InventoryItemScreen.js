@@ -13,7 +13,7 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { InventoryItemSummary } from './InventoryItemSummary';
 import { StockAdjustmentSheet } from './StockAdjustmentSheet';
-import { StockMovementRow } from './StockMovementRow';
+import { getLinkedRoute, StockMovementRow } from './StockMovementRow';
 
 const emptyHistory = (
   <StateMessage
@@ -48,6 +48,7 @@ export function InventoryItemScreen({ route }) {
         list={movements}
         header={header}
         row={StockMovementRow}
+        rowProps={{ reservesChevron: movements.items?.some(getLinkedRoute) }}
         skeleton={<SkeletonRows rowCount={4} />}
         emptyState={emptyHistory}
       />

@@ -25,7 +25,7 @@ export function InventoryItemSummary({ item }) {
         <Badge {...(getStockWarning(item) ?? IN_STOCK_BADGE)} />
       </Row>
       <StockFigures item={item} />
-      <Column gap="md">
+      <Column gap="lg">
         <KeyValueRow
           label="Dealer"
           value={item.dealerName}

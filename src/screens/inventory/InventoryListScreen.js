@@ -13,6 +13,9 @@ import { StockAdjustmentSheet } from './StockAdjustmentSheet';
 
 const DEFAULT_FILTERS = { lowStock: null, dealer: null, product: null };
 
+// The server stops counting at one more than this.
+const MAX_LOW_STOCK_COUNT = 999;
+
 const EMPTY_STATE = {
   icon: MODULES.Inventory.icon,
   title: 'No stock yet — add a product to a dealer',
@@ -20,14 +23,19 @@ const EMPTY_STATE = {
 };
 
 export function InventoryListScreen({ navigation }) {
-  const list = useFilteredList(listInventory, DEFAULT_FILTERS);
+  const list = useFilteredList(listInventory, DEFAULT_FILTERS, { chipFilterName: 'lowStock' });
   const [adjustedItem, setAdjustedItem] = useState(null);
   const { dealer, product } = list.filters;
   const hidesDealer = Boolean(dealer);
 
   const levelChips = [
     { label: 'All', values: { lowStock: null } },
-    { label: 'Low stock', count: list.firstPage?.lowStockCount, values: { lowStock: true } },
+    {
+      label: 'Low stock',
+      count: list.firstPage?.lowStockCount,
+      maxCount: MAX_LOW_STOCK_COUNT,
+      values: { lowStock: true },
+    },
   ];
   const chips = (
     <ChipRow options={levelChips} values={list.filters} onChange={list.updateFilters}>

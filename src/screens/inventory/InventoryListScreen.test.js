@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildId } from '../../../dev/fakeApi/tables';
 import { pickRecord, pressButton, pressControl, typeText } from '../../test/actions';
 import { renderApp } from '../../test/renderApp';
 
@@ -11,6 +12,23 @@ test('the Low stock chip lists the low and out rows with their words', async () 
   expect(await screen.findByText('2 · Low')).toBeOnTheScreen();
   expect(screen.getByText('0 · Out')).toBeOnTheScreen();
   expect(screen.queryByText('Aero Helmet M')).toBeNull();
+});
+
+test.each([
+  [999, 'Low stock 999'],
+  [1000, 'Low stock 999+'],
+])('with %i low rows the chip reads "%s"', async (rowCount, expectedLabel) => {
+  const prepareApi = ({ tables }) => {
+    const lowItem = tables.inventory.find(({ lowStock }) => lowStock);
+    tables.inventory = Array.from({ length: rowCount }, (_, index) => ({
+      ...lowItem,
+      id: buildId(6, index),
+    }));
+  };
+
+  await renderApp({ module: 'Inventory', prepareApi });
+
+  expect(await screen.findByRole('radio', { name: expectedLabel })).toBeOnTheScreen();
 });
 
 test('adding another product keeps the dealer and the quantities', async () => {

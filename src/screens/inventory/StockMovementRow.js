@@ -20,12 +20,13 @@ function describeMovement({ reason, delta, orderNumber, counterpartDealerName, n
 }
 
 /** Returns the route name and params of the record that `movement` refers to, or null. */
-function getLinkedRoute({ orderId, counterpartDealerId }) {
+export function getLinkedRoute({ orderId, counterpartDealerId }) {
   if (orderId) return ['OrderDetail', { orderId }];
   return counterpartDealerId ? ['DealerDetail', { dealerId: counterpartDealerId }] : null;
 }
 
-export function StockMovementRow({ item: movement }) {
+/** `reservesChevron` lines the quantities up with those of the rows that have a chevron. */
+export function StockMovementRow({ item: movement, reservesChevron }) {
   const navigation = useNavigation();
   const { formatNumber } = useNumberFormat();
   const linkedRoute = getLinkedRoute(movement);
@@ -48,13 +49,12 @@ export function StockMovementRow({ item: movement }) {
         </>
       }
       hasChevron={Boolean(linkedRoute)}
-      style={!linkedRoute && styles.unlinked}
+      style={reservesChevron && !linkedRoute && styles.unlinked}
       onPress={linkedRoute ? () => navigation.push(...linkedRoute) : undefined}
     />
   );
 }
 
-// The chevron's width is reserved, so that the quantities of all rows line up.
 const styles = StyleSheet.create({
   unlinked: { paddingRight: spacing.lg + spacing.md + iconSizes.md },
 });

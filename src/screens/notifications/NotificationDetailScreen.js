@@ -60,7 +60,7 @@ export function NotificationDetailScreen({ navigation, route }) {
               <Notice
                 tone="blue"
                 icon={Clock}
-                message="The recipients are settled when it is sent. You can cancel it until then."
+                message="It goes to the dealers who match at that time. You can cancel it until then."
               />
             )}
           </>

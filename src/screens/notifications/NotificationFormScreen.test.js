@@ -42,12 +42,21 @@ test('a chosen dealer may be suspended', async () => {
   const { listRequests, tables } = await composeNotification();
   await pressControl('radio', 'Choose');
   await pickRecord('Dealers', 'Westbrook Sports');
-  await pressButton('Done');
+  await pressButton('Done (1)');
 
   await pressButton('Send to 1');
   await pressButton('Send now');
 
   expect(listRequests('POST', '/notifications')[0].body.dealerIds).toEqual([tables.dealers[2].id]);
+});
+
+test('the dealer picker ticks the chosen dealers', async () => {
+  await composeNotification();
+  await pressControl('radio', 'Choose');
+
+  await pickRecord('Dealers', 'Harbour Wheels');
+
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Harbour Wheels/);
 });
 
 test('zero recipients disables sending', async () => {

@@ -4,7 +4,7 @@ import { ORDERS } from '../../../dev/fakeApi/resources/orderFixtures';
 import { pickDate, pressButton } from '../../test/actions';
 import { renderApp } from '../../test/renderApp';
 
-const [PENDING_ORDER, CONFIRMED_ORDER] = ORDERS;
+const [PENDING_ORDER, CONFIRMED_ORDER, FULFILLED_ORDER] = ORDERS;
 
 async function openOrder({ id, number }) {
   const app = await renderApp({ module: 'Orders & Bookings' });
@@ -72,4 +72,10 @@ test('a stock shortage names the product and opens its stock', async () => {
   await pressButton('Restock Aero Helmet M');
 
   expect(await screen.findByText('Stock of Aero Helmet M')).toBeOnTheScreen();
+});
+
+test('a fulfilled order does not show the stock of its items', async () => {
+  await openOrder(FULFILLED_ORDER);
+
+  expect(screen.queryByText(/in stock/)).toBeNull();
 });

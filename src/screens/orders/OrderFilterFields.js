@@ -9,11 +9,13 @@ import { DATE_FIELDS, getDateField } from './orderFilters';
 export function OrderFilterFields({ form }) {
   const filters = useWatch({ control: form.control });
   const { type, isDue } = filters;
+  const dateField = getDateField(filters);
+  const dateLabel = dateField === 'bookingDate' ? 'Due' : DATE_FIELDS[dateField].label;
   const dateFieldOptions = Object.entries(DATE_FIELDS)
     .filter(([value]) => value !== 'bookingDate' || type === 'booking')
     .map(([value, { label }]) => ({ value, label }));
-  const selectDateField = (dateField) =>
-    form.setValue('dateField', dateField === getDateField({ type }) ? null : dateField);
+  const selectDateField = (value) =>
+    form.setValue('dateField', value === getDateField({ type }) ? null : value);
 
   return (
     <>
@@ -23,12 +25,12 @@ export function OrderFilterFields({ form }) {
           <SegmentedControl
             label="Date"
             options={dateFieldOptions}
-            value={getDateField(filters)}
+            value={dateField}
             onChange={selectDateField}
           />
         </FieldFrame>
       )}
-      <DateFilterFields form={form} />
+      <DateFilterFields form={form} dateLabel={dateLabel} />
     </>
   );
 }

@@ -82,6 +82,25 @@ test('the dealer picker omits suspended dealers', async () => {
   expect(screen.queryByText('Westbrook Sports')).toBeNull();
 });
 
+test('the customer has no error while it cannot be chosen', async () => {
+  await renderApp({ module: 'Orders & Bookings' });
+  await pressButton('New order');
+
+  await pressButton('Create order');
+
+  expect(await screen.findAllByText('This field is required.')).toHaveLength(1);
+});
+
+test('the product picker marks a product that the dealer has none of', async () => {
+  await openNewOrder();
+
+  await pressButton('Add product');
+
+  expect(await screen.findByRole('button', { name: /^Alloy Rack/ })).toHaveTextContent(
+    /Out of stock/,
+  );
+});
+
 test('changing the dealer clears the customer', async () => {
   await openNewOrder();
   await pressButton(/^Customer:/);
@@ -101,7 +120,7 @@ test('a dealer over the credit limit shows the warning', async () => {
 test('removing a line keeps the quantity and price of the next line', async () => {
   const { getSavedLines } = await editOrder(2);
   await typeText('Quantity of Part 1', '7');
-  await pressButton('Change price of Part 1');
+  await pressButton('Edit price of Part 1');
   await typeText('Unit price of Part 1', '90.5');
 
   await pressButton('Remove Part 0');

@@ -9,12 +9,12 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { QuantityField } from '../../components/form/QuantityField';
 import { IconButton } from '../../components/IconButton';
 import { RecordRow } from '../../components/RecordRow';
+import { StockLabel } from '../../components/records/StockLabel';
 import { Row } from '../../components/Row';
 import { sizes, spacing } from '../../constants/theme';
 import { useField } from '../../hooks/useField';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { joinDetails } from '../../utils/text';
-import { StockLabel } from './StockLabel';
 
 /**
  * `unitPrice`, `lineTotal`, `qtyOnHand` and `isShort` come from the preview. Every prop is a
@@ -30,7 +30,7 @@ export const OrderLineFields = memo(function OrderLineFields({
   isShort,
   onRemove,
 }) {
-  const { formatMoney, formatPercentage } = useNumberFormat();
+  const { decimalSeparator, formatMoney, formatPercentage } = useNumberFormat();
   const { error, viewRef } = useField(form, `lines.${index}.product`);
   const [isPriceShown, setIsPriceShown] = useState(false);
 
@@ -61,9 +61,10 @@ export const OrderLineFields = memo(function OrderLineFields({
         <Row gap="xxs">
           {!isPriceShown && (
             <Button
-              label="Price"
-              aria-label={`Change price of ${product.name}`}
+              label="Edit price"
+              aria-label={`Edit price of ${product.name}`}
               variant="text"
+              isCompact
               onPress={() => setIsPriceShown(true)}
             />
           )}
@@ -82,7 +83,8 @@ export const OrderLineFields = memo(function OrderLineFields({
           name={`lines.${index}.unitPrice`}
           label="Unit price"
           aria-label={`Unit price of ${product.name}`}
-          hint={`Empty keeps ${formatMoney(product.unitPrice)}`}
+          hint={`Was ${formatMoney(product.unitPrice)}`}
+          placeholder={product.unitPrice.replace('.', decimalSeparator)}
           autoFocus
         />
       )}

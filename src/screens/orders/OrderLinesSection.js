@@ -1,10 +1,10 @@
 import { LineRow } from '../../components/records/LineRow';
+import { StockLabel } from '../../components/records/StockLabel';
 import { TotalsRows } from '../../components/records/TotalsRows';
 import { RowCard } from '../../components/RowCard';
 import { Section } from '../../components/Section';
 import { OPEN_ORDER_STATUSES } from '../../constants/orders';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
-import { StockLabel } from './StockLabel';
 import { StockShortageNotice } from './StockShortageNotice';
 import { useOpenStock } from './useOpenStock';
 
@@ -25,7 +25,7 @@ export function OrderLinesSection({ order }) {
             key={line.productId}
             {...line}
             title={line.productName}
-            trailing={<StockLabel qtyOnHand={line.qtyOnHand} isShort={isShort(line)} />}
+            trailing={isOpen && <StockLabel qtyOnHand={line.qtyOnHand} isShort={isShort(line)} />}
           />
         ))}
         <TotalsRows {...order} />

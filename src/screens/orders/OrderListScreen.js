@@ -37,7 +37,7 @@ const EMPTY_MESSAGES = {
 export function OrderListScreen({ navigation, route }) {
   const { currentDate } = useBusiness();
   const buildRequest = (filters) => buildOrderListRequest(filters, currentDate);
-  const list = useFilteredList(buildRequest, DEFAULT_FILTERS, DEFAULT_VIEW);
+  const list = useFilteredList(buildRequest, DEFAULT_FILTERS, { defaultView: DEFAULT_VIEW });
   const { type, dealer, customer, dateField } = list.filters;
   const dueList = usePagedQuery(buildDueBookingsRequest(currentDate));
   const showsDueNotice = type === 'booking' && !list.isFiltered && dueList.items?.length > 0;
@@ -85,13 +85,14 @@ export function OrderListScreen({ navigation, route }) {
   return (
     <ListScreen
       title={MODULES.Orders.title}
-      list={{ ...list, activeFilterCount: filterPhrases.length }}
+      list={{ ...list, sheetFilterCount: filterPhrases.length }}
       segments={segments}
-      searchPlaceholder="Number or customer"
+      searchPlaceholder="Search number or name"
       filterFields={OrderFilterFields}
       chips={chips}
       header={dueNotice}
       row={OrderRow}
+      rowProps={{ isUnderBookingDate: dayKey === 'bookingDate' }}
       getSectionDay={(order) => order[dayKey]}
       empty={{
         icon: MODULES.Orders.icon,

@@ -17,7 +17,7 @@ test('the applied dealer and dates are stated above the list', async () => {
   await pressButton('Filter');
   await pickRecord('Dealer', 'Northgate Cycles');
   await pressControl('radio', 'Fulfilled');
-  await pickDate('From', CURRENT_DATE);
+  await pickDate('Fulfilled from', CURRENT_DATE);
 
   await pressButton('Show results');
 
@@ -43,4 +43,12 @@ test('a fulfilled due booking leads to the next due booking', async () => {
   await pressButton('Open next due booking');
 
   expect(await screen.findByRole('heading', { name: 'ORD-001281' })).toBeOnTheScreen();
+});
+
+test('a future booking does not repeat the date of its section', async () => {
+  await renderOrders();
+
+  await pressControl('radio', 'Bookings');
+
+  expect(await screen.findByRole('button', { name: /ORD-001280/ })).not.toHaveTextContent(/Mar 30/);
 });

@@ -8,10 +8,12 @@ import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { Row } from '../../components/Row';
 import { Tile } from '../../components/Tile';
-import { sizes, spacing } from '../../constants/theme';
+import { FIXED_SHAPE_FONT_SCALE, sizes, spacing } from '../../constants/theme';
 import { useBusiness } from '../../context/SessionContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { formatRelativeDay, formatTimestamp } from '../../utils/dates';
+
+const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: FIXED_SHAPE_FONT_SCALE };
 
 /** A step has a `time` once it is reached. */
 function listSteps({ createdAt, confirmedAt, cancelledAt, fulfilledOn }, currentDate) {
@@ -49,11 +51,11 @@ export function OrderProgress({ order }) {
             <Tile icon={step.icon} tone={step.tone} size="smallAvatar" isRound />
             <View style={getConnectorStyle(steps[index + 1], index < steps.length - 1)} />
           </Row>
-          <AppText variant="label" align="center">
+          <AppText variant="label" {...TEXT_PROPS}>
             {step.label}
           </AppText>
           {step.time && (
-            <AppText variant="caption" align="center" style={styles.time}>
+            <AppText variant="caption" {...TEXT_PROPS} style={styles.time}>
               {step.time}
             </AppText>
           )}

@@ -29,7 +29,7 @@ const EMPTY_STATE = {
 
 export function ProductListScreen({ navigation }) {
   const { formatCount } = useNumberFormat();
-  const list = useFilteredList(listProducts, DEFAULT_FILTERS);
+  const list = useFilteredList(listProducts, DEFAULT_FILTERS, { chipFilterName: 'active' });
   const { active, brand, category } = list.filters;
   const counts = list.firstPage?.counts;
   const chips = STATUS_CHIPS.map((chip) => ({ ...chip, count: counts?.[chip.countName] }));

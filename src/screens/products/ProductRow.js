@@ -20,7 +20,7 @@ export function ProductRow({ item: product }) {
         isHiddenByBrand ? (
           <Badge label="Brand inactive" tone="grey" />
         ) : (
-          <StatusBadge status={product.active ? 'active' : 'inactive'} />
+          !product.active && <StatusBadge status="inactive" />
         )
       }
       onPress={() => navigation.push('ProductForm', { productId: product.id })}

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { ExportButton } from '../../components/ExportButton';
@@ -16,7 +17,7 @@ import { ReportTableHeader } from './ReportTableHeader';
 import { useReport } from './useReport';
 import { useTableColumns } from './useTableColumns';
 
-export function ReportScreen({ route }) {
+export function ReportScreen({ navigation, route }) {
   const report = useReport(route.params);
   const columns = useTableColumns(report);
   // The list's header remounts when a report loads, which would close a picker inside it.
@@ -29,17 +30,35 @@ export function ReportScreen({ route }) {
   }
   const clearAction = dealer && { label: 'Clear', onPress: () => selectDealer(null) };
 
-  const exportButton = (
-    <ExportButton request={report.request} isDisabled={list.items?.length === 0} />
-  );
+  const exportButton = <ExportButton request={report.request} isDisabled={!list.items?.length} />;
+  // A ranking has a row for every active dealer, so it is empty only without any.
+  const emptyStateProps =
+    definition.isRanking && !dealer
+      ? {
+          message: 'Each dealer is ranked here by their sales.',
+          action: {
+            label: 'Add dealer',
+            icon: Plus,
+            variant: 'tinted',
+            needsConnection: true,
+            onPress: () => navigation.navigate('DealerForm'),
+          },
+        }
+      : {
+          message: 'Try other dates or another report.',
+          action: dealer && { ...clearAction, label: 'Show all dealers', variant: 'tinted' },
+        };
   const emptyState = (
     <StateMessage
       icon={MODULES.Reports.icon}
       title={definition.emptyTitle}
-      message="Try other dates or another report."
-      action={dealer && { ...clearAction, label: 'Show all dealers', variant: 'tinted' }}
       isCompact
+      {...emptyStateProps}
     />
+  );
+  // Without a report, the card stays only if its dealer chip has a choice to undo.
+  const summaryCard = (report.summary || list.query.isFetching || dealer) && (
+    <ReportSummaryCard report={report} onChooseDealer={() => setIsChoosingDealer(true)} />
   );
 
   return (
@@ -55,9 +74,7 @@ export function ReportScreen({ route }) {
       </Toolbar>
       <PagedList
         list={list}
-        header={
-          <ReportSummaryCard report={report} onChooseDealer={() => setIsChoosingDealer(true)} />
-        }
+        header={summaryCard}
         tableHeader={<ReportTableHeader report={report} columns={columns} />}
         row={ReportRow}
         rowProps={{ definition, columns, dealer }}

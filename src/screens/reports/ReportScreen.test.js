@@ -94,3 +94,21 @@ test('an empty report cannot be exported', async () => {
 
   expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
 });
+
+test('a report that failed to load cannot be exported', async () => {
+  const { switches } = await renderReports();
+  switches.isUnreachable = true;
+
+  await selectOption('Report', 'Sales by product');
+
+  await screen.findByText('This could not be loaded');
+  expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
+});
+
+test('sales by dealer offers to add the first dealer', async () => {
+  await renderReports({ isEmpty: true });
+
+  await pressButton('Add dealer');
+
+  expect(await screen.findByRole('heading', { name: 'New dealer' })).toBeOnTheScreen();
+});

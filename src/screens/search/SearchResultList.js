@@ -48,7 +48,7 @@ export function SearchResultList({ q, onClear }) {
 
   const groups = RESULT_GROUPS.filter(({ key }) => results[key].length > 0);
   if (groups.length === 0) {
-    const action = { label: 'Search again', variant: 'tinted', onPress: onClear };
+    const action = { label: 'Clear search', variant: 'tinted', onPress: onClear };
     return <StateMessage {...NO_MATCHES_STATE} action={action} isCompact />;
   }
   return groups.map((group) => (

@@ -17,7 +17,7 @@ export function PasswordSheet({ onClose }) {
     <FormSheet
       form={form}
       title="Change password"
-      subtitle="This ends your sessions on other phones."
+      subtitle="This signs you out on other phones."
       submitLabel="Save password"
       onClose={onClose}
     >

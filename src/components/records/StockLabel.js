@@ -1,6 +1,6 @@
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
 
 export function StockLabel({ qtyOnHand, isShort }) {
   const { formatNumber } = useNumberFormat();
