@@ -81,4 +81,7 @@ def create_production_app() -> FastAPI:
     """The factory that each uvicorn worker calls."""
     configure_logging()
     settings = Settings()
-    return create_app(settings, SmtpMailer(settings), read_system_clock)
+    app = create_app(settings, SmtpMailer(settings), read_system_clock)
+    # Modules and routes live as long as the worker, so full collections need not scan them.
+    gc.freeze()
+    return app

@@ -12,7 +12,7 @@ from fastapi.responses import Response, StreamingResponse
 from pydantic.alias_generators import to_camel
 from sqlalchemy import Select
 
-from spokeline.core.database import FETCH_BATCH_SIZE, Transaction
+from spokeline.core.database import Transaction
 from spokeline.core.money import format_money
 
 # The `responses` argument of a route that also answers with CSV.
@@ -20,6 +20,9 @@ CSV_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {"text/csv": 
 
 # Leading apostrophes are included so that removing one on import restores any text exactly.
 FORMULA_PATTERN = re.compile(r"'*[=+\-@\t\r]")
+
+# Each concurrent export holds one batch in memory.
+_BATCH_SIZE = 250
 
 CsvRows = Iterable[Sequence[Any]]
 
@@ -70,7 +73,7 @@ def export_statement(
             transaction.database.engine.connect() as connection,
             connection.stream(export_query) as result,
         ):
-            while chunk := _encode_rows(await result.fetchmany(FETCH_BATCH_SIZE)):
+            while chunk := _encode_rows(await result.fetchmany(_BATCH_SIZE)):
                 yield chunk
 
     headers = _build_headers(f"{name}-{transaction.today}")

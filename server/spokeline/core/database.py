@@ -32,7 +32,7 @@ from spokeline.core.rows import RowValues, StoredRow, define_row_type
 from spokeline.core.write_queue import Write, WriteQueue
 
 CHANGE_CHANNEL = "spokeline_changes"
-FETCH_BATCH_SIZE = 1000
+_FETCH_BATCH_SIZE = 1000
 
 # A failed or lost connection, a lock timeout, or an exhausted pool.
 DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.TimeoutError)
@@ -166,7 +166,7 @@ class Transaction:
         rows: list[StoredRow] = []
         async with self.connection.stream(statement) as result:
             row_type = define_row_type(tuple(result.keys()))
-            async for batch in result.partitions(FETCH_BATCH_SIZE):
+            async for batch in result.partitions(_FETCH_BATCH_SIZE):
                 rows += map(row_type._make, batch)
         return rows
 

@@ -13,6 +13,8 @@ from spokeline.models.inventory import InventoryItem, StockMovement
 from spokeline.models.reports import QUANTITY_START_WEEK
 from spokeline.reports.tables import DEALER_COLUMNS, PRODUCT_COLUMNS, ReportTable
 
+# PostgreSQL gives each branch of a union to one process, and by default runs three.
+_BRANCH_COUNT = 3
 # In hours, like the bins. Days would follow the daylight saving time of the session's zone.
 _WEEK = text("interval '168 hours'")
 _SELECT_START_WEEKS = select(
@@ -28,14 +30,17 @@ def _select_quantities(end_time: datetime, start_weeks: list[datetime]) -> Subqu
     """
     item, movement = InventoryItem, StockMovement
     qty_before = movement.qty_after - movement.delta
+    moved_items = select(movement.dealer_id, movement.product_id, qty_before).where(
+        movement.previous_moved_at < end_time, movement.created_at >= end_time
+    )
+    weeks = [week for week in start_weeks if week < end_time]
     return union_all(
         select(item.dealer_id, item.product_id, item.qty_on_hand.label("qty")).where(
             item.moved_at < end_time
         ),
-        select(movement.dealer_id, movement.product_id, qty_before).where(
-            QUANTITY_START_WEEK.in_([week for week in start_weeks if week < end_time]),
-            movement.previous_moved_at < end_time,
-            movement.created_at >= end_time,
+        *(
+            moved_items.where(QUANTITY_START_WEEK.in_(weeks[index::_BRANCH_COUNT]))
+            for index in range(_BRANCH_COUNT)
         ),
     ).subquery()
 
