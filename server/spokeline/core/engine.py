@@ -44,7 +44,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         max_overflow=4,
         # The connection that was used last has the most prepared statements and warm caches.
         pool_use_lifo=True,
-        # A compiled statement holds about 100 kB.
+        # Below the default of 500, because compiled statements add to the memory of every worker.
         query_cache_size=100,
         hide_parameters=True,
         connect_args={"options": _SESSION_OPTIONS, "connect_timeout": 3},
