@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useIsFirstFrame } from '../../context/FirstFrameContext';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { QueryFallback } from '../QueryFallback';
 import { Screen } from '../screen/Screen';
@@ -12,8 +13,9 @@ import { FormSkeleton } from './FormSkeleton';
  */
 export function FormLoader({ title, request, children }) {
   const [record, setRecord] = useState();
+  const isFirstFrame = useIsFirstFrame();
   const query = useApiQuery(!record && request);
-  if (!record && query.data && !query.isFetching) setRecord(query.data);
+  if (!isFirstFrame && !record && query.data && !query.isFetching) setRecord(query.data);
 
   if (record || !request) return children(record);
   return (

@@ -10,7 +10,8 @@ import { ScreenSkeleton } from './ScreenSkeleton';
 
 /**
  * The frame of every screen. `query` is its main read, whose age the banner states. The first frame
- * shows `skeleton` in place of `children` and `footer`, under a toolbar's outline if `hasToolbar`.
+ * has no actions, and shows `skeleton` in place of `children`, under a toolbar's outline if
+ * `hasToolbar`.
  */
 export function Screen({
   title,
@@ -27,7 +28,7 @@ export function Screen({
   const isFirstFrame = useIsFirstFrame();
   return (
     <View testID="screen" style={[styles.screen, isBlank && styles.blank]}>
-      <AppHeader title={title} actions={headerActions} isForm={isForm} />
+      <AppHeader title={title} actions={!isFirstFrame && headerActions} isForm={isForm} />
       <ConnectionBanner query={query} />
       <View style={styles.body}>
         {isFirstFrame ? (
