@@ -39,6 +39,9 @@ export function serializeCache(client) {
   queries.sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt);
   const serializeQueries = (keptQueries) =>
     JSON.stringify({ ...client, clientState: { mutations: [], queries: keptQueries } });
+  const json = serializeQueries(queries);
+  if (json.length <= MAX_CACHE_LENGTH) return json;
+
   let length = serializeQueries([]).length;
   return serializeQueries(
     queries.filter((query) => (length += JSON.stringify(query).length + 1) <= MAX_CACHE_LENGTH),
