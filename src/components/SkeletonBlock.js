@@ -1,12 +1,14 @@
 import { View } from 'react-native';
 
 import { radii, spacing } from '../constants/theme';
-import { useTheme } from '../context/ThemeContext';
+import { createThemedStyles } from '../context/ThemeContext';
 
 /** The placeholder of a line of text or, with `height`, of a larger element. */
 export function SkeletonBlock({ width = '100%', height = spacing.md }) {
-  const { colors } = useTheme();
-  return (
-    <View style={{ width, height, borderRadius: radii.control, backgroundColor: colors.divider }} />
-  );
+  const styles = useStyles();
+  return <View style={[styles.block, { width, height }]} />;
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  block: { borderRadius: radii.control, backgroundColor: colors.divider },
+}));

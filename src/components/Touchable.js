@@ -1,19 +1,31 @@
-import { TouchableRipple } from 'react-native-paper';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../context/ThemeContext';
+import { createThemedStyles, useTheme } from '../context/ThemeContext';
 
-/** A pressable area with the platform's feedback, clipped to its corners. */
-export function Touchable({ children, role = 'button', ...props }) {
+/** A pressable area, clipped to its corners. Android shows a ripple and iOS a highlight. */
+export function Touchable({ children, role = 'button', style, ...props }) {
   const { colors } = useTheme();
+  const styles = useStyles();
+  const renderWithHighlight = ({ pressed }) => (
+    <>
+      {children}
+      {pressed && <View style={styles.highlight} />}
+    </>
+  );
+
   return (
-    <TouchableRipple
-      borderless
+    <Pressable
       role={role}
-      rippleColor={colors.pressed}
-      underlayColor={colors.pressed}
+      android_ripple={{ color: colors.pressed, foreground: true }}
+      style={[styles.area, style]}
       {...props}
     >
-      <>{children}</>
-    </TouchableRipple>
+      {Platform.OS === 'android' ? children : renderWithHighlight}
+    </Pressable>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  area: { overflow: 'hidden' },
+  highlight: { ...StyleSheet.absoluteFill, backgroundColor: colors.pressed, pointerEvents: 'none' },
+}));
