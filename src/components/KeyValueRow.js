@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 /**
  * A label with its value on the right. With `onPress`, the value is a link. A red amount reads as a
  * warning, so a numeric link keeps the text colour and has a chevron after its label instead.
+ * Rows with more than one link belong in a KeyValueList.
  */
 export function KeyValueRow({ label, value, isStrong, isNumeric, onPress }) {
   const content = (

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { Divider } from '../../components/Divider';
 import { Figure } from '../../components/Figure';
+import { KeyValueList } from '../../components/KeyValueList';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -56,20 +57,22 @@ export function InvoiceBalanceCard({ invoice }) {
         <Notice tone="grey" icon={Ban} message={`Voided: ${invoice.voidReason}`} />
       )}
       <Divider />
-      <KeyValueRow
-        label="Dealer"
-        value={invoice.dealerName}
-        onPress={() => navigation.push('DealerDetail', { dealerId })}
-      />
-      {orderId && (
+      <KeyValueList>
         <KeyValueRow
-          label="Order"
-          value={invoice.orderNumber}
-          onPress={() => navigation.push('OrderDetail', { orderId })}
+          label="Dealer"
+          value={invoice.dealerName}
+          onPress={() => navigation.push('DealerDetail', { dealerId })}
         />
-      )}
-      <KeyValueRow label={hasBalance ? 'Issued' : 'Dated'} value={formatDay(invoice.issueDate)} />
-      <KeyValueRow label="Due" value={joinDetails(formatDay(invoice.dueDate), lateness)} />
+        {orderId && (
+          <KeyValueRow
+            label="Order"
+            value={invoice.orderNumber}
+            onPress={() => navigation.push('OrderDetail', { orderId })}
+          />
+        )}
+        <KeyValueRow label={hasBalance ? 'Issued' : 'Dated'} value={formatDay(invoice.issueDate)} />
+        <KeyValueRow label="Due" value={joinDetails(formatDay(invoice.dueDate), lateness)} />
+      </KeyValueList>
     </Card>
   );
 }

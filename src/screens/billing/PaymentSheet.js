@@ -3,7 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { Column } from '../../components/Column';
+import { KeyValueList } from '../../components/KeyValueList';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -35,7 +35,7 @@ export function PaymentSheet({ payment, hidesInvoice, onClose }) {
           title={title}
           subtitle={`Recorded by ${payment.adminName} · ${formatTimestamp(payment.createdAt)}`}
         />
-        <Column gap="lg">
+        <KeyValueList>
           <KeyValueRow
             label="Dealer"
             value={payment.dealerName}
@@ -58,7 +58,7 @@ export function PaymentSheet({ payment, hidesInvoice, onClose }) {
             />
           )}
           {isReversal && <KeyValueRow label="Reason" value={payment.reversalReason} />}
-        </Column>
+        </KeyValueList>
         {payment.reversed && (
           <Notice tone="grey" icon={Undo2} message="This payment was reversed." />
         )}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -6,6 +7,7 @@ import { KeyValueRow } from '../../components/KeyValueRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { TextLink } from '../../components/TextLink';
+import { spacing } from '../../constants/theme';
 import { useNumberFormat } from '../../hooks/useNumberFormat';
 import { UNPAID_STATUSES } from '../../utils/invoices';
 
@@ -18,7 +20,7 @@ export function CreditLimitCard({ dealer, onOpenStatement }) {
 
   return (
     <Card>
-      <Row isSpread>
+      <Row isSpread style={styles.heading}>
         <AppText variant="section" role="heading">
           Credit
         </AppText>
@@ -42,3 +44,6 @@ export function CreditLimitCard({ dealer, onOpenStatement }) {
     </Card>
   );
 }
+
+// The padding keeps the touch targets of the two links apart.
+const styles = StyleSheet.create({ heading: { paddingBottom: spacing.md } });

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
+import { KeyValueList } from '../../components/KeyValueList';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { Row } from '../../components/Row';
 import { getStockWarning } from '../../utils/stockLevels';
@@ -25,7 +26,7 @@ export function InventoryItemSummary({ item }) {
         <Badge {...(getStockWarning(item) ?? IN_STOCK_BADGE)} />
       </Row>
       <StockFigures item={item} />
-      <Column gap="lg">
+      <KeyValueList>
         <KeyValueRow
           label="Dealer"
           value={item.dealerName}
@@ -36,7 +37,7 @@ export function InventoryItemSummary({ item }) {
           value={item.sku}
           onPress={() => navigation.push('ProductForm', { productId: item.productId })}
         />
-      </Column>
+      </KeyValueList>
     </Card>
   );
 }
