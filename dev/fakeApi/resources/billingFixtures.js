@@ -1,5 +1,6 @@
 import { buildId, CURRENT_DATE, FIXTURE_TIMESTAMP } from '../tables';
-import { DEALERS, getDealerFields } from './dealers';
+import { DEALERS, getDealerFields, STATEMENT_INVOICE } from './dealers';
+import { ORDERS } from './orderFixtures';
 
 const [NORTHGATE, HARBOUR] = DEALERS;
 
@@ -28,6 +29,28 @@ export const INVOICE_DEFAULTS = {
   updatedAt: FIXTURE_TIMESTAMP,
 };
 
+/** The values that an invoice takes from the order that it bills. */
+export const getOrderInvoiceValues = (order) => ({
+  dealerId: order.dealerId,
+  dealerCode: order.dealerCode,
+  dealerName: order.dealerName,
+  orderId: order.id,
+  orderNumber: order.number,
+  subtotal: order.subtotal,
+  taxTotal: order.taxTotal,
+  amount: order.total,
+  lines: order.lines.map(({ id, productName, qty, unitPrice, taxRatePct, lineTotal }) => ({
+    id,
+    description: productName,
+    qty,
+    unitPrice,
+    taxRatePct,
+    lineTotal,
+  })),
+});
+
+const FULFILLED_ORDER = ORDERS.find(({ invoiceId }) => invoiceId);
+
 export const INVOICES = [
   {
     ...getDealerFields(NORTHGATE),
@@ -52,6 +75,24 @@ export const INVOICES = [
   },
   { ...getDealerFields(NORTHGATE), number: 'INV-000951', balance: '3540.00', status: 'issued' },
   getDealerFields(HARBOUR),
+  {
+    ...getOrderInvoiceValues(FULFILLED_ORDER),
+    id: FULFILLED_ORDER.invoiceId,
+    number: FULFILLED_ORDER.invoiceNumber,
+    paidAmount: FULFILLED_ORDER.total,
+    status: 'paid',
+  },
+  {
+    ...getDealerFields(NORTHGATE),
+    ...STATEMENT_INVOICE,
+    issueDate: '2027-03-04',
+    subtotal: '4350.00',
+    taxTotal: '0.00',
+    amount: '4350.00',
+    paidAmount: '4350.00',
+    status: 'paid',
+    lines: [],
+  },
 ].map((invoice, index) => ({ ...INVOICE_DEFAULTS, id: buildId(40, index), ...invoice }));
 
 export const INVOICE_SUMMARY = {

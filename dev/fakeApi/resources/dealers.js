@@ -64,6 +64,8 @@ export const getDealerFields = ({ id, code, name }) => ({
   dealerName: name,
 });
 
+export const STATEMENT_INVOICE = { id: buildId(44, 0), number: 'INV-000871' };
+
 const STATEMENT_ENTRIES = [
   { date: '2027-03-04', type: 'invoice', amount: '4350.00', balance: '34350.00' },
   {
@@ -76,8 +78,8 @@ const STATEMENT_ENTRIES = [
   },
 ].map((entry, index) => ({
   id: buildId(91, index),
-  invoiceId: buildId(91, 0),
-  invoiceNumber: 'INV-000871',
+  invoiceId: STATEMENT_INVOICE.id,
+  invoiceNumber: STATEMENT_INVOICE.number,
   method: null,
   reference: null,
   ...entry,

@@ -31,8 +31,6 @@ const BIKE_LINE = {
 
 export const TOTALS = { subtotal: '200.00', taxTotal: '36.00', total: '236.00' };
 
-export const INVOICE_FIELDS = { invoiceId: buildId(24, 0), invoiceNumber: 'INV-000912' };
-
 export const ORDER_DEFAULTS = {
   ...TOTALS,
   type: 'order',
@@ -77,7 +75,8 @@ export const ORDERS = [
   {
     customer: ZOE,
     ...CONFIRMED,
-    ...INVOICE_FIELDS,
+    invoiceId: buildId(24, 0),
+    invoiceNumber: 'INV-000908',
     status: 'fulfilled',
     fulfilledOn: CURRENT_DATE,
     createdOn: '2027-03-23',

@@ -8,12 +8,12 @@ import {
   requireFields,
   updateRecord,
 } from '../tables';
+import { getOrderInvoiceValues, INVOICE_DEFAULTS } from './billingFixtures';
 import {
   ALLOWED_TRANSITIONS,
   assignLineIds,
   getCustomerFields,
   HELMET_LINE,
-  INVOICE_FIELDS,
   ORDER_DEFAULTS,
   ORDERS,
   TOTALS,
@@ -64,18 +64,32 @@ function checkStock({ lines }) {
   throw createFieldProblem(`lines.${index}.qty`, message, 'insufficient_stock');
 }
 
+/** Issues the invoice of `order`, and returns the fields by which the order refers to it. */
+function insertInvoice({ invoices }, order) {
+  const { id, number } = insertRecord(invoices, {
+    ...INVOICE_DEFAULTS,
+    ...getOrderInvoiceValues(order),
+    number: 'INV-000912',
+    status: 'issued',
+    balance: order.total,
+  });
+  return { invoiceId: id, invoiceNumber: number };
+}
+
 function transitionOrder({ tables, id, body }) {
-  if (body.status === 'fulfilled') checkStock(findRecord(tables.orders, id));
+  const isFulfilment = body.status === 'fulfilled';
+  if (isFulfilment) checkStock(findRecord(tables.orders, id));
   const changesByStatus = {
     confirmed: { confirmedAt: FIXTURE_TIMESTAMP },
     cancelled: { cancelledAt: FIXTURE_TIMESTAMP },
-    fulfilled: { ...INVOICE_FIELDS, fulfilledOn: body.fulfilledOn ?? CURRENT_DATE },
+    fulfilled: { fulfilledOn: body.fulfilledOn ?? CURRENT_DATE },
   };
-  return updateRecord(tables.orders, id, {
+  const order = updateRecord(tables.orders, id, {
     ...body,
     ...changesByStatus[body.status],
     allowedTransitions: ALLOWED_TRANSITIONS[body.status],
   });
+  return isFulfilment ? Object.assign(order, insertInvoice(tables, order)) : order;
 }
 
 export const ordersResource = {

@@ -129,6 +129,15 @@ test('the statement shows the opening and running balances', async () => {
   expect(screen.getByText('$30,000.00')).toBeOnTheScreen();
 });
 
+test('a statement entry opens its invoice', async () => {
+  await renderDealer();
+  await pressButton('Statement');
+
+  await pressButton(/^INV-000871/);
+
+  expect(await screen.findByRole('heading', { name: 'INV-000871' })).toBeOnTheScreen();
+});
+
 test('the statement exports the chosen period', async () => {
   const { deviceServices, listRequests } = await renderDealer();
   await pressButton('Statement');

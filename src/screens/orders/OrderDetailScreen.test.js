@@ -50,6 +50,16 @@ test('a fulfilled order links its invoice', async () => {
   expect(await screen.findByRole('button', { name: /INV-000912/ })).toBeOnTheScreen();
 });
 
+test('the invoice link opens the invoice of the order', async () => {
+  await openOrder(CONFIRMED_ORDER);
+  await pressButton('Fulfil order');
+  await pressButton('Fulfil and invoice');
+
+  await pressButton(/INV-000912/);
+
+  expect(await screen.findByRole('heading', { name: 'INV-000912' })).toBeOnTheScreen();
+});
+
 test('fulfilling on a past day sends that day', async () => {
   const { listTransitions } = await openOrder(CONFIRMED_ORDER);
   await pressButton('Fulfil order');
