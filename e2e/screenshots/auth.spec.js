@@ -21,4 +21,8 @@ test('password reset', async ({ page, openApp, saveScreenshot }) => {
   await pressButton(page, 'Send code');
   await expect(findButton(page, 'Reset password')).toBeVisible();
   await saveScreenshot('reset-password');
+
+  await pressButton(page, 'Reset password');
+  await page.getByRole('alert').first().waitFor();
+  await saveScreenshot('reset-password-errors');
 });

@@ -64,6 +64,11 @@ test('payment list, detail and reversal', async ({ page, saveScreenshot }) => {
   await paymentRow.waitFor();
   await saveScreenshot('payment-list');
 
+  await pressButton(page, 'Filter');
+  await waitForSheet(page, 'Show results');
+  await saveScreenshot('payment-filter');
+  await dismissSheet(page);
+
   await paymentRow.click();
   await waitForSheet(page, 'Reverse payment');
   await saveScreenshot('payment-detail');
@@ -72,9 +77,26 @@ test('payment list, detail and reversal', async ({ page, saveScreenshot }) => {
   await saveScreenshot('payment-reverse');
 });
 
+test('reversed payment and its reversal', async ({ page, api, saveScreenshot }) => {
+  const { items } = await api.get('/payments', { limit: 200 });
+  const { invoiceNumber } = items.find(({ reversed }) => reversed);
+  await pressButton(page, 'Payments');
+  await page.getByRole('searchbox', { name: 'Search payments' }).fill(invoiceNumber);
+  await findFirstRow(page, new RegExp(`${invoiceNumber}.*Reversed`)).click();
+  await findText(page, 'This payment was reversed.').hover();
+  await saveScreenshot('payment-reversed');
+  await dismissSheet(page);
+
+  await findFirstRow(page, new RegExp(`${invoiceNumber}.*Reversal`)).click();
+  await findText(page, 'Reason').hover();
+  await saveScreenshot('payment-reversal');
+});
+
 test('payment over several invoices', async ({ page, api, saveScreenshot }) => {
   const [dealer] = (await api.get('/dealers', { sort: '-unpaidBalance' })).items;
   await pressButton(page, 'Record payment');
+  await findButton(page, /^Dealer:/).waitFor();
+  await saveScreenshot('dealer-payment-new');
   await pickRecord(page, 'Dealer', dealer.name);
   await fillFields(page, { Amount: '9000.00' });
   await findText(page, /^Goes to/).waitFor();

@@ -63,7 +63,8 @@ test('dealer actions and statement', async ({ page, saveScreenshot }) => {
   await saveScreenshot('dealer-actions');
 
   await pressButton(page, 'Reset password');
-  await expect(findButton(page, 'Not now')).toBeVisible();
+  await waitForSheet(page, 'Not now');
+  await saveScreenshot('dealer-reset-password');
   await pressButton(page, 'Reset password');
   await waitForSheet(page, 'Done');
   await saveScreenshot('dealer-password');

@@ -20,6 +20,7 @@ const {
 const { captureModules } = require('./captureModules');
 const { test } = require('./fixtures');
 
+const SCHEDULE_DELAY_MS = 2000;
 const SLOW_UPLOAD_BYTES_PER_SECOND = 20_000;
 // The import ignores the empty rows, which make the upload last long enough to capture.
 const DEALER_LINES = [
@@ -45,6 +46,36 @@ const limitUploadRate = (devTools, bytesPerSecond) =>
 test('an empty network', async ({ page, signIn, saveScreenshot }) => {
   await signIn();
   await captureModules(page, saveScreenshot, 'state-empty');
+
+  await openModule(page, 'Products');
+  await pressMenuAction(page, 'Brands');
+  await findText(page, /^No brands yet/).waitFor();
+  await saveScreenshot('state-empty-brands');
+  await pressButton(page, 'Back');
+
+  await openModule(page, 'Billing');
+  await pressMenuAction(page, 'Payments received');
+  await findText(page, 'No payments yet').waitFor();
+  await saveScreenshot('state-empty-payments');
+});
+
+test('a scheduled notification that finds no dealer', async ({
+  api,
+  page,
+  signIn,
+  saveScreenshot,
+}) => {
+  await api.post('/notifications', {
+    title: 'Spring price list',
+    body: 'New prices apply from April 1.',
+    audience: 'all',
+    scheduledAt: new Date(Date.now() + SCHEDULE_DELAY_MS).toISOString(),
+  });
+  await signIn();
+  await openModule(page, 'Notifications');
+  await pressButton(page, /Failed$/);
+  await findText(page, /^Not sent/).waitFor();
+  await saveScreenshot('notification-failed');
 });
 
 test('import progress and result', async ({ context, page, signIn, saveScreenshot }) => {

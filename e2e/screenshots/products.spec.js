@@ -1,4 +1,5 @@
 const {
+  dismissSheet,
   findButton,
   findText,
   openModule,
@@ -41,6 +42,11 @@ test('brands', async ({ page, saveScreenshot }) => {
   await brandRow.click();
   await waitForSheet(page, 'Save changes');
   await saveScreenshot('brands-sheet');
+  await dismissSheet(page);
+
+  await pressButton(page, 'Add brand');
+  await waitForSheet(page, 'Create brand');
+  await saveScreenshot('brands-new');
 });
 
 test('new product', async ({ page, saveScreenshot }) => {

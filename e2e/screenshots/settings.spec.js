@@ -1,5 +1,6 @@
 const {
   dismissSheet,
+  findText,
   openModule,
   pressButton,
   scrollDown,
@@ -15,6 +16,7 @@ const SHEETS = [
 test('settings', async ({ page, signIn, saveScreenshot }) => {
   await signIn();
   await openModule(page, 'Settings');
+  await findText(page, 'Session timeout').waitFor();
   await saveScreenshot('settings');
 
   for (const { opener, submitLabel, name } of SHEETS) {

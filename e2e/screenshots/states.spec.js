@@ -37,6 +37,48 @@ test('offline', async ({ context, page, signIn, saveScreenshot }) => {
 
   await pressChoice(page, 'New orders');
   await saveScreenshot('state-offline-never-loaded');
+
+  await openModule(page, 'Dashboard');
+  await pressButton(page, 'Search');
+  await expect(findText(page, 'Search needs a connection')).toBeVisible();
+  await saveScreenshot('state-offline-search');
+});
+
+test('a failed refresh', async ({ context, page, server, signIn, saveScreenshot }) => {
+  await signIn();
+  await expect(findText(page, 'Sales this month')).toBeVisible();
+  await context.setOffline(true);
+  await expect(findText(page, /^You’re offline/)).toBeVisible();
+  await interceptData(page, server, (route) => route.abort());
+  await context.setOffline(false);
+  await expect(findText(page, /^Could not refresh/)).toBeVisible();
+  await saveScreenshot('state-refresh-failed');
+});
+
+test('a crash', async ({ page, signIn, saveScreenshot }) => {
+  // The Dashboard cannot render a response without its fields.
+  await page.route('**/dashboard', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: {} }),
+  );
+  await signIn();
+  await expect(findText(page, 'Something went wrong')).toBeVisible();
+  await saveScreenshot('state-crash');
+});
+
+test('a form and a picker that load', async ({ page, server, signIn, saveScreenshot }) => {
+  await signIn();
+  await openModule(page, 'Products');
+  const productRow = findFirstRow(page, /Aero Helmet M/);
+  await productRow.waitFor();
+  await interceptData(page, server, () => {});
+  await productRow.click();
+  await saveScreenshot('state-form-loading');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Add product');
+  await pressButton(page, /^Brand:/);
+  await page.getByRole('dialog').getByRole('searchbox').hover();
+  await saveScreenshot('state-picker-loading');
 });
 
 test('timeout and no matches', async ({ page, server, signIn, saveScreenshot }) => {
