@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,11 @@ export function SessionGate({ openSocket }) {
   useSessionTimers();
   useEffect(() => Keyboard.dismiss(), [isSignedIn]);
 
+  // A cached read that caused a crash would cause it again. Offline, the cache is all there is.
+  function discardCachedReads() {
+    if (onlineManager.isOnline()) cache?.queryClient.clear();
+  }
+
   return (
     // A touch after the idle timeout is captured, so it reaches no control. TalkBack
     // activates a control with a click and no touch.
@@ -28,7 +33,7 @@ export function SessionGate({ openSocket }) {
       onStartShouldSetResponderCapture={() => !recordActivity()}
       onClickCapture={recordActivity}
     >
-      <ErrorBoundary>
+      <ErrorBoundary onRetry={discardCachedReads}>
         {admin && (
           <View
             key={admin.id}
