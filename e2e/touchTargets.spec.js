@@ -54,6 +54,16 @@ test('a payment’s dealer link has a full touch target above its invoice link',
   await expectFullTouchHeight(findLink(page, 'Dealer'));
 });
 
+test('a link above a field has a full touch target', async ({ page }) => {
+  await openModule(page, 'Billing');
+  await findFirstRow(page, /INV-.* late/).click();
+  await findText(page, 'Balance due').waitFor();
+  await pressButton(page, 'Record payment');
+  await waitForSheet(page, /^Full balance/);
+
+  await expectFullTouchHeight(page.getByRole('button', { name: /^Full balance/ }));
+});
+
 test('a stock item’s dealer link has a full touch target above its SKU link', async ({ page }) => {
   await openModule(page, 'Inventory');
   await findFirstRow(page, /on hand, /).click();

@@ -79,6 +79,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  compact: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+  },
   label: { flexShrink: 1 },
 });

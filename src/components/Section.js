@@ -14,7 +14,7 @@ export function Section({ title, action, children }) {
         <AppText variant="section" role="heading" style={styles.title}>
           {title}
         </AppText>
-        {action && <TextLink {...action} />}
+        {action && <TextLink isAboveControl {...action} />}
       </Row>
       {children}
     </Column>

@@ -1,13 +1,26 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '../constants/theme';
+import { spacing } from '../constants/theme';
 import { Button } from './Button';
 
-/** A text action beside a heading. Its touch target extends beyond the line that it occupies. */
-export function TextLink(props) {
-  return <Button variant="text" isCompact style={styles.link} {...props} />;
+const TOP_OVERHANG = spacing.lg + spacing.xxs;
+const BOTTOM_OVERHANG = spacing.xs + spacing.xxs;
+
+/**
+ * A text action beside a heading. Its touch target extends beyond the line that it occupies, and
+ * with `isAboveControl` mostly upwards, so that the control under it does not cover the target.
+ */
+export function TextLink({ isAboveControl, ...props }) {
+  const style = [styles.link, isAboveControl && styles.raised];
+  return <Button variant="text" isCompact style={style} {...props} />;
 }
 
 const styles = StyleSheet.create({
-  link: { minWidth: sizes.touchTarget, margin: -spacing.md },
+  link: { margin: -spacing.md },
+  raised: {
+    marginTop: -TOP_OVERHANG,
+    paddingTop: TOP_OVERHANG,
+    marginBottom: -BOTTOM_OVERHANG,
+    paddingBottom: BOTTOM_OVERHANG,
+  },
 });

@@ -21,7 +21,12 @@ export function DateField({ form, name, label, emptyLabel, isTodayByDefault, min
   const [isOpen, setIsOpen] = useState(false);
   const shownDay = value ?? (isTodayByDefault ? currentDate : null);
   const clearLink = emptyLabel && value && (
-    <TextLink label="Clear" aria-label={`Clear ${label}`} onPress={() => setValue(null)} />
+    <TextLink
+      isAboveControl
+      label="Clear"
+      aria-label={`Clear ${label}`}
+      onPress={() => setValue(null)}
+    />
   );
 
   function selectDate(date) {

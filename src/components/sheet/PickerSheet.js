@@ -73,7 +73,7 @@ export function PickerSheet({
     <StateMessage
       icon={SearchX}
       title={searchText ? 'No matches' : 'Nothing to choose yet'}
-      message={searchText ? undefined : emptyMessage}
+      message={searchText ? 'Check the spelling, or try part of a name.' : emptyMessage}
       isCompact
     />
   ) : (
@@ -110,5 +110,5 @@ export function PickerSheet({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  header: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -20,5 +20,5 @@ export function SheetBody({ scrollRef, contentRef, onLayout, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -21,7 +21,7 @@ export function PaymentFields({ form, balance, earliestDate }) {
   }
 
   const balanceLink = Number(balance) > 0 && (
-    <TextLink label={`Full balance ${formatMoney(balance)}`} onPress={fillBalance} />
+    <TextLink isAboveControl label={`Full balance ${formatMoney(balance)}`} onPress={fillBalance} />
   );
 
   return (

@@ -20,7 +20,7 @@ export function PaymentSheet({ payment, hidesInvoice, onClose }) {
   const [isReversing, setIsReversing] = useState(false);
   const { dealerId, invoiceId, receiptAmount, receiptPartCount } = payment;
   const isReversal = Boolean(payment.reversedPaymentId);
-  const title = `${isReversal ? 'Reversal' : 'Payment'} of ${formatMoney(payment.amount)}`;
+  const title = `${isReversal ? 'Reversal' : 'Payment'} of ${formatMoney(Math.abs(payment.amount))}`;
 
   function openRecord(routeName, params) {
     onClose();
