@@ -31,4 +31,6 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 240_000,
+  // A worker with a larger heap can take longer to exit than Jest waits.
+  workerIdleMemoryLimit: '1GB',
 };
