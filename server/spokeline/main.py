@@ -63,9 +63,9 @@ def build_api() -> FastAPI:
 
 
 def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
-    # At the default of 700, the collector rescans a large import's rows dozens of times and
-    # blocks the event loop each time.
-    gc.set_threshold(20_000)
+    # Above the objects of one import batch. At the default of 700, the collector rescans a large
+    # import's rows dozens of times and blocks the event loop each time.
+    gc.set_threshold(50_000)
     app = build_api()
     app.state.database = Database(settings, clock)
     app.state.mailer = mailer

@@ -1,13 +1,12 @@
 from decimal import Decimal
 from functools import partial
-from typing import Any
 
-from sqlalchemy import Row, select, update
+from sqlalchemy import select, update
 
 from demo.simulation import DemoDealer, Simulation
 from spokeline.auth.passwords import generate_readable_secret, hash_password
 from spokeline.core.database import Transaction
-from spokeline.core.writes import lock_row, lock_rows
+from spokeline.core.writes import find_changed_values, lock_row, lock_rows
 from spokeline.dealers import service
 from spokeline.dealers.schemas import DealerCreate
 from spokeline.metrics.balances import select_unpaid_balances
@@ -87,13 +86,9 @@ async def create_dealers(simulation: Simulation, transaction: Transaction) -> No
         simulation.dealers[code] = DemoDealer(dealer_id, code, city, sales_weight)
 
 
-def _build_edit(stored: Row[Any], **changes: object) -> tuple[Row[Any], DealerCreate]:
-    return stored, DealerCreate.model_validate(stored._asdict() | changes)
-
-
 async def _suspend_dealer(dealer: DemoDealer, transaction: Transaction) -> None:
     stored = await lock_row(transaction, Dealer, service.SELECT_STORED_DEALERS, dealer.id)
-    await service.update_dealers(transaction, [_build_edit(stored, status="suspended")])
+    await service.update_dealers(transaction, [(stored, {"status": "suspended"})])
     dealer.active = False
 
 
@@ -121,5 +116,7 @@ async def fit_targets_and_limits(simulation: Simulation, transaction: Transactio
             credit_limit = balance * 9 // 10_000 * 1000
         else:
             credit_limit = max(stored.credit_limit, (balance // 5000 + 2) * 5000)
-        edits.append(_build_edit(stored, sales_target_monthly=target, credit_limit=credit_limit))
+        changes = {"sales_target_monthly": target, "credit_limit": credit_limit}
+        edit = DealerCreate.model_validate(stored._asdict() | changes)
+        edits.append((stored, find_changed_values(stored, edit)))
     await service.update_dealers(transaction, edits)

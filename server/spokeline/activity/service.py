@@ -40,12 +40,14 @@ def describe_change(field: str, old_value: Any, new_value: Any) -> FieldChange:
     return {"field": field, "old_value": old_value, "new_value": new_value}
 
 
-def diff_fields(row: StoredRow, new_values: Mapping[str, Any]) -> list[FieldChange]:
+def diff_fields(
+    row: StoredRow, new_values: Mapping[str, Any], *, except_name: str | None = None
+) -> list[FieldChange]:
     """Return a change for each of `new_values` that differs from `row`'s column of that name."""
     return [
         describe_change(_get_api_name(name), old_value, new_value)
         for name, new_value in new_values.items()
-        if (old_value := getattr(row, name)) != new_value
+        if name != except_name and (old_value := getattr(row, name)) != new_value
     ]
 
 

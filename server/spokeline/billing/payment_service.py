@@ -49,6 +49,8 @@ async def _insert_receipt(
                 "receipt_id": receipt_id,
                 "invoice_id": invoice.id,
                 "invoice_number": invoice.display_number,
+                "invoice_issue_date": invoice.issue_date,
+                "invoice_due_date": invoice.due_date,
                 "dealer_id": invoice.dealer_id,
                 "amount": amount,
                 "admin_id": transaction.admin_id,

@@ -10,8 +10,8 @@ from spokeline.catalog.schemas import BrandCreate, BrandUpdate, ProductCreate, P
 from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
-from spokeline.core.labels import resolve_labels
-from spokeline.core.rows import RowValues, StoredRow
+from spokeline.core.labels import resolve_label
+from spokeline.core.rows import RowEdit, RowValues, StoredRow
 from spokeline.core.writes import (
     check_updated_at,
     find_changed_values,
@@ -27,7 +27,7 @@ SELECT_STORED_BRANDS = select(Brand)
 # The rows that `update_products` takes. A subquery, because a join would drop a row whose
 # brand_id changes while its lock is awaited.
 SELECT_STORED_PRODUCTS = select(
-    Product, select(Brand.name).where(Brand.id == Product.brand_id).label("brand_name")
+    Product, select(Brand.name).where(Brand.id == Product.brand_id).label("brand")
 )
 
 
@@ -82,53 +82,43 @@ async def update_brand(transaction: Transaction, brand_id: UUID, edit: BrandUpda
 async def create_products(
     transaction: Transaction, products: Sequence[ProductCreate]
 ) -> list[UUID]:
-    """Create `products`. The caller has checked that their brands are active."""
-    categories = await resolve_labels(
-        transaction, Product.category, (product.category for product in products)
-    )
-    rows = [
-        vars(product) | {"id": generate_id(), "category": categories[product.category]}
-        for product in products
-    ]
+    """Create `products`. Their brands are active and their categories are resolved."""
+    rows = [vars(product) | {"id": generate_id()} for product in products]
     await insert_rows(transaction, Product, rows)
     return [row["id"] for row in rows]
 
 
 async def create_product(transaction: Transaction, product: ProductCreate) -> UUID:
     await _fetch_active_brand_names(transaction, {product.brand_id})
+    category = await resolve_label(transaction, Product.category, product.category)
+    product = product.model_copy(update={"category": category})
     [product_id] = await create_products(transaction, [product])
     activity = Activity("record_created", f"Product {product.name} added", "product", product_id)
     await record_activities(transaction, [activity])
     return product_id
 
 
-async def update_products(
-    transaction: Transaction, edits: Sequence[tuple[StoredRow, ProductCreate]]
-) -> None:
-    """Apply each edit to its locked row of SELECT_STORED_PRODUCTS."""
-    new_brand_ids = {edit.brand_id for stored, edit in edits if edit.brand_id != stored.brand_id}
+async def update_products(transaction: Transaction, edits: Sequence[RowEdit]) -> None:
+    """Apply edits of rows of SELECT_STORED_PRODUCTS. Categories are resolved."""
+    new_brand_ids = {values["brand_id"] for _, values in edits if "brand_id" in values}
     brand_names = await _fetch_active_brand_names(transaction, new_brand_ids)
-    categories = await resolve_labels(
-        transaction, Product.category, (edit.category for _, edit in edits)
-    )
-    row_edits, activities = [], []
-    for stored, edit in edits:
-        values = find_changed_values(stored, edit, category=categories[edit.category])
-        row_edits.append((stored, values.copy()))
-        brand_id = values.pop("brand_id", None)
-        changes = diff_fields(stored, values)
-        if brand_id:
-            changes.append(describe_change("brand", stored.brand_name, brand_names[brand_id]))
+    activities = []
+    for stored, values in edits:
+        changes = diff_fields(stored, values, except_name="brand_id")
+        if brand_id := values.get("brand_id"):
+            changes.append(describe_change("brand", stored.brand, brand_names[brand_id]))
         if changes:
-            summary = f"Product {edit.name} {_describe_edit_verb(values)}"
+            summary = f"Product {values.get('name', stored.name)} {_describe_edit_verb(values)}"
             activities.append(
                 Activity("record_updated", summary, "product", stored.id, field_changes=changes)
             )
-    await update_changed_columns(transaction, Product, row_edits)
+    await update_changed_columns(transaction, Product, edits)
     await record_activities(transaction, activities)
 
 
 async def update_product(transaction: Transaction, product_id: UUID, edit: ProductUpdate) -> None:
     stored = await lock_row(transaction, Product, SELECT_STORED_PRODUCTS, product_id)
     check_updated_at(stored, edit.updated_at)
-    await update_products(transaction, [(stored, edit)])
+    category = await resolve_label(transaction, Product.category, edit.category)
+    values = find_changed_values(stored, edit, category=category)
+    await update_products(transaction, [(stored, values)])

@@ -66,8 +66,6 @@ class Transaction:
     changed_topics: set[str] = field(default_factory=set)
     written_table_names: set[str] = field(default_factory=set)
     rollup_changes: RollupChanges = field(default_factory=RollupChanges)
-    # By column, so that `resolve_labels` scans a table once for all of an import's batches.
-    label_spellings: dict[str, dict[str, str]] = field(default_factory=dict)
     _write_queue: WriteQueue = field(default_factory=WriteQueue)
     # Keeps statements in order while an import flushes one batch and prepares the next.
     _statement_lock: asyncio.Lock = field(default_factory=asyncio.Lock)

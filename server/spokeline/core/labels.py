@@ -30,11 +30,14 @@ async def resolve_labels(
     transaction: Transaction, column: SQLColumnExpression[str], labels: Iterable[str]
 ) -> dict[str, str]:
     """Map each of `labels` to the spelling stored in `column`, or else to its first spelling."""
-    spellings = transaction.label_spellings.setdefault(str(column), {})
-    if not spellings:
-        stored_labels = await list_labels(transaction, column)
-        spellings.update((get_label_key(label), label) for label in stored_labels)
+    spellings = {get_label_key(label): label for label in await list_labels(transaction, column)}
     return {
         label: spellings.setdefault(get_label_key(label), " ".join(label.split()))
         for label in dict.fromkeys(labels)
     }
+
+
+async def resolve_label(
+    transaction: Transaction, column: SQLColumnExpression[str], label: str
+) -> str:
+    return (await resolve_labels(transaction, column, [label]))[label]

@@ -6,6 +6,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from typing import Annotated, Any, Protocol
 
 from pydantic import AfterValidator, BeforeValidator, Field, PlainSerializer, WithJsonSchema
+from sqlalchemy import ColumnElement, Numeric, SQLColumnExpression, cast
 
 from spokeline.core.errors import FieldError
 
@@ -19,6 +20,14 @@ MAX_NUMBER_LENGTH = 40
 
 def round_money(amount: Decimal) -> Decimal:
     return amount.quantize(CENT, ROUND_HALF_UP)
+
+
+def convert_to_cents(amount: Decimal) -> int:
+    return int(amount / CENT)
+
+
+def convert_cents_column(cents: SQLColumnExpression[int]) -> ColumnElement[Decimal]:
+    return cast(cents, Numeric) * CENT
 
 
 def format_money(amount: Decimal) -> str:

@@ -105,6 +105,13 @@ def _limit_to_page(
     return order.sort_statement(statement).limit(parameters.limit + 1)
 
 
+def select_id_array(
+    ids: Select[Any], order: SortOrder, parameters: PageParameters
+) -> ColumnElement[Any]:
+    """Return an array of the `ids` that are on the requested page."""
+    return func.array(_limit_to_page(ids.correlate(None), order, parameters).scalar_subquery())
+
+
 def select_page_ids(
     conditions: Sequence[ColumnElement[bool]], order: SortOrder, parameters: PageParameters
 ) -> ColumnElement[Any]:
@@ -113,8 +120,7 @@ def select_page_ids(
     A search examines many more rows than it returns. Selecting only their ids lets it use an
     index-only scan, and leaves the other columns and the joins to the page's rows.
     """
-    ids = select(order.columns[-1]).where(*conditions).correlate(None)
-    return func.array(_limit_to_page(ids, order, parameters).scalar_subquery())
+    return select_id_array(select(order.columns[-1]).where(*conditions), order, parameters)
 
 
 def select_page(

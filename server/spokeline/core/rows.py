@@ -19,6 +19,10 @@ class StoredRow(Protocol):
     def __iter__(self) -> Iterator[Any]: ...
 
 
+# A locked row, and the valid values that differ from it.
+RowEdit = tuple[StoredRow, RowValues]
+
+
 @cache
 def define_row_type(labels: tuple[str, ...]) -> Any:
     return namedtuple("NamedRow", labels)

@@ -23,7 +23,7 @@ from sqlalchemy.orm import DeclarativeBase
 
 from spokeline.core.database import Transaction
 from spokeline.core.errors import EditConflictError
-from spokeline.core.rows import RowValues, StoredRow
+from spokeline.core.rows import RowEdit, RowValues, StoredRow
 from spokeline.core.write_queue import Write
 
 
@@ -56,16 +56,18 @@ async def update_rows(
 
 
 async def update_changed_columns(
-    transaction: Transaction,
-    model: type[DeclarativeBase],
-    edits: Sequence[tuple[StoredRow, RowValues]],
+    transaction: Transaction, model: type[DeclarativeBase], edits: Sequence[RowEdit]
 ) -> None:
-    """Apply each locked row's changed values, and assign no column that every row keeps.
+    """Apply the edits' values that are columns of `model`, and assign none that every row keeps.
 
     PostgreSQL recomputes a search column whenever one of its sources is assigned.
     """
-    names = ["id", *sorted({name for _, values in edits for name in values})]
-    rows = [{name: getattr(stored, name) for name in names} | values for stored, values in edits]
+    changed_names = {name for _, values in edits for name in values}
+    names = ["id", *sorted(changed_names.intersection(model.__table__.c.keys()))]
+    rows = [
+        {name: values[name] if name in values else getattr(stored, name) for name in names}
+        for stored, values in edits
+    ]
     await update_rows(transaction, model, rows)
 
 

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, Select, true
 from sqlalchemy.orm import DeclarativeBase
 
 from spokeline.core.database import Transaction
-from spokeline.core.rows import RowValues, SchemaT, StoredRow
+from spokeline.core.rows import RowEdit, RowValues, SchemaT, StoredRow
 from spokeline.csv_import.fields import ImportField
 from spokeline.csv_import.matching import KeyPart
 from spokeline.csv_import.source import Source
@@ -38,21 +38,29 @@ class Importer(ABC, Generic[SchemaT]):
 
     @abstractmethod
     async def load_references(self, source: Source, *, lock: bool) -> None:
-        """Read what `resolve_references` and `check_record` need."""
+        """Read what `resolve_references` and `check_values` need."""
 
     @abstractmethod
     def resolve_references(self, values: RowValues, errors: dict[str, str]) -> None:
         """Add the ids that the new or changed `values` name and adopt stored spellings."""
 
     @abstractmethod
-    def check_record(self, record: SchemaT, stored: StoredRow | None, row_number: int) -> None:
-        """Raise FieldError to refuse a new or changed record. This is a row's last check."""
+    def check_values(self, values: RowValues, stored: StoredRow | None, row_number: int) -> None:
+        """Raise FieldError to refuse a new record's values or the changed values of `stored`.
+
+        This is a row's last check.
+        """
 
     @abstractmethod
     async def create_records(self, records: Sequence[SchemaT]) -> None: ...
 
     @abstractmethod
-    async def update_records(self, edits: Sequence[tuple[StoredRow, SchemaT]]) -> None: ...
+    async def update_records(self, edits: Sequence[RowEdit]) -> None: ...
+
+    async def load_unmatched_references(
+        self, source: Source, stored_rows: Sequence[StoredRow]
+    ) -> None:
+        """Read the unlocked references that `stored_rows` do not supply."""
 
     def match_candidates(self) -> ColumnElement[bool]:
         """Return an indexed condition that holds for every record whose key is in the file."""

@@ -72,7 +72,8 @@ def match_keys(parts: Sequence[KeyPart], columns: Sequence[Collection[str]]) -> 
         for part, json_array in zip(parts, json_arrays, strict=True)
     )
     stored_key = tuple_(*(part.normalize_expression(part.column) for part in parts))
-    return stored_key.in_(select(*key_values))
+    # Under IS TRUE, PostgreSQL hashes the keys once. A join would be planned for 100 keys.
+    return stored_key.in_(select(*key_values)).is_(True)
 
 
 async def fetch_matching_rows(

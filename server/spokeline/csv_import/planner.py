@@ -11,12 +11,13 @@ from spokeline.core.csv_export import format_cell
 from spokeline.core.errors import FieldError
 from spokeline.core.rows import RowValues, SchemaT, StoredRow
 from spokeline.core.schemas import Timestamp
-from spokeline.core.validation_messages import REQUIRED_MESSAGE, describe_validation_error
-from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
+from spokeline.core.validation_messages import REQUIRED_MESSAGE
+from spokeline.csv_import.fields import EXPORT_FIELDS
 from spokeline.csv_import.importer import Importer
 from spokeline.csv_import.matching import Key, build_key, build_stored_keys
 from spokeline.csv_import.plan import Plan
 from spokeline.csv_import.source import WHOLE_ROW, Source, SourceRow
+from spokeline.csv_import.validation import get_partial_adapter, validate_values
 
 _TIMESTAMP_ADAPTER = TypeAdapter(Timestamp)
 _EXPORT_NAMES = frozenset(item.name for item in EXPORT_FIELDS)
@@ -49,7 +50,8 @@ class Planner(Generic[SchemaT]):
         ]
         self._required_fields = [item for item in self._fields if item.required]
         self._key_names = [part.name for part in importer.key_parts]
-        self._stored_labels = stored_rows[0]._fields if stored_rows else ()
+        self._matching_names = _EXPORT_NAMES.union(self._key_names)
+        self._partial_adapter = get_partial_adapter(importer.schema)
         has_ids = source.column_mapping.get("id") is not None
         self._stored_by_id = {str(stored.id): stored for stored in stored_rows} if has_ids else {}
         stored_keys = build_stored_keys(importer.key_parts, stored_rows)
@@ -73,7 +75,7 @@ class Planner(Generic[SchemaT]):
         values = self._source.default_values | row.values
         key = build_key(self._importer.key_parts, values)
         if (stored := self._stored_by_id.get(values.get("id", "").lower())) is not None:
-            self._plan_edit(row, stored, row.values)
+            self._plan_edit(row, stored, _EXPORT_NAMES)
         elif key and (stored := self._stored_by_key.get(key)) is not None:
             self.plan.has_matched_rows = True
             if (match_count := self._stored_counts[key]) > 1:
@@ -82,8 +84,7 @@ class Planner(Generic[SchemaT]):
                     f"{self._importer.key_label}. Export them and edit that file instead."
                 )
             # An equal key in another case or spacing is not an edit.
-            key_values = {name: getattr(stored, name) for name in self._key_names}
-            self._plan_edit(row, stored, row.values | key_values)
+            self._plan_edit(row, stored, self._matching_names)
         else:
             self._plan_creation(row, key, values)
 
@@ -95,74 +96,65 @@ class Planner(Generic[SchemaT]):
             raise FieldError({WHOLE_ROW: message})
         if key:
             self._claim_identity(key, row)
-        record = self._validate_values(row, values, {})
-        self._importer.check_record(record, None, row.number)
-        self.plan.new_records.append(record)
-        self.plan.count_row(row.number, "create", values | vars(record), None)
-
-    def _plan_edit(self, row: SourceRow, stored: StoredRow, file_values: RowValues) -> None:
-        self.plan.has_matched_rows = True
-        self._claim_identity(stored.id, row)
-        old_values = dict(zip(self._stored_labels, stored, strict=True))
-        new_values = {
-            name: value
-            for name, value in file_values.items()
-            if value != old_values[name] and name not in _EXPORT_NAMES
-        }
-        changed_fields: list[ImportField] = []
-        if new_values or row.errors:
-            record = self._validate_values(row, new_values, old_values)
-            values = old_values | new_values | vars(record)
-            changed_fields = [
-                item
-                for item in self._fields
-                if item.name in new_values and values[item.name] != old_values[item.name]
-            ]
-        if not changed_fields:
-            self.plan.count_row(row.number, "unchanged", old_values, old_values)
-            return
-
-        if "updated_at" in row.values and _is_stale(row.values["updated_at"], stored):
-            differences = "; ".join(
-                f"{item.label} is now {_describe_value(old_values[item.name])}, and the file has "
-                f"{_describe_value(values[item.name])}"
-                for item in changed_fields
-            )
-            message = (
-                f"This {self._importer.record_label} has changed since the file was exported. "
-                f"{differences}. Export it again and repeat your edit."
-            )
-            raise FieldError({"updatedAt": message})
-        if any(item.name in self._key_names for item in changed_fields):
-            self._check_changed_key(row, old_values, values)
-        self._importer.check_record(record, stored, row.number)
-        self.plan.edits.append((stored, record))
-        self.plan.count_row(row.number, "update", values, old_values)
-
-    def _validate_values(self, row: SourceRow, values: RowValues, old_values: RowValues) -> SchemaT:
-        """Resolve `values` in place and validate them over `old_values`, reporting every fault."""
         errors = {
             item.api_name: REQUIRED_MESSAGE
             for item in self._required_fields
-            if item.name not in values and item.name not in old_values
+            if item.name not in values
         }
         self._importer.resolve_references(values, errors)
-        try:
-            record = self._importer.schema.model_validate(old_values | values)
-        except ValidationError as error:
-            # A missing value, or a missing id of a reference, is in `errors` already.
-            for item in error.errors():
-                if item["type"] != "missing":
-                    name = to_camel(str(item["loc"][0])) if item["loc"] else WHOLE_ROW
-                    errors[name] = describe_validation_error(item)
-        if errors or row.errors:
-            raise FieldError(errors | row.errors)
-        return record
+        record = validate_values(self._importer.schema.model_validate, values, errors | row.errors)
+        self._importer.check_values(vars(record), None, row.number)
+        self.plan.new_records.append(record)
+        self.plan.count_row(row.number, "create", values | vars(record), None)
 
-    def _check_changed_key(self, row: SourceRow, old_values: RowValues, values: RowValues) -> None:
-        importer = self._importer
-        key = build_key(importer.key_parts, values)
-        if importer.has_unique_key and key != build_key(importer.key_parts, old_values):
+    def _plan_edit(self, row: SourceRow, stored: StoredRow, ignored_names: frozenset[str]) -> None:
+        self.plan.has_matched_rows = True
+        self._claim_identity(stored.id.int, row)
+        values = {
+            name: value
+            for name, value in row.values.items()
+            if name not in ignored_names and value != getattr(stored, name)
+        }
+        changed_values = self._validate_changes(row, stored, values) if values or row.errors else {}
+        if not changed_values:
+            self.plan.count_row(row.number, "unchanged", {}, stored)
+            return
+
+        if "updated_at" in row.values and _is_stale(row.values["updated_at"], stored):
+            raise self._build_stale_error(stored, values)
+        if self._importer.has_unique_key and not values.keys().isdisjoint(self._key_names):
+            self._check_changed_key(row, stored, values)
+        self._importer.check_values(changed_values, stored, row.number)
+        self.plan.edits.append((stored, changed_values))
+        self.plan.count_row(row.number, "update", values, stored)
+
+    def _validate_changes(self, row: SourceRow, stored: StoredRow, values: RowValues) -> RowValues:
+        """Resolve and normalize `values` in place, and return the schema's that still differ."""
+        errors = row.errors.copy()
+        self._importer.resolve_references(values, errors)
+        valid_values = validate_values(self._partial_adapter.validate_python, values, errors)
+        values |= valid_values
+        return {
+            name: value for name, value in valid_values.items() if value != getattr(stored, name)
+        }
+
+    def _build_stale_error(self, stored: StoredRow, values: RowValues) -> FieldError:
+        differences = "; ".join(
+            f"{item.label} is now {_describe_value(getattr(stored, item.name))}, and the file has "
+            f"{_describe_value(values[item.name])}"
+            for item in self._fields
+            if item.name in values and values[item.name] != getattr(stored, item.name)
+        )
+        message = (
+            f"This {self._importer.record_label} has changed since the file was exported. "
+            f"{differences}. Export it again and repeat your edit."
+        )
+        return FieldError({"updatedAt": message})
+
+    def _check_changed_key(self, row: SourceRow, stored: StoredRow, values: RowValues) -> None:
+        importer, old_values = self._importer, stored._asdict()
+        key = build_key(importer.key_parts, old_values | values)
+        if key != build_key(importer.key_parts, old_values):
             if key in self._stored_by_key:
                 raise self._build_key_error(
                     f"Another {importer.record_label} already has this {importer.key_label}."

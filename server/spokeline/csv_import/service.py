@@ -30,7 +30,6 @@ _SLICE_SIZE = 100
 
 def _match_source_rows(importer: Importer[Any], source: Source) -> ColumnElement[bool]:
     key_columns = [source.get_text_column(part.name) for part in importer.key_parts]
-    # Under an OR, PostgreSQL hashes the keys once. A join would be planned for 100 keys.
     has_key = importer.match_candidates() & match_keys(importer.key_parts, key_columns)
     return has_key | match_exported_ids(importer.model, source.collect_values("id"))
 
@@ -46,6 +45,7 @@ async def _create_planner(importer: Importer[Any], source: Source, *, lock: bool
     stored_rows = await fetch_matching_rows(
         transaction, importer.model, importer.select_stored, select_ids, lock=lock
     )
+    await importer.load_unmatched_references(source, stored_rows)
     return await asyncio.to_thread(Planner, importer, source, stored_rows)
 
 

@@ -129,24 +129,21 @@ def _parse_columns(
     for field in fields:
         if not (header := column_mapping[field.api_name]):
             continue
-        cells = table.get_column(header)
-        values_by_cell = {**parse_cells(field, cells), "": None}
-        columns[field.name] = values = list(map(values_by_cell.get, cells, cells))
+        cells = table.columns[header]
+        values_by_cell = parse_cells(field, cells)
+        if not values_by_cell:
+            columns[field.name] = [cell or None for cell in cells]
+            continue
+        columns[field.name] = values = list(map({**values_by_cell, "": None}.get, cells, cells))
         if CellError not in map(type, values_by_cell.values()):
             continue
-        for index, (number, _) in enumerate(table.rows):
+        for index, number in enumerate(table.row_numbers):
             if isinstance(error := values[index], CellError):
                 errors.setdefault(number, {})[field.api_name] = error.message
                 values[index] = None
-    for number, row_cells in table.rows:
-        if len(row_cells) > len(table.headers):
-            errors[number] = {WHOLE_ROW: _EXTRA_CELLS_MESSAGE}
+    for number in table.long_row_numbers:
+        errors[number] = {WHOLE_ROW: _EXTRA_CELLS_MESSAGE}
     return columns, errors
-
-
-def _find_example_cell(table: Table, index: int) -> str:
-    cells = (cells[index] for _, cells in table.rows if index < len(cells))
-    return next(filter(None, cells), "")[:_MAX_EXAMPLE_LENGTH]
 
 
 def read_source(
@@ -154,10 +151,10 @@ def read_source(
 ) -> Source:
     default_values = _parse_default_values(fields, schema, options.default_values)
     table = read_table(content, {header for field in fields for header in field.known_headers})
-    column_mapping = _map_columns(fields, table.headers, options.column_mapping)
+    column_mapping = _map_columns(fields, list(table.columns), options.column_mapping)
     example_cells = {
-        header: _find_example_cell(table, index) for index, header in enumerate(table.headers)
+        header: next(filter(None, cells), "")[:_MAX_EXAMPLE_LENGTH]
+        for header, cells in table.columns.items()
     }
-    row_numbers = [number for number, _ in table.rows]
     columns, errors = _parse_columns(fields, table, column_mapping)
-    return Source(example_cells, column_mapping, default_values, row_numbers, columns, errors)
+    return Source(example_cells, column_mapping, default_values, table.row_numbers, columns, errors)

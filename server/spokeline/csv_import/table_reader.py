@@ -1,12 +1,12 @@
-"""Turns an uploaded file into headers and numbered rows of trimmed text."""
+"""Turns an uploaded file into named columns of trimmed text."""
 
 import csv
 import io
 import re
-from collections.abc import Collection, Iterator
+from collections.abc import Collection, Iterator, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
-from itertools import chain, islice
+from itertools import chain, islice, zip_longest
 from math import inf
 from statistics import median_low
 
@@ -38,14 +38,12 @@ class FileError(FieldError):
 
 @dataclass(frozen=True)
 class Table:
-    """`headers` are unique and non-empty. A row can be shorter or longer than `headers`."""
+    """`columns` is keyed by unique, non-empty headers, and has a cell for each of `row_numbers`."""
 
-    headers: list[str]
-    rows: list[NumberedRow]
-
-    def get_column(self, header: str) -> list[str]:
-        index = self.headers.index(header)
-        return [cells[index] if index < len(cells) else "" for _, cells in self.rows]
+    columns: dict[str, Sequence[str]]
+    row_numbers: list[int]
+    # The rows with more cells than there are headers.
+    long_row_numbers: list[int]
 
 
 def normalize_header(header: str) -> str:
@@ -69,10 +67,15 @@ def _decode_content(content: bytes) -> str:
 
 def _remove_text_marker(cell: str) -> str:
     """Remove the export's apostrophe, or the `="0017"` with which other systems keep zeros."""
-    if cell[0] == "'":
+    if cell.startswith("'"):
         return cell[1:] if FORMULA_PATTERN.match(cell) else cell
     match = _TEXT_FORMULA_PATTERN.fullmatch(cell)
     return match[1].strip() if match else cell
+
+
+def _remove_text_markers(cells: Sequence[str]) -> Sequence[str]:
+    text = "".join(cells)
+    return list(map(_remove_text_marker, cells)) if "'" in text or '="' in text else cells
 
 
 def _parse_records(text: str, delimiter: str) -> Iterator[list[str]]:
@@ -91,10 +94,7 @@ def _read_rows(text: str, delimiter: str) -> Iterator[NumberedRow]:
             while cells and not cells[-1]:
                 cells.pop()
             if cells:
-                yield (
-                    row_number,
-                    [_remove_text_marker(c) if c[:1] in ("'", "=") else c for c in cells],
-                )
+                yield row_number, cells
     except csv.Error:
         raise FileError(
             f"Row {row_number + 1} has a cell that is too long, or a quotation mark that is "
@@ -136,7 +136,7 @@ def _find_header_row(rows: list[NumberedRow], known_headers: Collection[str]) ->
     )
 
 
-def _name_columns(cells: list[str]) -> list[str]:
+def _name_columns(cells: Sequence[str]) -> list[str]:
     headers: list[str] = []
     for index, cell in enumerate(cells):
         header = " ".join(cell.split())[:MAX_HEADER_LENGTH] or f"Column {index + 1}"
@@ -144,6 +144,16 @@ def _name_columns(cells: list[str]) -> list[str]:
             header += f" (column {index + 1})"
         headers.append(header)
     return headers
+
+
+def _build_table(header_cells: list[str], rows: list[NumberedRow]) -> Table:
+    headers = _name_columns(_remove_text_markers(header_cells))
+    columns = zip_longest(headers, *(cells for _, cells in rows), fillvalue="")
+    return Table(
+        {column[0]: _remove_text_markers(column[1:]) for column in islice(columns, len(headers))},
+        [number for number, _ in rows],
+        [number for number, cells in rows if len(cells) > len(headers)],
+    )
 
 
 def read_table(content: bytes, known_headers: Collection[str]) -> Table:
@@ -165,4 +175,4 @@ def read_table(content: bytes, known_headers: Collection[str]) -> Table:
     rows = [row for row in rows if row[1] != header_cells]
     if not rows:
         raise FileError("This file has no rows below its column headings.")
-    return Table(_name_columns(header_cells), rows)
+    return _build_table(header_cells, rows)

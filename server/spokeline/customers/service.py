@@ -10,7 +10,7 @@ from spokeline.activity.service import Activity, describe_change, diff_fields, r
 from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
-from spokeline.core.rows import StoredRow
+from spokeline.core.rows import RowEdit, StoredRow
 from spokeline.core.writes import (
     check_updated_at,
     find_changed_values,
@@ -85,36 +85,31 @@ async def _check_moves(transaction: Transaction, dealer_ids: dict[UUID, UUID]) -
     return {dealer.id: dealer.name for dealer in dealers}
 
 
-async def update_customers(
-    transaction: Transaction, edits: Sequence[tuple[StoredRow, CustomerCreate]]
-) -> None:
-    """Apply each edit to its locked row of SELECT_STORED_CUSTOMERS. The edits' dealers exist."""
+async def update_customers(transaction: Transaction, edits: Sequence[RowEdit]) -> None:
+    """Apply edits of rows of SELECT_STORED_CUSTOMERS. The edits' dealers exist."""
     dealer_names = await _check_moves(
         transaction,
-        {stored.id: edit.dealer_id for stored, edit in edits if edit.dealer_id != stored.dealer_id},
+        {stored.id: values["dealer_id"] for stored, values in edits if "dealer_id" in values},
     )
-    row_edits, activities = [], []
-    for stored, edit in edits:
-        values = find_changed_values(stored, edit)
-        row_edits.append((stored, values.copy()))
-        dealer_id = values.pop("dealer_id", None)
-        changes = diff_fields(stored, values)
-        if dealer_id:
+    activities = []
+    for stored, values in edits:
+        changes = diff_fields(stored, values, except_name="dealer_id")
+        if dealer_id := values.get("dealer_id"):
             old_name, new_name = dealer_names[stored.dealer_id], dealer_names[dealer_id]
             changes.append(describe_change("dealer", old_name, new_name))
         if changes:
-            summary = f"Customer {edit.name} updated"
+            summary = f"Customer {values.get('name', stored.name)} updated"
             activities.append(
                 Activity(
                     "record_updated",
                     summary,
                     "customer",
                     stored.id,
-                    edit.dealer_id,
+                    dealer_id or stored.dealer_id,
                     field_changes=changes,
                 )
             )
-    await update_changed_columns(transaction, Customer, row_edits)
+    await update_changed_columns(transaction, Customer, edits)
     await record_activities(transaction, activities)
 
 
@@ -124,4 +119,4 @@ async def update_customer(
     await lock_referenced_dealer(transaction, edit.dealer_id)
     stored = await lock_row(transaction, Customer, SELECT_STORED_CUSTOMERS, customer_id)
     check_updated_at(stored, edit.updated_at)
-    await update_customers(transaction, [(stored, edit)])
+    await update_customers(transaction, [(stored, find_changed_values(stored, edit))])

@@ -12,8 +12,8 @@ from spokeline.auth.passwords import generate_readable_secret
 from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
-from spokeline.core.labels import resolve_labels
-from spokeline.core.rows import RowValues, StoredRow
+from spokeline.core.labels import resolve_label
+from spokeline.core.rows import RowEdit, RowValues, StoredRow
 from spokeline.core.writes import (
     add_row_lock,
     check_updated_at,
@@ -47,54 +47,51 @@ async def lock_referenced_dealer(
 
 
 async def create_dealers(transaction: Transaction, dealers: Sequence[DealerCreate]) -> list[UUID]:
-    """Create `dealers`, each with an account that has no password yet."""
-    regions = await resolve_labels(transaction, Dealer.region, (item.region for item in dealers))
+    """Create `dealers`, each with an account that has no password yet. Regions are resolved."""
     accounts: list[RowValues] = []
     rows: list[RowValues] = []
     for dealer in dealers:
         dealer_id, account_id = generate_id(), generate_id()
         row = vars(dealer) | {"id": dealer_id, "auth_uid": account_id}
         accounts.append({"id": account_id, "email": row.pop("email")})
-        rows.append(row | {"region": regions[dealer.region]})
+        rows.append(row)
     await insert_rows(transaction, Account, accounts)
     await insert_rows(transaction, Dealer, rows)
     return [row["id"] for row in rows]
 
 
 async def create_dealer(transaction: Transaction, dealer: DealerCreate) -> UUID:
-    [dealer_id] = await create_dealers(transaction, [dealer])
+    region = await resolve_label(transaction, Dealer.region, dealer.region)
+    [dealer_id] = await create_dealers(transaction, [dealer.model_copy(update={"region": region})])
     summary = f"Dealer {dealer.name} added"
     activity = Activity("record_created", summary, "dealer", dealer_id, dealer_id)
     await record_activities(transaction, [activity])
     return dealer_id
 
 
-def _describe_edit(stored: StoredRow, name: str, values: RowValues) -> Activity:
+def _describe_edit(stored: StoredRow, values: RowValues) -> Activity:
     kind: ActivityKind = "record_updated"
     verb = "updated"
     if "status" in values:
         kind = "status_changed"
         verb = "suspended" if values["status"] == "suspended" else "reactivated"
+    name = values.get("name", stored.name)
     summary, changes = f"Dealer {name} {verb}", diff_fields(stored, values)
     return Activity(kind, summary, "dealer", stored.id, stored.id, field_changes=changes)
 
 
-async def update_dealers(
-    transaction: Transaction, edits: Sequence[tuple[StoredRow, DealerCreate]]
-) -> None:
-    """Apply each edit to its locked row of SELECT_STORED_DEALERS."""
-    regions = await resolve_labels(transaction, Dealer.region, (edit.region for _, edit in edits))
-    accounts, row_edits, activities, suspended_account_ids = [], [], [], []
-    for stored, edit in edits:
-        if values := find_changed_values(stored, edit, region=regions[edit.region]):
-            activities.append(_describe_edit(stored, edit.name, values))
+async def update_dealers(transaction: Transaction, edits: Sequence[RowEdit]) -> None:
+    """Apply edits of rows of SELECT_STORED_DEALERS. Regions are resolved."""
+    accounts, activities, suspended_account_ids = [], [], []
+    for stored, values in edits:
+        if values:
+            activities.append(_describe_edit(stored, values))
         if "email" in values:
-            accounts.append({"id": stored.auth_uid, "email": values.pop("email")})
+            accounts.append({"id": stored.auth_uid, "email": values["email"]})
         if values.get("status") == "suspended":
             suspended_account_ids.append(stored.auth_uid)
-        row_edits.append((stored, values))
     await update_rows(transaction, Account, accounts)
-    await update_changed_columns(transaction, Dealer, row_edits)
+    await update_changed_columns(transaction, Dealer, edits)
     await record_activities(transaction, activities)
     await revoke_sessions(transaction, suspended_account_ids)
 
@@ -102,7 +99,8 @@ async def update_dealers(
 async def update_dealer(transaction: Transaction, dealer_id: UUID, edit: DealerUpdate) -> None:
     stored = await lock_row(transaction, Dealer, SELECT_STORED_DEALERS, dealer_id)
     check_updated_at(stored, edit.updated_at)
-    await update_dealers(transaction, [(stored, edit)])
+    region = await resolve_label(transaction, Dealer.region, edit.region)
+    await update_dealers(transaction, [(stored, find_changed_values(stored, edit, region=region))])
 
 
 async def issue_temporary_password(transaction: Transaction, dealer_id: UUID) -> str:

@@ -3,7 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import ColumnElement, Select, any_, bindparam, func, select, union_all
+from sqlalchemy import ColumnElement, Select, any_, bindparam, func, select
 
 from spokeline.core.csv_export import export_statement
 from spokeline.core.database import Transaction
@@ -11,14 +11,13 @@ from spokeline.core.pagination import (
     Page,
     PageParameters,
     SortOrder,
-    decode_cursor,
     fetch_page,
     select_page,
-    select_page_ids,
     split_page,
 )
 from spokeline.core.rows import convert_row, convert_rows
 from spokeline.core.text_search import match_search_text
+from spokeline.inventory.page_ids import ITEM_ORDER, select_item_page_ids
 from spokeline.inventory.schemas import (
     MAX_LOW_STOCK_COUNT,
     InventoryItemResponse,
@@ -35,7 +34,12 @@ from spokeline.models.orders import Order
 
 _SELECT_ITEMS = (
     select(
-        InventoryItem.__table__,
+        InventoryItem.id,
+        InventoryItem.dealer_id,
+        InventoryItem.product_id,
+        InventoryItem.qty_on_hand,
+        InventoryItem.reorder_level,
+        InventoryItem.updated_at,
         Dealer.name.label("dealer_name"),
         Dealer.code.label("dealer_code"),
         Product.name.label("product_name"),
@@ -46,12 +50,6 @@ _SELECT_ITEMS = (
     .join(Dealer, Dealer.id == InventoryItem.dealer_id)
 )
 _SELECT_ITEM = _SELECT_ITEMS.where(InventoryItem.id == bindparam("item_id"))
-_SELECT_ITEM_KEYS = select(Product.search_text, InventoryItem.dealer_id, InventoryItem.id).where(
-    Product.id == InventoryItem.product_id
-)
-# Materialized, so that it is hashed once and not probed for each of a product's thousand items.
-_DEALER_KEYS = select(Dealer.id, Dealer.search_text).cte("dealer_keys").prefix_with("MATERIALIZED")
-_ITEM_ORDER = SortOrder([Product.search_text, Dealer.search_text, InventoryItem.id])
 _EXPORT_COLUMNS = (
     "dealer_code",
     "sku",
@@ -92,7 +90,6 @@ def _match_items(parameters: InventoryListParameters) -> list[ColumnElement[bool
     return conditions
 
 
-@lru_cache(maxsize=16)
 def _select_low_stock_count(parameters: InventoryListParameters) -> Select[Any]:
     conditions = _match_items(parameters.model_copy(update={"low_stock": True}))
     items = select(InventoryItem.dealer_id).where(*conditions).limit(MAX_LOW_STOCK_COUNT)
@@ -101,21 +98,11 @@ def _select_low_stock_count(parameters: InventoryListParameters) -> Select[Any]:
 
 @lru_cache(maxsize=16)
 def _select_item_page(parameters: InventoryListParameters) -> Select[Any]:
-    """No index has _ITEM_ORDER, so sort only the items of the products that the page can reach."""
-    keys = _SELECT_ITEM_KEYS.where(*_match_items(parameters))
-    leading_keys = keys.order_by(Product.search_text).fetch(parameters.limit + 1, with_ties=True)
-    if parameters.cursor:
-        product_key, _, _ = decode_cursor(parameters.cursor, (str, str, UUID))
-        candidates = union_all(
-            keys.where(Product.search_text == product_key),
-            leading_keys.where(Product.search_text > product_key),
-        ).subquery()
-    else:
-        candidates = leading_keys.subquery()
-    order = SortOrder([candidates.c.search_text, _DEALER_KEYS.c.search_text, candidates.c.id])
-    page_ids = select_page_ids([_DEALER_KEYS.c.id == candidates.c.dealer_id], order, parameters)
+    page_ids = select_item_page_ids(_match_items(parameters), parameters)
     statement = _SELECT_ITEMS.where(InventoryItem.id == any_(page_ids))
-    return select_page(statement, _ITEM_ORDER, parameters)
+    if not parameters.cursor:
+        statement = statement.add_columns(_select_low_stock_count(parameters).label("low_count"))
+    return select_page(statement, ITEM_ORDER, parameters)
 
 
 async def get_inventory_item(transaction: Transaction, item_id: UUID) -> InventoryItemResponse:
@@ -127,9 +114,11 @@ async def list_inventory_items(
     transaction: Transaction, parameters: InventoryListParameters
 ) -> InventoryPage:
     rows = await transaction.fetch_rows(_select_item_page(parameters))
-    rows, next_cursor = split_page(rows, _ITEM_ORDER, parameters)
+    rows, next_cursor = split_page(rows, ITEM_ORDER, parameters)
     count = None
-    if not parameters.cursor:
+    if not parameters.cursor and rows:
+        count = rows[0].low_count
+    elif not parameters.cursor:
         [count] = await transaction.fetch_row(_select_low_stock_count(parameters))
     return InventoryPage(
         items=convert_rows(InventoryItemResponse, rows),
@@ -141,7 +130,7 @@ async def list_inventory_items(
 def export_inventory_items(
     transaction: Transaction, parameters: InventoryListParameters
 ) -> StreamingResponse:
-    statement = _ITEM_ORDER.sort_statement(_SELECT_ITEMS.where(*_match_items(parameters)))
+    statement = ITEM_ORDER.sort_statement(_SELECT_ITEMS.where(*_match_items(parameters)))
     return export_statement(transaction, "inventory", statement, _EXPORT_COLUMNS)
 
 

@@ -10,20 +10,20 @@ from spokeline.activity.service import Activity, describe_change, diff_fields, r
 from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
-from spokeline.core.rows import StoredRow
+from spokeline.core.rows import RowEdit
 from spokeline.core.writes import (
     check_updated_at,
+    find_changed_values,
     lock_imports,
     lock_row,
     lock_rows,
     match_ids,
-    update_rows,
+    update_changed_columns,
 )
 from spokeline.dealers.service import lock_referenced_dealer
 from spokeline.inventory.movements import Movement, NewItem, apply_stock_movements, insert_items
 from spokeline.inventory.schemas import (
     InventoryItemCreate,
-    InventoryItemEdit,
     InventoryItemUpdate,
     StockAdjustment,
 )
@@ -85,27 +85,21 @@ async def create_inventory_item(transaction: Transaction, item: InventoryItemCre
     return item_id
 
 
-async def update_inventory_items(
-    transaction: Transaction,
-    edits: Sequence[tuple[StoredRow, InventoryItemEdit | InventoryItemCreate]],
-) -> None:
-    """Set the reorder level of each locked row of SELECT_STORED_INVENTORY_ITEMS."""
-    rows, activities = [], []
-    for stored, edit in edits:
-        values = {"reorder_level": edit.reorder_level}
-        rows.append({"id": stored.id, **values})
-        if changes := diff_fields(stored, values):
-            activities.append(
-                Activity(
-                    "record_updated",
-                    f"Reorder level of {stored.product_name} changed",
-                    "inventory_item",
-                    stored.id,
-                    stored.dealer_id,
-                    field_changes=changes,
-                )
-            )
-    await update_rows(transaction, InventoryItem, rows)
+async def update_inventory_items(transaction: Transaction, edits: Sequence[RowEdit]) -> None:
+    """Apply edits of the reorder level of rows of SELECT_STORED_INVENTORY_ITEMS."""
+    activities = [
+        Activity(
+            "record_updated",
+            f"Reorder level of {stored.product_name} changed",
+            "inventory_item",
+            stored.id,
+            stored.dealer_id,
+            field_changes=diff_fields(stored, values),
+        )
+        for stored, values in edits
+        if values
+    ]
+    await update_changed_columns(transaction, InventoryItem, edits)
     await record_activities(transaction, activities)
 
 
@@ -114,7 +108,7 @@ async def update_inventory_item(
 ) -> None:
     stored = await lock_row(transaction, InventoryItem, SELECT_STORED_INVENTORY_ITEMS, item_id)
     check_updated_at(stored, edit.updated_at)
-    await update_inventory_items(transaction, [(stored, edit)])
+    await update_inventory_items(transaction, [(stored, find_changed_values(stored, edit))])
 
 
 def _check_adjustment(adjustment: StockAdjustment) -> None:

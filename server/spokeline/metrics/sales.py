@@ -21,13 +21,14 @@ from sqlalchemy import (
 )
 
 from spokeline.core.database import Transaction
+from spokeline.core.money import convert_cents_column, convert_to_cents
 from spokeline.models.orders import Order, OrderLine
-from spokeline.models.rollups import DaySales, DealerMonthSales, ProductMonthSales
+from spokeline.models.rollups import DaySales, DealerMonthSales, ProductDaySales, ProductMonthSales
 
 _ONE_DAY = timedelta(days=1)
 _HALF_MONTH = timedelta(days=15)
 
-# Each pair has the same columns. Only a fulfilled order and its lines have `fulfilled_on`.
+# Each pair has the same columns. Only a fulfilled order has `fulfilled_on`.
 _SELECT_DEALER_MONTHS = select(
     DealerMonthSales.dealer_id,
     DealerMonthSales.order_count,
@@ -38,12 +39,11 @@ _SUM_ORDERS = select(
     Order.dealer_id, func.count(), func.sum(Order.subtotal), func.sum(Order.total)
 ).group_by(Order.dealer_id)
 
-_SELECT_PRODUCT_MONTHS = select(
-    ProductMonthSales.product_id,
-    ProductMonthSales.qty,
-    ProductMonthSales.subtotal,
-    ProductMonthSales.sales_total,
+_SELECT_PRODUCT_MONTHS, _SELECT_PRODUCT_DAYS = (
+    select(model.product_id, model.qty, model.subtotal_cents, model.sales_total_cents)
+    for model in (ProductMonthSales, ProductDaySales)
 )
+
 _SUM_LINES = select(
     OrderLine.product_id,
     func.sum(OrderLine.qty).label("qty"),
@@ -66,14 +66,14 @@ def record_sale(
         sales_total=order.total,
     )
     for line in lines:
-        transaction.rollup_changes.add_row(
-            ProductMonthSales,
-            month=month,
-            product_id=line.product_id,
-            qty=line.qty,
-            subtotal=line.qty * line.unit_price,
-            sales_total=line.line_total,
-        )
+        values = {
+            "product_id": line.product_id,
+            "qty": line.qty,
+            "subtotal_cents": convert_to_cents(line.qty * line.unit_price),
+            "sales_total_cents": convert_to_cents(line.line_total),
+        }
+        transaction.rollup_changes.add_row(ProductMonthSales, month=month, **values)
+        transaction.rollup_changes.add_row(ProductDaySales, fulfilled_on=fulfilled_on, **values)
 
 
 def _round_to_month_start(day: date) -> date:
@@ -147,8 +147,14 @@ def select_sales_by_product(from_date: date, to_date: date, dealer_id: UUID | No
             .where(Order.dealer_id == dealer_id, Order.fulfilled_on.between(from_date, to_date))
             .subquery()
         )
-    month, day = ProductMonthSales.month, OrderLine.fulfilled_on
-    return _sum_period(_SELECT_PRODUCT_MONTHS, month, _SUM_LINES, day, from_date, to_date)
+    month, day = ProductMonthSales.month, ProductDaySales.fulfilled_on
+    sums = _sum_period(_SELECT_PRODUCT_MONTHS, month, _SELECT_PRODUCT_DAYS, day, from_date, to_date)
+    return select(
+        sums.c.product_id,
+        sums.c.qty,
+        convert_cents_column(sums.c.subtotal_cents).label("subtotal"),
+        convert_cents_column(sums.c.sales_total_cents).label("sales_total"),
+    ).subquery()
 
 
 def calculate_avg_order_value(

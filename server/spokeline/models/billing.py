@@ -106,8 +106,11 @@ class Payment(HasId, Base):
     )
 
     invoice_id: Mapped[UUID] = mapped_column(ForeignKey(Invoice.id))
-    # A copy of the invoice's number or external number, so that one index serves the search.
+    # Copies from the invoice, so that one index serves the search and one the past receivables.
+    # `invoice_number` is its number or external number.
     invoice_number: Mapped[str]
+    invoice_issue_date: Mapped[date]
+    invoice_due_date: Mapped[date]
     dealer_id: Mapped[UUID] = mapped_column(ForeignKey(Dealer.id))
     receipt_id: Mapped[UUID] = mapped_column(index=True)
     amount: Mapped[Decimal]

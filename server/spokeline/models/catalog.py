@@ -1,7 +1,7 @@
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, text
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, Numeric, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from spokeline.core.text_search import define_search_column, define_search_index
@@ -46,6 +46,10 @@ class Product(HasId, HasTimestamps, Base):
     brand_id: Mapped[UUID] = mapped_column(ForeignKey(Brand.id), index=True)
     category: Mapped[str] = mapped_column(index=True)
     unit_price: Mapped[Decimal]
+    # A valuation prices every stock item, and integers multiply and add faster.
+    unit_price_cents: Mapped[int] = mapped_column(
+        BigInteger, Computed("unit_price * 100"), deferred=True
+    )
     tax_rate_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
     active: Mapped[bool]
     search_text: Mapped[str] = define_search_column("name", "sku")

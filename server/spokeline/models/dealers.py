@@ -2,7 +2,7 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from spokeline.core.text_search import define_search_column, define_search_index
@@ -31,6 +31,7 @@ class Dealer(HasId, HasTimestamps, Base):
         define_choice_constraint("status", DealerStatus),
         define_search_index("dealers"),
         Index(None, "search_text", "id"),
+        Index("ix_dealers_suspended", "id", postgresql_where=text("status = 'suspended'")),
         {"info": {"topic": "dealers"}},
     )
 

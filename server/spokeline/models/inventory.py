@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from spokeline.models.accounts import Admin
 from spokeline.models.base import (
     Base,
     HasId,
@@ -71,5 +70,6 @@ class StockMovement(HasId, Base):
     order_id: Mapped[UUID | None] = mapped_column(ForeignKey(Order.id))
     counterpart_dealer_id: Mapped[UUID | None] = mapped_column(ForeignKey(Dealer.id))
     note: Mapped[str | None]
-    admin_id: Mapped[UUID | None] = mapped_column(ForeignKey(Admin.id))
+    # No foreign key, for the reason that ActivityEvent gives.
+    admin_id: Mapped[UUID | None]
     created_at: Mapped[datetime]

@@ -87,12 +87,6 @@ class OrderLine(HasId, Base):
             postgresql_include=["qty", "unit_price", "line_total"],
         ),
         CheckConstraint("qty > 0", name="qty"),
-        Index(
-            "ix_order_lines_sales",
-            "fulfilled_on",
-            postgresql_include=["product_id", "qty", "unit_price", "line_total"],
-            postgresql_where=text("fulfilled_on IS NOT NULL"),
-        ),
     )
 
     order_id: Mapped[UUID] = mapped_column(ForeignKey(Order.id))
@@ -103,5 +97,3 @@ class OrderLine(HasId, Base):
     unit_price: Mapped[Decimal]
     tax_rate_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
     line_total: Mapped[Decimal]
-    # A copy of the order's date, so that sales by product needs no join.
-    fulfilled_on: Mapped[date | None]

@@ -2,7 +2,7 @@
 
 from sqlalchemy import DateTime, Index, func, text
 
-from spokeline.models.billing import Invoice
+from spokeline.models.billing import Payment
 from spokeline.models.inventory import StockMovement
 
 # A quantity was current at an instant if it began in an earlier week and ended later. For each
@@ -24,8 +24,8 @@ Index(
     postgresql_where=text("previous_moved_at IS NOT NULL"),
 )
 Index(
-    "ix_invoices_receivables",
-    Invoice.issue_date,
-    Invoice.updated_at,
-    postgresql_include=["id", "dealer_id", "due_date"],
+    "ix_payments_receivables",
+    Payment.invoice_issue_date,
+    Payment.paid_on,
+    postgresql_include=["dealer_id", "invoice_due_date", "amount"],
 )

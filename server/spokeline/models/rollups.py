@@ -26,14 +26,25 @@ class DealerMonthSales(Base):
     sales_total: Mapped[_Sum]
 
 
-class ProductMonthSales(Base):
+class _ProductSales:
+    """In cents, because a report sums 100,000 of these rows, and integers add twice as fast."""
+
+    product_id: Mapped[UUID] = mapped_column(primary_key=True)
+    qty: Mapped[int] = mapped_column(BigInteger)
+    subtotal_cents: Mapped[int] = mapped_column(BigInteger)
+    sales_total_cents: Mapped[int] = mapped_column(BigInteger)
+
+
+class ProductMonthSales(_ProductSales, Base):
     __tablename__ = "product_month_sales"
 
     month: Mapped[date] = mapped_column(primary_key=True)
-    product_id: Mapped[UUID] = mapped_column(primary_key=True)
-    qty: Mapped[int] = mapped_column(BigInteger)
-    subtotal: Mapped[_Sum]
-    sales_total: Mapped[_Sum]
+
+
+class ProductDaySales(_ProductSales, Base):
+    __tablename__ = "product_day_sales"
+
+    fulfilled_on: Mapped[date] = mapped_column(primary_key=True)
 
 
 class DaySales(Base):

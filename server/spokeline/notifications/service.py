@@ -10,7 +10,7 @@ from spokeline.activity.service import Activity, record_activities
 from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError, RuleError
 from spokeline.core.ids import generate_id
-from spokeline.core.labels import resolve_labels
+from spokeline.core.labels import resolve_label
 from spokeline.core.rows import RowValues
 from spokeline.core.writes import insert_rows, lock_row, update_rows
 from spokeline.models.activity import ActivityKind
@@ -53,8 +53,7 @@ async def _build_audience_values(
     if selection.audience == "region":
         if not selection.region:
             raise FieldError({"region": "Choose a region."})
-        regions = await resolve_labels(transaction, Dealer.region, [selection.region])
-        return {"region": regions[selection.region]}
+        return {"region": await resolve_label(transaction, Dealer.region, selection.region)}
     if selection.audience == "selected":
         if len(recipient_ids) < len(set(selection.dealer_ids or ())):
             raise FieldError({"dealerIds": "Choose dealers from the list."})

@@ -17,7 +17,7 @@ from spokeline.inventory.movements import Movement, apply_stock_movements, descr
 from spokeline.inventory.service import SELECT_STORED_INVENTORY_ITEMS
 from spokeline.metrics.sales import record_sale
 from spokeline.models.inventory import InventoryItem
-from spokeline.models.orders import Order, OrderLine, OrderStatus
+from spokeline.models.orders import Order, OrderStatus
 from spokeline.orders.pricing import SELECT_STORED_LINES
 from spokeline.orders.schemas import OrderTransition
 
@@ -76,9 +76,6 @@ async def _sell_lines(transaction: Transaction, order: Row[Any], fulfilled_on: d
     await apply_stock_movements(
         transaction,
         [Movement(items[line.product_id], -line.qty, "sale", order.id) for line in lines],
-    )
-    await update_rows(
-        transaction, OrderLine, [{"id": line.id, "fulfilled_on": fulfilled_on} for line in lines]
     )
     record_sale(transaction, order, lines, fulfilled_on)
 

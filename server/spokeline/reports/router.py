@@ -68,9 +68,7 @@ async def get_receivables_report(
 ) -> ReceivablesReport | Response:
     """As of `to`."""
     period = resolve_report_period(parameters, transaction.today)
-    table = receivables.build_receivables_table(
-        period.to_date, transaction.time_zone, parameters.dealer_id
-    )
+    table = receivables.build_receivables_table(period.to_date, parameters.dealer_id)
     return await render_report(transaction, table, period, parameters, ReceivablesReport)
 
 

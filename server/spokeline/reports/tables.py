@@ -5,6 +5,7 @@ from typing import Any, TypeVar
 
 from fastapi.responses import Response
 from pydantic.alias_generators import to_camel
+from pydantic_core import from_json
 from sqlalchemy import CTE, Label, Select, Text, cast, func, select, true
 
 from spokeline.core.csv_export import create_csv_response
@@ -62,17 +63,23 @@ def _get_sort_order(table: ReportTable, rows: CTE, sort: str | None) -> SortOrde
     return SortOrder([sort_column, id_column], descending=sort.startswith("-"))
 
 
-def _select_chart(table: ReportTable, rows: CTE) -> Label[Any]:
+def _select_chart(table: ReportTable, rows: CTE) -> Label[str]:
+    """Select the entries as JSON text. Every row of a page repeats it, and only one is parsed."""
     id_column, _, name_column, *_ = rows.c
     value = rows.c[table.main_label]
-    # Text, because the driver would read a JSON number as a float.
-    entry = func.jsonb_build_object(
-        "id", id_column, "name", name_column, "value", cast(value, Text)
+    top_rows = (
+        select(id_column.label("id"), name_column.label("name"), value.label("value"))
+        .where(value > 0)
+        .order_by(value.desc(), id_column.desc())
+        .limit(CHART_ENTRY_COUNT)
+        .subquery()
     )
-    entries = select(entry).where(value > 0).order_by(value.desc(), id_column.desc())
-    return func.array(entries.limit(CHART_ENTRY_COUNT).correlate(None).scalar_subquery()).label(
-        "chart"
+    # The value is text, because a JSON number would be parsed as a float.
+    entry = func.json_build_object(
+        "id", top_rows.c.id, "name", top_rows.c.name, "value", cast(top_rows.c.value, Text)
     )
+    entries = select(entry).order_by(top_rows.c.value.desc(), top_rows.c.id.desc())
+    return cast(func.to_json(func.array(entries.scalar_subquery())), Text).label("chart")
 
 
 async def _fetch_report_page(
@@ -104,7 +111,7 @@ async def _fetch_report_page(
         next_cursor=next_cursor,
         totals={label: getattr(summary_row, f"total_{label}") for label in table.total_labels},
         row_count=summary_row.row_count,
-        chart=None if parameters.cursor else summary_row.chart,
+        chart=None if parameters.cursor else from_json(summary_row.chart),
     )
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import BigInteger, Subquery, cast, func, select, text, union_all
 
 from spokeline.core.clock import get_day_end
 from spokeline.core.database import Transaction
+from spokeline.core.money import convert_cents_column
 from spokeline.models.catalog import Product
 from spokeline.models.dealers import Dealer
 from spokeline.models.inventory import InventoryItem, StockMovement
@@ -53,7 +54,8 @@ async def build_valuation_table(
     start_weeks = [week for (week,) in await transaction.fetch_rows(_SELECT_START_WEEKS)]
     terms = _select_quantities(get_day_end(as_of_date, transaction.time_zone), start_weeks)
     qty = cast(func.sum(terms.c.qty), BigInteger).label("qty")
-    stock_value = func.sum(Product.unit_price * terms.c.qty).label("stock_value")
+    value_cents = func.sum(Product.unit_price_cents * terms.c.qty)
+    stock_value = convert_cents_column(value_cents).label("stock_value")
     priced_terms = terms.join(Product, Product.id == terms.c.product_id)
     if dealer_id:
         statement = (

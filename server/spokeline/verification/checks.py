@@ -69,13 +69,6 @@ ORDER_TOTALS = """
     WHERE (orders.subtotal, orders.total) IS DISTINCT FROM (lines.subtotal, lines.total)
 """
 
-LINE_DATES = """
-    SELECT format('order %s: fulfilled_on is %L, line %s has %L',
-                  orders.number, orders.fulfilled_on, line.id, line.fulfilled_on)
-    FROM order_lines line JOIN orders ON orders.id = line.order_id
-    WHERE line.fulfilled_on IS DISTINCT FROM orders.fulfilled_on
-"""
-
 ORDER_INVOICES = """
     SELECT format('order %s: status is %s and total is %s, its invoice is %L with amount %L',
                   orders.number, orders.status, orders.total, invoice.number, invoice.amount)
@@ -119,15 +112,14 @@ INVOICE_STATUSES = """
     END
 """
 
-# The receivables report relies on updated_at. The extra day allows for the business time zone.
 PAYMENT_INVOICES = """
-    SELECT format('payment %s: dealer_id, invoice_number or paid_on contradicts invoice %s',
+    SELECT format('payment %s: a copied column or paid_on contradicts invoice %s',
                   payment.id, invoice.id)
     FROM payments payment JOIN invoices invoice ON invoice.id = payment.invoice_id
-    WHERE payment.dealer_id <> invoice.dealer_id
+    WHERE (payment.dealer_id, payment.invoice_issue_date, payment.invoice_due_date)
+          <> (invoice.dealer_id, invoice.issue_date, invoice.due_date)
        OR payment.invoice_number IS DISTINCT FROM coalesce(invoice.number, invoice.external_number)
        OR payment.paid_on < invoice.issue_date
-       OR payment.paid_on > invoice.updated_at::date + 1
 """
 
 REVERSALS = """
@@ -167,7 +159,6 @@ CHECKS = (
     SALE_MOVEMENTS,
     LINE_TOTALS,
     ORDER_TOTALS,
-    LINE_DATES,
     ORDER_INVOICES,
     MANUAL_INVOICE_TOTALS,
     PAID_AMOUNTS,

@@ -13,6 +13,18 @@ def _compare_rollup(table_name: str, keys: str, sums: str, source_query: str) ->
     """
 
 
+def _compare_product_sales(table_name: str, date_name: str, date_expression: str) -> str:
+    return _compare_rollup(
+        table_name,
+        f"{date_name}, product_id",
+        "qty, subtotal_cents, sales_total_cents",
+        f"""SELECT {date_expression}, product_id, sum(qty), sum(qty * unit_price) * 100,
+                   sum(line_total) * 100
+            FROM order_lines JOIN orders ON orders.id = order_id
+            WHERE status = 'fulfilled' GROUP BY 1, 2""",
+    )
+
+
 DEALER_MONTH_SALES = _compare_rollup(
     "dealer_month_sales",
     "month, dealer_id",
@@ -22,14 +34,11 @@ DEALER_MONTH_SALES = _compare_rollup(
        FROM orders WHERE status = 'fulfilled' GROUP BY 1, 2""",
 )
 
-PRODUCT_MONTH_SALES = _compare_rollup(
-    "product_month_sales",
-    "month, product_id",
-    "qty, subtotal, sales_total",
-    """SELECT date_trunc('month', fulfilled_on)::date, product_id, sum(qty), sum(qty * unit_price),
-              sum(line_total)
-       FROM order_lines WHERE fulfilled_on IS NOT NULL GROUP BY 1, 2""",
+PRODUCT_MONTH_SALES = _compare_product_sales(
+    "product_month_sales", "month", "date_trunc('month', fulfilled_on)::date"
 )
+
+PRODUCT_DAY_SALES = _compare_product_sales("product_day_sales", "fulfilled_on", "fulfilled_on")
 
 DAY_SALES = _compare_rollup(
     "day_sales",
@@ -82,6 +91,7 @@ ITEM_MOVEMENT_TIMES = """
 ROLLUP_CHECKS = (
     DEALER_MONTH_SALES,
     PRODUCT_MONTH_SALES,
+    PRODUCT_DAY_SALES,
     DAY_SALES,
     DEALER_BALANCES,
     DUE_DATE_BALANCES,

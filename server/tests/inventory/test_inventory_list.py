@@ -1,3 +1,5 @@
+import pytest
+
 from spokeline.inventory.schemas import MAX_LOW_STOCK_COUNT
 from tests.support.factories import (
     create_dealer,
@@ -71,3 +73,25 @@ async def test_export_has_the_import_columns(client, dealer, item):
         ("id", item["id"]),
         ("updatedAt", item["updatedAt"]),
     ]
+
+
+@pytest.mark.parametrize("limit", [1, 2, 3, 7])
+async def test_pages_keep_their_order_across_widely_and_rarely_stocked_products(client, limit):
+    dealers = [await create_dealer(client, name=f"Dealer {letter}") for letter in "ABCDEFGH"]
+    expected_ids = []
+    for name, dealer_indexes in {"A": [], "B": range(8), "C": [0, 6, 7], "D": range(2, 8)}.items():
+        product = await create_product(client, name=name)
+        for index in dealer_indexes:
+            expected_ids.append(
+                (await create_inventory_item(client, dealers[index], product))["id"]
+            )
+
+    items = await list_all_items(client, "/inventory", limit=limit)
+
+    assert [item["id"] for item in items] == expected_ids
+
+
+async def test_empty_page_has_the_low_stock_count(client, dealer, product):
+    await create_inventory_item(client, dealer, product, qtyOnHand=0)
+    page = await get_json(client, "/inventory", lowStock=False)
+    assert (page["items"], page["lowStockCount"]) == ([], 1)

@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 
 from spokeline.core.errors import FieldError
-from spokeline.core.rows import StoredRow
+from spokeline.core.rows import RowEdit, RowValues, StoredRow
 from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
 from spokeline.csv_import.matching import KeyPart
 from spokeline.csv_import.resources.dealer_owned import (
@@ -45,17 +45,15 @@ class CustomerImporter(DealerOwnedImporter[CustomerCreate]):
         select(Dealer.code).where(Dealer.id == Customer.dealer_id).label("dealer_code")
     )
 
-    def check_record(
-        self, record: CustomerCreate, stored: StoredRow | None, row_number: int
-    ) -> None:
-        if stored is not None:
+    def check_values(self, values: RowValues, stored: StoredRow | None, row_number: int) -> None:
+        if stored is not None and "dealer_id" in values:
             try:
-                check_customer_move(stored, record.dealer_id)
+                check_customer_move(stored, values["dealer_id"])
             except FieldError as error:
                 raise FieldError({"dealerCode": error.detail}) from None
 
     async def create_records(self, records: Sequence[CustomerCreate]) -> None:
         await create_customers(self.transaction, records)
 
-    async def update_records(self, edits: Sequence[tuple[StoredRow, CustomerCreate]]) -> None:
+    async def update_records(self, edits: Sequence[RowEdit]) -> None:
         await update_customers(self.transaction, edits)

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from spokeline.core.errors import FieldError
 from spokeline.core.labels import resolve_labels
-from spokeline.core.rows import RowValues, StoredRow
+from spokeline.core.rows import RowEdit, RowValues, StoredRow
 from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
 from spokeline.csv_import.importer import Importer
 from spokeline.csv_import.matching import KeyPart
@@ -64,9 +64,9 @@ class DealerImporter(Importer[DealerCreate]):
         if region := self._regions.get(values.get("region", "")):
             values["region"] = region
 
-    def check_record(self, record: DealerCreate, stored: StoredRow | None, row_number: int) -> None:
-        email = record.email.lower()
-        if stored is not None and stored.email.lower() == email:
+    def check_values(self, values: RowValues, stored: StoredRow | None, row_number: int) -> None:
+        email = values.get("email", "").lower()
+        if not email or (stored is not None and stored.email.lower() == email):
             return
         if email in self._stored_emails:
             raise FieldError({"email": "Another account already uses this email."})
@@ -77,5 +77,5 @@ class DealerImporter(Importer[DealerCreate]):
     async def create_records(self, records: Sequence[DealerCreate]) -> None:
         await create_dealers(self.transaction, records)
 
-    async def update_records(self, edits: Sequence[tuple[StoredRow, DealerCreate]]) -> None:
+    async def update_records(self, edits: Sequence[RowEdit]) -> None:
         await update_dealers(self.transaction, edits)

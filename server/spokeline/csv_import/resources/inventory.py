@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 
 from spokeline.core.errors import FieldError
-from spokeline.core.rows import RowValues, StoredRow
+from spokeline.core.rows import RowEdit, RowValues, StoredRow
 from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
 from spokeline.csv_import.matching import KeyPart, fetch_references
 from spokeline.csv_import.resources.dealer_owned import (
@@ -57,10 +57,12 @@ class InventoryImporter(DealerOwnedImporter[InventoryItemCreate]):
         Dealer.code.label("dealer_code"), Product.sku
     ).join(Dealer, Dealer.id == InventoryItem.dealer_id)
 
-    async def load_references(self, source: Source, *, lock: bool) -> None:
-        await super().load_references(source, lock=lock)
-        skus = source.collect_values("sku")
-        self._products = await fetch_references(
+    async def load_unmatched_references(
+        self, source: Source, stored_rows: Sequence[StoredRow]
+    ) -> None:
+        products = {row.sku.lower(): (row.product_id, row.sku) for row in stored_rows}
+        skus = [sku for sku in source.collect_values("sku") if sku.lower() not in products]
+        self._products = products | await fetch_references(
             self.transaction, Product, _SKU_KEY, skus, lock=False
         )
 
@@ -73,13 +75,8 @@ class InventoryImporter(DealerOwnedImporter[InventoryItemCreate]):
         else:
             errors["sku"] = "No product has this SKU."
 
-    def check_record(
-        self, record: InventoryItemCreate, stored: StoredRow | None, row_number: int
-    ) -> None:
-        if stored and (record.dealer_id, record.product_id) != (
-            stored.dealer_id,
-            stored.product_id,
-        ):
+    def check_values(self, values: RowValues, stored: StoredRow | None, row_number: int) -> None:
+        if stored is not None and ("dealer_id" in values or "product_id" in values):
             message = (
                 "This row's id belongs to another dealer or product. "
                 "Clear its id and updatedAt to add it as new stock."
@@ -89,14 +86,18 @@ class InventoryImporter(DealerOwnedImporter[InventoryItemCreate]):
     async def create_records(self, records: Sequence[InventoryItemCreate]) -> None:
         await create_inventory_items(self.transaction, records)
 
-    async def update_records(self, edits: Sequence[tuple[StoredRow, InventoryItemCreate]]) -> None:
+    async def update_records(self, edits: Sequence[RowEdit]) -> None:
         level_edits = [
-            (stored, edit) for stored, edit in edits if edit.reorder_level != stored.reorder_level
+            (stored, {"reorder_level": values["reorder_level"]})
+            for stored, values in edits
+            if "reorder_level" in values
         ]
         movements = [
-            Movement(stored, edit.qty_on_hand - stored.qty_on_hand, "correction", note="Import")
-            for stored, edit in edits
-            if edit.qty_on_hand != stored.qty_on_hand
+            Movement(
+                stored, values["qty_on_hand"] - stored.qty_on_hand, "correction", note="Import"
+            )
+            for stored, values in edits
+            if "qty_on_hand" in values
         ]
         await update_inventory_items(self.transaction, level_edits)
         await apply_stock_movements(self.transaction, movements)

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from spokeline.billing.schemas import OpeningInvoiceCreate
 from spokeline.billing.service import check_invoice_dates, create_opening_invoices
 from spokeline.core.errors import FieldError
-from spokeline.core.rows import StoredRow
+from spokeline.core.rows import RowEdit, RowValues, StoredRow
 from spokeline.csv_import.fields import ImportField
 from spokeline.csv_import.matching import KeyPart
 from spokeline.csv_import.resources.dealer_owned import (
@@ -38,23 +38,21 @@ class OpeningInvoiceImporter(DealerOwnedImporter[OpeningInvoiceCreate]):
     select_ids = select(Invoice.id).join(Dealer).where(Invoice.external_number.is_not(None))
     select_stored = select(Invoice, Dealer.code.label("dealer_code")).join(Dealer)
 
-    def check_record(
-        self, record: OpeningInvoiceCreate, stored: StoredRow | None, row_number: int
-    ) -> None:
+    def check_values(self, values: RowValues, stored: StoredRow | None, row_number: int) -> None:
         if stored is None:
-            check_invoice_dates(record.issue_date, record.due_date, self.transaction.today)
+            check_invoice_dates(values["issue_date"], values["due_date"], self.transaction.today)
             return
         raise FieldError(
             {
                 field.api_name: f"This invoice was already imported with {field.label.lower()} "
                 f"{getattr(stored, field.name)}. An issued invoice cannot be changed."
                 for field in _IMMUTABLE_FIELDS
-                if getattr(record, field.name) != getattr(stored, field.name)
+                if field.name in values
             }
         )
 
     async def create_records(self, records: Sequence[OpeningInvoiceCreate]) -> None:
         await create_opening_invoices(self.transaction, records)
 
-    async def update_records(self, edits: Sequence[tuple[StoredRow, OpeningInvoiceCreate]]) -> None:
-        assert not edits, "check_record refuses every edit of an invoice"
+    async def update_records(self, edits: Sequence[RowEdit]) -> None:
+        assert not edits, "check_values refuses every edit of an invoice"

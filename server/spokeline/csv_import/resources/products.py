@@ -15,7 +15,7 @@ from spokeline.catalog.service import (
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
 from spokeline.core.labels import get_label_key, resolve_labels
-from spokeline.core.rows import RowValues, StoredRow
+from spokeline.core.rows import RowEdit, RowValues, StoredRow
 from spokeline.core.validation_messages import describe_validation_error
 from spokeline.csv_import.fields import EXPORT_FIELDS, ImportField
 from spokeline.csv_import.importer import Importer
@@ -42,9 +42,7 @@ class ProductImporter(Importer[ProductCreate]):
     key_parts = (KeyPart("sku", Product.sku),)
     key_label = "SKU"
     select_ids = select(Product.id)
-    select_stored = SELECT_STORED_PRODUCTS.add_columns(
-        SELECT_STORED_PRODUCTS.selected_columns.brand_name.label("brand")
-    )
+    select_stored = SELECT_STORED_PRODUCTS
 
     async def load_references(self, source: Source, *, lock: bool) -> None:
         categories = source.collect_values("category")
@@ -76,34 +74,36 @@ class ProductImporter(Importer[ProductCreate]):
             self._brands_by_name[key] = (provisional_id, name)
         return self._brands_by_name[key]
 
-    def check_record(
-        self, record: ProductCreate, stored: StoredRow | None, row_number: int
-    ) -> None:
-        if brand := self._provisional_brands.get(record.brand_id):
-            self._new_brands[record.brand_id] = brand
-        elif stored is None or stored.brand_id != record.brand_id:
+    def check_values(self, values: RowValues, stored: StoredRow | None, row_number: int) -> None:
+        if (brand_id := values.get("brand_id")) is None:
+            return
+        if brand := self._provisional_brands.get(brand_id):
+            self._new_brands[brand_id] = brand
+        else:
             try:
-                check_brand_active(self._stored_brands[record.brand_id])
+                check_brand_active(self._stored_brands[brand_id])
             except FieldError as error:
                 raise FieldError({"brand": error.detail}) from None
 
     def list_new_brands(self) -> list[str]:
         return [brand.name for brand in self._new_brands.values()]
 
-    async def _create_new_brands(self, records: Sequence[ProductCreate]) -> None:
-        """Create the brands that `records` are first to use, and replace provisional ids."""
-        used_ids = {record.brand_id for record in records if record.brand_id in self._new_brands}
-        pending_ids = sorted(used_ids.difference(self._created_brand_ids))
+    async def _create_new_brands(self) -> None:
+        """Create the brands that valid rows have named since the previous batch."""
+        pending_ids = [key for key in self._new_brands if key not in self._created_brand_ids]
         brands = [self._new_brands[provisional_id] for provisional_id in pending_ids]
         brand_ids = await create_brands(self.transaction, brands)
         self._created_brand_ids.update(zip(pending_ids, brand_ids, strict=True))
-        for record in records:
-            record.brand_id = self._created_brand_ids.get(record.brand_id, record.brand_id)
 
     async def create_records(self, records: Sequence[ProductCreate]) -> None:
-        await self._create_new_brands(records)
+        await self._create_new_brands()
+        for record in records:
+            record.brand_id = self._created_brand_ids.get(record.brand_id, record.brand_id)
         await create_products(self.transaction, records)
 
-    async def update_records(self, edits: Sequence[tuple[StoredRow, ProductCreate]]) -> None:
-        await self._create_new_brands([record for _, record in edits])
+    async def update_records(self, edits: Sequence[RowEdit]) -> None:
+        await self._create_new_brands()
+        for _, values in edits:
+            if brand_id := values.get("brand_id"):
+                values["brand_id"] = self._created_brand_ids.get(brand_id, brand_id)
         await update_products(self.transaction, edits)
