@@ -43,7 +43,8 @@ async def test_backdated_fulfilment_dates_the_invoice(client, order):
 
 async def test_backdated_fulfilment_dates_the_product_sales(client, order):
     await fulfil_order(client, order, fulfilledOn="2027-02-21")
-    report = await get_json(client, "/reports/sales-by-product?from=2027-02-21&to=2027-02-21")
+    period = {"from": "2027-02-21", "to": "2027-02-21"}
+    report = await get_json(client, "/reports/sales-by-product", **period)
     assert report["totals"]["salesTotal"] == order["total"]
 
 
