@@ -3,7 +3,7 @@
 import csv
 import io
 import re
-from collections.abc import AsyncIterator, Iterable, Sequence
+from collections.abc import AsyncIterator, Callable, Iterable, Sequence
 from datetime import datetime
 from decimal import Decimal
 from typing import Any
@@ -27,21 +27,38 @@ _BATCH_SIZE = 250
 CsvRows = Iterable[Sequence[Any]]
 
 
+def _format_text(text: str) -> str:
+    return f"'{text}" if FORMULA_PATTERN.match(text) else text
+
+
+def _format_timestamp(timestamp: datetime) -> str:
+    return timestamp.isoformat().replace("+00:00", "Z")
+
+
+_FORMATTERS: dict[type, Callable[[Any], str]] = {
+    str: _format_text,
+    Decimal: format_money,
+    bool: lambda value: "yes" if value else "no",
+    datetime: _format_timestamp,
+}
+
+
 def format_cell(value: Any) -> Any:
-    if isinstance(value, str):
-        return f"'{value}" if FORMULA_PATTERN.match(value) else value
-    if isinstance(value, Decimal):
-        return format_money(value)
-    if isinstance(value, bool):
-        return "yes" if value else "no"
-    if isinstance(value, datetime):
-        return value.isoformat().replace("+00:00", "Z")
-    return value
+    formatter = _FORMATTERS.get(type(value))
+    return formatter(value) if formatter else value
+
+
+def _format_column(values: Sequence[Any]) -> Iterable[Any]:
+    """Choose the formatter once, unless the column has several types or empty cells."""
+    value_type, *other_types = set(map(type, values))
+    formatter = format_cell if other_types else _FORMATTERS.get(value_type)
+    return map(formatter, values) if formatter else values
 
 
 def _encode_rows(rows: CsvRows) -> str:
+    columns = map(_format_column, zip(*rows, strict=True))
     buffer = io.StringIO()
-    csv.writer(buffer).writerows(map(format_cell, row) for row in rows)
+    csv.writer(buffer).writerows(zip(*columns, strict=True))
     return buffer.getvalue()
 
 
@@ -54,8 +71,10 @@ def _build_headers(file_stem: str) -> dict[str, str]:
     return {"Content-Disposition": f'attachment; filename="{file_stem}.csv"'}
 
 
-def create_csv_response(file_stem: str, column_labels: Sequence[str], rows: CsvRows) -> Response:
-    content = _encode_header(column_labels) + _encode_rows(rows)
+def create_csv_response(
+    file_stem: str, column_labels: Sequence[str], rows: CsvRows, footer_rows: CsvRows = ()
+) -> Response:
+    content = _encode_header(column_labels) + _encode_rows(rows) + _encode_rows(footer_rows)
     return Response(content, media_type="text/csv", headers=_build_headers(file_stem))
 
 

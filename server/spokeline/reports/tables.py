@@ -1,6 +1,7 @@
 """Sorts, pages, totals, charts and exports a report. Each request aggregates its rows once."""
 
 from dataclasses import dataclass
+from operator import itemgetter
 from typing import Any, TypeVar
 
 from fastapi.responses import Response
@@ -128,10 +129,10 @@ async def _export_report(
 
     def sum_figure(label: str) -> Any:
         index = labels.index(label)
-        return sum((row[index] for row in export_rows), rows.c[label].type.python_type(0))
+        return sum(map(itemgetter(index), export_rows), rows.c[label].type.python_type(0))
 
     totals = [sum_figure(item.name) if item.name in table.total_labels else "" for item in figures]
-    return create_csv_response(table.file_stem, labels, [*export_rows, ["Total", "", *totals]])
+    return create_csv_response(table.file_stem, labels, export_rows, [["Total", "", *totals]])
 
 
 async def render_report(
