@@ -26,11 +26,6 @@ _DEALER_KEYS = select(Dealer.id, Dealer.search_text).cte("dealer_keys").prefix_w
 _PROBED_DEALERS_PER_ROW = 1.5
 
 
-def _decode_position(cursor: str) -> tuple[str, str]:
-    product_key, dealer_key, _ = decode_cursor(cursor, (str, str, UUID))
-    return product_key, dealer_key
-
-
 def _select_sorted_ids(
     conditions: Sequence[ColumnElement[bool]], parameters: PageParameters
 ) -> ColumnElement[Any]:
@@ -40,7 +35,7 @@ def _select_sorted_ids(
     )
     leading_keys = keys.order_by(Product.search_text).fetch(parameters.limit + 1, with_ties=True)
     if parameters.cursor:
-        product_key, _ = _decode_position(parameters.cursor)
+        product_key, _, _ = decode_cursor(parameters.cursor, (str, str, UUID))
         candidates = union_all(
             keys.where(Product.search_text == product_key),
             leading_keys.where(Product.search_text > product_key),
@@ -52,16 +47,10 @@ def _select_sorted_ids(
 
 
 def _select_probed_ids(parameters: PageParameters) -> ColumnElement[Any]:
-    """Look up the page's first product at the next dealers. The result begins the page."""
-    product_key: str | ColumnElement[str]
-    if parameters.cursor:
-        product_key, dealer_key = _decode_position(parameters.cursor)
-    else:
-        product_key = select(func.min(Product.search_text)).correlate(None).scalar_subquery()
-        dealer_key = ""
+    """Look up the first product at the first dealers. The result begins the first page."""
+    product_key = select(func.min(Product.search_text)).correlate(None).scalar_subquery()
     dealers = (
         select(Dealer.id, Dealer.search_text)
-        .where(Dealer.search_text >= dealer_key)
         .order_by(Dealer.search_text)
         .limit(int(parameters.limit * _PROBED_DEALERS_PER_ROW) + 2)
         .subquery()
@@ -83,10 +72,10 @@ def select_item_page_ids(
 ) -> ColumnElement[Any]:
     """Return an array of the page's ids in ITEM_ORDER.
 
-    Probing fills an unfiltered page of a widely stocked product, where sorting costs the most.
+    The list opens on an unfiltered page. If its product is widely stocked, probing saves the sort.
     """
     sorted_ids = _select_sorted_ids(conditions, parameters)
-    if conditions:
+    if conditions or parameters.cursor:
         return sorted_ids
     probed_ids = select(_select_probed_ids(parameters).label("ids")).offset(0).subquery()
     full_page_ids = select(probed_ids).where(func.cardinality(probed_ids.c.ids) > parameters.limit)
