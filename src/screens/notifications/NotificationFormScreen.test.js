@@ -38,6 +38,15 @@ test('a declined confirmation sends nothing', async () => {
   expect(listRequests('POST', '/notifications')).toEqual([]);
 });
 
+test('an empty body shows its error without a confirmation', async () => {
+  await composeNotification();
+  await typeText('Body', '');
+
+  await pressButton('Send to 2');
+
+  expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
+});
+
 test('a chosen dealer may be suspended', async () => {
   const { listRequests, tables } = await composeNotification();
   await pressControl('radio', 'Choose');

@@ -21,10 +21,15 @@ export function SendActions({ form, recipientCount }) {
   const [sendTime, setSendTime] = useState(() => setHours(startOfTomorrow(), DEFAULT_SEND_HOUR));
 
   async function confirmSending() {
-    const title = form.getValues('title').trim();
+    const { title, body } = form.getValues();
+    // The server refuses an empty title or body, so its field errors need no confirmation.
+    if (!title || !body) {
+      form.submitValues();
+      return;
+    }
     const isConfirmed = await askConfirmation({
       title: `Send to ${formatCount(recipientCount, 'dealer')}?`,
-      message: `${title ? `“${title}”` : 'This'} is posted to the dealer app now and cannot be recalled.`,
+      message: `“${title.trim()}” is posted to the dealer app now and cannot be recalled.`,
       confirmLabel: 'Send now',
     });
     if (isConfirmed) form.submitValues();
