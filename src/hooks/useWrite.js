@@ -6,7 +6,12 @@ import { ApiError } from '../api/ApiError';
 import { cacheWriteResult } from '../api/queryOptions';
 import { OFFLINE_WRITE_MESSAGE } from '../constants/messages';
 import { useSession } from '../context/SessionContext';
-import { showErrorToast, showRequestErrorToast, showSuccessToast } from '../utils/toasts';
+import {
+  hideToast,
+  showErrorToast,
+  showRequestErrorToast,
+  showSuccessToast,
+} from '../utils/toasts';
 import { useIsMounted } from './useIsMounted';
 
 /**
@@ -45,6 +50,8 @@ export function useWrite() {
         onAlreadySaved?.(error.recordId),
       );
     } else if (onRejected && isMounted() && !error.isRetryable && !error.isSilent) {
+      // An earlier toast would cover the error above the form's button.
+      hideToast();
       onRejected(error);
     } else if (error.code === 'edit_conflict') {
       showErrorToast(error.message, { label: 'Reload', onPress: refreshScreens });

@@ -84,6 +84,19 @@ test('a stock shortage names the product and opens its stock', async () => {
   expect(await screen.findByText('Stock of Aero Helmet M')).toBeOnTheScreen();
 });
 
+test('a refusal removes the toast of the previous write', async () => {
+  const { tables } = await openOrder(PENDING_ORDER);
+  await pressButton('Confirm order');
+  await pressButton('Fulfil order');
+  expect(screen.getByText('Order confirmed')).toBeOnTheScreen();
+  tables.orders[0].lines[0].qtyOnHand = 0;
+
+  await pressButton('Fulfil and invoice');
+  await screen.findByText(/Insufficient stock/);
+
+  expect(screen.queryByText('Order confirmed')).toBeNull();
+});
+
 test('a fulfilled order does not show the stock of its items', async () => {
   await openOrder(FULFILLED_ORDER);
 
