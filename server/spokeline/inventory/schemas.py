@@ -18,11 +18,8 @@ class InventoryItemCreate(Schema):
     reorder_level: Quantity
 
 
-class InventoryItemEdit(Schema):
+class InventoryItemUpdate(Schema):
     reorder_level: Quantity
-
-
-class InventoryItemUpdate(InventoryItemEdit):
     updated_at: Timestamp
 
 
