@@ -3,9 +3,9 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from spokeline.activity.service import Activity, describe_change, diff_fields, record_activities
+from spokeline.activity.service import Activity, diff_fields, record_activities
 from spokeline.catalog.schemas import BrandCreate, BrandUpdate, ProductCreate, ProductUpdate
 from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
@@ -17,12 +17,12 @@ from spokeline.core.writes import (
     find_changed_values,
     insert_rows,
     lock_row,
-    match_ids,
     update_changed_columns,
 )
 from spokeline.models.catalog import Brand, Product
 
 SELECT_STORED_BRANDS = select(Brand)
+_SELECT_BRAND = SELECT_STORED_BRANDS.where(Brand.id == bindparam("id"))
 
 # The rows that `update_products` takes. A subquery, because a join would drop a row whose
 # brand_id changes while its lock is awaited.
@@ -31,22 +31,16 @@ SELECT_STORED_PRODUCTS = select(
 )
 
 
-def check_brand_active(brand: StoredRow | None) -> None:
+def check_brand_active(brand: StoredRow | None) -> StoredRow:
     """Check the brand that a product is given. `brand` is None for an unknown id."""
     if brand is None or not brand.active:
         raise FieldError({"brandId": "Choose an active brand."})
+    return brand
 
 
-async def _fetch_active_brand_names(
-    transaction: Transaction, brand_ids: set[UUID]
-) -> dict[UUID, str]:
-    if not brand_ids:
-        return {}
-    rows = await transaction.fetch_rows(SELECT_STORED_BRANDS.where(match_ids(Brand.id, brand_ids)))
-    brands = {brand.id: brand for brand in rows}
-    for brand_id in brand_ids:
-        check_brand_active(brands.get(brand_id))
-    return {brand.id: brand.name for brand in rows}
+async def _fetch_active_brand_name(transaction: Transaction, brand_id: UUID) -> str:
+    brand = await transaction.fetch_optional_row(_SELECT_BRAND, {"id": brand_id})
+    return str(check_brand_active(brand).name)
 
 
 def _describe_edit_verb(values: RowValues) -> str:
@@ -89,7 +83,7 @@ async def create_products(
 
 
 async def create_product(transaction: Transaction, product: ProductCreate) -> UUID:
-    await _fetch_active_brand_names(transaction, {product.brand_id})
+    await _fetch_active_brand_name(transaction, product.brand_id)
     category = await resolve_label(transaction, Product.category, product.category)
     product = product.model_copy(update={"category": category})
     [product_id] = await create_products(transaction, [product])
@@ -99,15 +93,13 @@ async def create_product(transaction: Transaction, product: ProductCreate) -> UU
 
 
 async def update_products(transaction: Transaction, edits: Sequence[RowEdit]) -> None:
-    """Apply edits of rows of SELECT_STORED_PRODUCTS. Categories are resolved."""
-    new_brand_ids = {values["brand_id"] for _, values in edits if "brand_id" in values}
-    brand_names = await _fetch_active_brand_names(transaction, new_brand_ids)
+    """Apply edits of rows of SELECT_STORED_PRODUCTS. Categories are resolved.
+
+    A changed `brand_id` is an active brand's, and comes with its name as `brand`.
+    """
     activities = []
     for stored, values in edits:
-        changes = diff_fields(stored, values, except_name="brand_id")
-        if brand_id := values.get("brand_id"):
-            changes.append(describe_change("brand", stored.brand, brand_names[brand_id]))
-        if changes:
+        if changes := diff_fields(stored, values, except_name="brand_id"):
             summary = f"Product {values.get('name', stored.name)} {_describe_edit_verb(values)}"
             activities.append(
                 Activity("record_updated", summary, "product", stored.id, field_changes=changes)
@@ -121,4 +113,6 @@ async def update_product(transaction: Transaction, product_id: UUID, edit: Produ
     check_updated_at(stored, edit.updated_at)
     category = await resolve_label(transaction, Product.category, edit.category)
     values = find_changed_values(stored, edit, category=category)
+    if "brand_id" in values:
+        values["brand"] = await _fetch_active_brand_name(transaction, values["brand_id"])
     await update_products(transaction, [(stored, values)])

@@ -9,9 +9,9 @@ from uuid import UUID
 from spokeline.core.database import Transaction
 from spokeline.core.errors import FieldError
 from spokeline.core.ids import generate_id
-from spokeline.core.rows import RowValues, StoredRow
+from spokeline.core.rows import RowEdit, RowValues, StoredRow
 from spokeline.core.schemas import MAX_QUANTITY
-from spokeline.core.writes import insert_rows, update_rows
+from spokeline.core.writes import insert_rows, update_changed_columns, update_rows
 from spokeline.models.inventory import InventoryItem, MovementReason, StockMovement
 
 
@@ -101,4 +101,14 @@ async def insert_items(
     item_rows, rows = _build_rows(transaction, movements)
     new_rows = [item._asdict() | item_rows.get(item.id, {}) for item in items]
     await insert_rows(transaction, InventoryItem, new_rows)
+    await insert_rows(transaction, StockMovement, rows)
+
+
+async def update_items(
+    transaction: Transaction, edits: Sequence[RowEdit], movements: Sequence[Movement]
+) -> None:
+    """Update each item of `edits` once, with its edit and the quantity that `movements` give it."""
+    item_rows, rows = _build_rows(transaction, movements)
+    moved_edits = [(stored, values | item_rows.get(stored.id, {})) for stored, values in edits]
+    await update_changed_columns(transaction, InventoryItem, moved_edits)
     await insert_rows(transaction, StockMovement, rows)

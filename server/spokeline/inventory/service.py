@@ -18,10 +18,15 @@ from spokeline.core.writes import (
     lock_row,
     lock_rows,
     match_ids,
-    update_changed_columns,
 )
 from spokeline.dealers.service import lock_referenced_dealer
-from spokeline.inventory.movements import Movement, NewItem, apply_stock_movements, insert_items
+from spokeline.inventory.movements import (
+    Movement,
+    NewItem,
+    apply_stock_movements,
+    insert_items,
+    update_items,
+)
 from spokeline.inventory.schemas import (
     InventoryItemCreate,
     InventoryItemUpdate,
@@ -85,8 +90,13 @@ async def create_inventory_item(transaction: Transaction, item: InventoryItemCre
     return item_id
 
 
-async def update_inventory_items(transaction: Transaction, edits: Sequence[RowEdit]) -> None:
-    """Apply edits of the reorder level of rows of SELECT_STORED_INVENTORY_ITEMS."""
+async def update_inventory_items(
+    transaction: Transaction, edits: Sequence[RowEdit], movements: Sequence[Movement] = ()
+) -> None:
+    """Apply edits of the reorder level of rows of SELECT_STORED_INVENTORY_ITEMS.
+
+    `movements` are of the same rows, and have no activity of their own.
+    """
     activities = [
         Activity(
             "record_updated",
@@ -99,7 +109,7 @@ async def update_inventory_items(transaction: Transaction, edits: Sequence[RowEd
         for stored, values in edits
         if values
     ]
-    await update_changed_columns(transaction, InventoryItem, edits)
+    await update_items(transaction, edits, movements)
     await record_activities(transaction, activities)
 
 

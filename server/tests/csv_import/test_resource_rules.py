@@ -66,6 +66,32 @@ async def test_changing_a_product_to_a_new_brand_creates_the_brand(client):
     assert await list_values(client, "/products", "brandName") == ["Giant"]
 
 
+async def test_changed_brand_is_recorded_by_its_stored_name(client):
+    old_brand = await create_brand(client, name="Velora")
+    await create_brand(client, name="Apex")
+    for sku in ("A1", "B2"):
+        await create_product(client, sku=sku, brandId=old_brand["id"])
+
+    await import_file(client, "products", "sku,brand\nA1,APEX\nB2,Giant\n")
+
+    assert await list_values(client, "/activity", "fieldChanges", kind="record_updated") == [
+        [{"field": "brand", "oldValue": "Velora", "newValue": name}] for name in ("Giant", "Apex")
+    ]
+
+
+async def test_stock_rows_of_one_batch_change_only_their_own_values(client, dealer):
+    for sku in ("A1", "B2"):
+        product = await create_product(client, sku=sku, name=sku)
+        await create_inventory_item(client, dealer, product, qtyOnHand=10, reorderLevel=2)
+    default_values = {"dealerCode": dealer["code"]}
+
+    content = "sku,qty,reorderLevel\nA1,7,\nB2,,5\n"
+    await import_file(client, "inventory", content, defaultValues=default_values)
+
+    items = await list_items(client, "/inventory")
+    assert [(item["qtyOnHand"], item["reorderLevel"]) for item in items] == [(7, 2), (10, 5)]
+
+
 async def test_stock_differences_become_movements(client, dealer):
     await create_product(client, sku="A1")
     default_values = {"dealerCode": dealer["code"], "reorderLevel": 2}

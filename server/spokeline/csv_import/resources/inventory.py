@@ -12,7 +12,7 @@ from spokeline.csv_import.resources.dealer_owned import (
     DealerOwnedImporter,
 )
 from spokeline.csv_import.source import WHOLE_ROW, Source
-from spokeline.inventory.movements import Movement, apply_stock_movements
+from spokeline.inventory.movements import Movement
 from spokeline.inventory.schemas import InventoryItemCreate
 from spokeline.inventory.service import (
     SELECT_STORED_INVENTORY_ITEMS,
@@ -87,17 +87,9 @@ class InventoryImporter(DealerOwnedImporter[InventoryItemCreate]):
         await create_inventory_items(self.transaction, records)
 
     async def update_records(self, edits: Sequence[RowEdit]) -> None:
-        level_edits = [
-            (stored, {"reorder_level": values["reorder_level"]})
-            for stored, values in edits
-            if "reorder_level" in values
-        ]
-        movements = [
-            Movement(
-                stored, values["qty_on_hand"] - stored.qty_on_hand, "correction", note="Import"
-            )
-            for stored, values in edits
-            if "qty_on_hand" in values
-        ]
-        await update_inventory_items(self.transaction, level_edits)
-        await apply_stock_movements(self.transaction, movements)
+        movements = []
+        for stored, values in edits:
+            if "qty_on_hand" in values:
+                delta = values.pop("qty_on_hand") - stored.qty_on_hand
+                movements.append(Movement(stored, delta, "correction", note="Import"))
+        await update_inventory_items(self.transaction, edits, movements)

@@ -105,5 +105,7 @@ class ProductImporter(Importer[ProductCreate]):
         await self._create_new_brands()
         for _, values in edits:
             if brand_id := values.get("brand_id"):
+                brand = self._new_brands.get(brand_id) or self._stored_brands[brand_id]
                 values["brand_id"] = self._created_brand_ids.get(brand_id, brand_id)
+                values["brand"] = brand.name
         await update_products(self.transaction, edits)
