@@ -2,7 +2,7 @@ import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useIsOnline } from '../context/ConnectivityContext';
-import { trackLoadState, useQueryOptions } from './useQueryOptions';
+import { useQueryOptions } from './useQueryOptions';
 
 const hashFilters = ([url, { q, ...filters }]) => hashKey([url, filters]);
 
@@ -17,7 +17,6 @@ export function usePagedQuery(request) {
     placeholderData: (data, previousQuery) =>
       isOnline && data && hashFilters(previousQuery.queryKey) === filterKey ? data : undefined,
   });
-  trackLoadState(query);
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
   return { query, items, firstPage: pages?.[0], filterKey };

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { refetchIfStale } from '../api/queryCache';
-import { buildQueryOptions } from '../api/queryOptions';
+import { buildQueryOptions, prefetchRequest } from '../api/queryOptions';
 import { useIsFirstFrame } from '../context/FirstFrameContext';
 import { useSession } from '../context/SessionContext';
 
@@ -19,28 +19,26 @@ export function useQueryOptions(request, isVisible = true) {
   const queryClient = useQueryClient();
   const isFirstFrame = useIsFirstFrame();
   const options = buildQueryOptions(api, request || NO_REQUEST);
-  const handleFocus = useEffectEvent(() => refetchIfStale(queryClient, options.queryKey));
+  const isEnabled = () => Boolean(request) && isVisible && isSignedIn && navigation.isFocused();
+  const refetchStaleData = useEffectEvent(() => refetchIfStale(queryClient, options.queryKey));
+  const fetchMissingData = useEffectEvent(() => {
+    const isCached = queryClient.getQueryData(options.queryKey) !== undefined;
+    if (isEnabled() && !isCached) prefetchRequest(queryClient, api, request);
+  });
 
-  // Opening a route also emits `focus`, which would refetch before the first frame is painted.
+  // A timer starts the request after the screen is painted. In the first frame only a read without
+  // data starts; a cached one refetches when it subscribes, once its content is shown.
   useEffect(() => {
-    if (isFirstFrame) return undefined;
-    return navigation.addListener('focus', () => handleFocus());
+    if (isFirstFrame) {
+      const timer = setTimeout(() => fetchMissingData());
+      return () => clearTimeout(timer);
+    }
+    return navigation.addListener('focus', () => setTimeout(() => refetchStaleData()));
   }, [isFirstFrame, navigation]);
 
   return {
     ...options,
-    // A read without data starts in the first frame. A cached one refetches once it is shown.
-    subscribed: !isFirstFrame || queryClient.getQueryData(options.queryKey) === undefined,
-    enabled: () => Boolean(request) && isVisible && isSignedIn && navigation.isFocused(),
+    subscribed: !isFirstFrame,
+    enabled: isEnabled,
   };
-}
-
-/**
- * A query re-renders its component only for the properties that have been read. A screen's first
- * frame reads none of its content's, so a request that ended during it would leave the skeleton.
- */
-export function trackLoadState(query) {
-  void query.data;
-  void query.isError;
-  return query;
 }

@@ -1,6 +1,6 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,10 +36,13 @@ export const DrawerContent = memo(function DrawerContent({ selectedName, navigat
   const counts = dashboard ? getModuleCounts(dashboard) : {};
   const safePadding = { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.lg };
 
-  function openModule(name) {
-    navigation.navigate(name);
-    navigation.closeDrawer();
-  }
+  const openModule = useCallback(
+    (name) => {
+      navigation.navigate(name);
+      navigation.closeDrawer();
+    },
+    [navigation],
+  );
 
   return (
     <ScrollView aria-hidden={!isOpen} contentContainerStyle={[styles.content, safePadding]}>
@@ -58,10 +61,11 @@ export const DrawerContent = memo(function DrawerContent({ selectedName, navigat
         {Object.keys(DRAWER_SCREENS).map((name) => (
           <DrawerItem
             key={name}
+            name={name}
             {...MODULES[name]}
             count={counts[name] ? formatNumber(counts[name]) : undefined}
             isSelected={name === selectedName}
-            onPress={() => openModule(name)}
+            onPress={openModule}
           />
         ))}
       </Column>

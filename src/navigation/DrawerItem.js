@@ -1,10 +1,21 @@
+import { memo } from 'react';
+
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { radii, sizes, spacing } from '../constants/theme';
 import { createThemedStyles } from '../context/ThemeContext';
 
-export function DrawerItem({ title, icon, count, isSelected, isOutlined, onPress }) {
+/** `onPress` gets `name`. Memoized, because the drawer renders again as it opens and closes. */
+export const DrawerItem = memo(function DrawerItem({
+  name,
+  title,
+  icon,
+  count,
+  isSelected,
+  isOutlined,
+  onPress,
+}) {
   const styles = useStyles();
   const color = isSelected ? 'brand' : 'onBrand';
 
@@ -14,7 +25,7 @@ export function DrawerItem({ title, icon, count, isSelected, isOutlined, onPress
       aria-label={title}
       aria-selected={isSelected}
       accessibilityValue={count ? { text: count } : undefined}
-      onPress={onPress}
+      onPress={() => onPress(name)}
       style={[styles.item, isSelected && styles.selected, isOutlined && styles.outlined]}
     >
       <Icon source={icon} color={color} />
@@ -28,7 +39,7 @@ export function DrawerItem({ title, icon, count, isSelected, isOutlined, onPress
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   item: {
