@@ -7,6 +7,7 @@ import { createFakeApi } from './fakeApi';
 import { SwitchPanel } from './fakeApi/SwitchPanel';
 import { getDevApiUrl } from './getDevApiUrl';
 import { browserStandIns } from './standIns';
+import { keepCoveredScreens } from './standIns/keepCoveredScreens';
 
 const platformServices = Platform.OS === 'web' ? browserStandIns : deviceServices;
 
@@ -30,5 +31,7 @@ function createAppOnFakeApi() {
 }
 
 const app = process.env.EXPO_PUBLIC_FAKE_API ? createAppOnFakeApi() : createAppOnDevApi();
+
+if (Platform.OS === 'web') keepCoveredScreens();
 
 registerRootComponent(() => app);

@@ -16,6 +16,9 @@ import { NextPageStatus } from './NextPageStatus';
 // New rows keep the scroll position, except at the very top, where they come into view.
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.lg };
 
+// The points of rows that are mounted beyond the visible ones.
+const DRAW_DISTANCE = 250;
+
 /**
  * A virtualized list in a card, with its loading, error, offline and empty states.
  *
@@ -77,6 +80,7 @@ export function PagedList({
       renderItem={renderCell}
       ListHeaderComponent={<View style={header ? styles.header : styles.spacer}>{header}</View>}
       ListFooterComponent={<NextPageStatus query={query} />}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
