@@ -1,6 +1,6 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,12 +25,10 @@ const getModuleCounts = (dashboard) => ({
   Billing: dashboard.overdueInvoiceCount,
 });
 
-/** Memoized, because the navigator renders it again whenever a screen opens or closes. */
-export const DrawerContent = memo(function DrawerContent({ selectedName, navigation }) {
+const DrawerMenu = memo(function DrawerMenu({ selectedName, isOpen, navigation }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { admin, signOut } = useSession();
-  const isOpen = useDrawerStatus() === 'open';
   const { formatNumber } = useNumberFormat();
   const { data: dashboard } = useApiQuery(getDashboard(), { isVisible: isOpen });
   const counts = dashboard ? getModuleCounts(dashboard) : {};
@@ -73,6 +71,13 @@ export const DrawerContent = memo(function DrawerContent({ selectedName, navigat
     </ScrollView>
   );
 });
+
+/** The navigator renders this in every transition, so the menu is memoized and updates afterwards. */
+export function DrawerContent({ state, navigation }) {
+  const selectedName = useDeferredValue(state.routes[state.index].name);
+  const isOpen = useDeferredValue(useDrawerStatus() === 'open');
+  return <DrawerMenu selectedName={selectedName} isOpen={isOpen} navigation={navigation} />;
+}
 
 const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.md },

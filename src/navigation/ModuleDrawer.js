@@ -9,9 +9,7 @@ import { DRAWER_SCREENS } from './modules';
 
 const Drawer = createDrawerNavigator();
 
-const renderDrawerContent = ({ state, navigation }) => (
-  <DrawerContent selectedName={state.routes[state.index].name} navigation={navigation} />
-);
+const renderDrawerContent = (props) => <DrawerContent {...props} />;
 
 export function ModuleDrawer() {
   const { colors } = useTheme();
