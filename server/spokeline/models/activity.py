@@ -3,8 +3,7 @@ from decimal import Decimal
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import Index, Text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import JSON, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from spokeline.models.base import Base, HasId
@@ -56,5 +55,6 @@ class ActivityEvent(HasId, Base):
     dealer_id: Mapped[UUID | None]
     admin_id: Mapped[UUID | None]
     amount: Mapped[Decimal | None]
-    field_changes: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    # Not jsonb, which takes twice as long to write. No query looks inside this column.
+    field_changes: Mapped[list[dict[str, Any]]] = mapped_column(JSON)
     created_at: Mapped[datetime]

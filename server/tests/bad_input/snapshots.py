@@ -9,7 +9,7 @@ _TABLES = metadata.sorted_tables
 _SELECT_SNAPSHOT = text(
     "SELECT "
     + ", ".join(
-        f"(SELECT jsonb_agg(t ORDER BY t)::text FROM {table.name} t) AS {table.name}"
+        f"(SELECT jsonb_agg(t ORDER BY to_jsonb(t))::text FROM {table.name} t) AS {table.name}"
         for table in _TABLES
     )
 )
