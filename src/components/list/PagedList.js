@@ -8,7 +8,6 @@ import { loadNextPage } from '../../hooks/usePagedQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { formatRelativeDay } from '../../utils/dates';
 import { QueryFallback } from '../QueryFallback';
-import { ScrollBody } from '../screen/ScrollBody';
 import { SkeletonRows } from '../SkeletonRows';
 import { ListCell } from './ListCell';
 import { NextPageStatus } from './NextPageStatus';
@@ -18,6 +17,8 @@ const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.lg };
 
 // The points of rows that are mounted beyond the visible ones.
 const DRAW_DISTANCE = 250;
+
+const NO_ITEMS = [];
 
 /**
  * A virtualized list in a card, with its loading, error, offline and empty states.
@@ -45,15 +46,8 @@ export function PagedList({
   const insets = useSafeAreaInsets();
   const { currentDate } = useBusiness();
   const refreshControl = useRefreshControl();
-
-  if (!items?.length) {
-    return (
-      <ScrollBody>
-        {header}
-        {items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
-      </ScrollBody>
-    );
-  }
+  const bottomSpace = items?.length ? sizes.floatingClearance : spacing.lg;
+  const emptyContent = items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />;
 
   function renderCell({ item, index }) {
     const day = getSectionDay?.(item);
@@ -75,10 +69,11 @@ export function PagedList({
   return (
     <FlashList
       key={filterKey}
-      data={items}
+      data={items ?? NO_ITEMS}
       keyExtractor={getItemKey}
       renderItem={renderCell}
       ListHeaderComponent={<View style={header ? styles.header : styles.spacer}>{header}</View>}
+      ListEmptyComponent={<View style={styles.empty}>{emptyContent}</View>}
       ListFooterComponent={<NextPageStatus query={query} />}
       drawDistance={DRAW_DISTANCE}
       onEndReached={() => loadNextPage(query)}
@@ -87,12 +82,13 @@ export function PagedList({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: insets.bottom + sizes.floatingClearance }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + bottomSpace }}
     />
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
+  empty: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   spacer: { height: spacing.lg },
 });
