@@ -6,10 +6,11 @@ cached statement.
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from decimal import Decimal
 from functools import lru_cache
 from typing import Any, Literal, NamedTuple
 
-from pydantic_core import to_json
+import orjson
 from sqlalchemy import (
     JSON,
     DateTime,
@@ -83,7 +84,9 @@ class WriteQueue:
     def add_write(self, write: Write, rows: Sequence[RowValues], now: datetime) -> None:
         index = len(self._writes)
         self._writes.append(write)
-        self._parameters |= {f"json_rows_{index}": to_json(rows).decode(), f"now_{index}": now}
+        # `default` raises TypeError for any other type that orjson does not know.
+        json_rows = orjson.dumps(rows, default=Decimal.__str__).decode()
+        self._parameters |= {f"json_rows_{index}": json_rows, f"now_{index}": now}
 
     def take_writes(self, statement: Select[Any]) -> tuple[Select[Any], dict[str, Any]]:
         """Empty the queue, and return `statement` with the writes, and their parameters."""

@@ -47,7 +47,7 @@ class ProductImporter(Importer[ProductCreate]):
     async def load_references(self, source: Source, *, lock: bool) -> None:
         categories = source.collect_values("category")
         self._categories = await resolve_labels(self.transaction, Product.category, categories)
-        brands = await self.transaction.fetch_rows(select(Brand.id, Brand.name, Brand.active))
+        brands = await self.transaction.fetch_many_rows(select(Brand.id, Brand.name, Brand.active))
         self._stored_brands = {brand.id: brand for brand in brands}
         self._brands_by_name = {
             get_label_key(brand.name): (brand.id, brand.name) for brand in brands
