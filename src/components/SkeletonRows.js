@@ -38,7 +38,7 @@ function buildRowPath(index, width, hasLeading) {
   ].join('');
 }
 
-/** One path instead of six views a row, because it is the first frame of most screens. */
+/** A single path, which mounts fast, because it is the first frame of most screens. */
 export function SkeletonRows({ rowCount = 8, hasLeading }) {
   const styles = useStyles();
   const { colors } = useTheme();
